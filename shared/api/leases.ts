@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { createNameSchema, idSchema } from "@shared/lib/field-schemas";
+import { isValidTimeZone } from "@shared/lib/local-time";
+import { ROLES } from "@shared/records/membership";
+
+export const INVALID_CODE_MESSAGE = "Code not valid.";
+
+export const createLeaseRequestSchema = z.object({
+  id: idSchema,
+  name: createNameSchema("The lease name"),
+  state: z
+    .string("Choose a state.")
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, "Choose a state, such as TX."),
+  timeZone: z
+    .string("Choose a time zone.")
+    .refine(isValidTimeZone, "Choose a time zone, such as America/Chicago."),
+});
+
+export const joinLeaseRequestSchema = z.object({
+  code: z
+    .string(INVALID_CODE_MESSAGE)
+    .transform((code) => code.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase())
+    .pipe(z.string().regex(/^[A-Z0-9]{8}$/, INVALID_CODE_MESSAGE)),
+});
+
+export const createInviteRequestSchema = z.object({
+  role: z.enum(ROLES, "Choose manager, member or guest."),
+});
+
+export type CreateLeaseRequest = z.output<typeof createLeaseRequestSchema>;

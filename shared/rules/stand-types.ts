@@ -1,0 +1,55 @@
+import type { StandType } from "@shared/records/stand";
+import type { StandAttributes } from "@shared/records/stand-attributes";
+
+export const STAND_ATTRIBUTE_NAMES: Record<
+  StandType,
+  (keyof StandAttributes)[]
+> = {
+  ladder: [
+    "heightFt",
+    "seatCount",
+    "preferredWindDirections",
+    "weaponType",
+    "inspectedOn",
+  ],
+  box: [
+    "seatCount",
+    "preferredWindDirections",
+    "windowDirections",
+    "entryType",
+  ],
+  tower: [
+    "heightFt",
+    "seatCount",
+    "preferredWindDirections",
+    "prohibitedShotDirections",
+    "inspectedOn",
+  ],
+  ground: ["blindStyle", "seatCount", "preferredWindDirections", "weaponType"],
+  feeder: ["capacityLbs", "dailyFeedLbs", "feedTimes"],
+  camera: ["cameraKind", "facingDirection"],
+  gate: ["isClosureRequired", "hasCellSignal", "isEmergencyEntrance"],
+  camp: ["streetAddress", "firstAidLocation"],
+};
+
+/** Returns the entries of `attributes` that belong to `type` and have a value. */
+export function pickStandAttributes(
+  type: StandType,
+  attributes: StandAttributes,
+): StandAttributes {
+  return Object.fromEntries(
+    STAND_ATTRIBUTE_NAMES[type]
+      .filter((name) => attributes[name] !== undefined)
+      .map((name) => [name, attributes[name]]),
+  );
+}
+
+export function isHuntingStandType(type: StandType): boolean {
+  return (
+    type === "ladder" || type === "box" || type === "tower" || type === "ground"
+  );
+}
+
+export function canReserveStandType(type: StandType): boolean {
+  return isHuntingStandType(type) || type === "feeder";
+}
