@@ -1,0 +1,70 @@
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "@/components/Banner";
+import {
+  useOverlayStore,
+  type ToastOptions,
+} from "@/components/overlay/overlay-store";
+import { BOX_SHADOWS, RADII, SPACE } from "@/constants/theme";
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+interface ToastProps {
+  toast: ToastOptions;
+}
+
+export function Toast({ toast }: ToastProps): ReactElement {
+  const store = useOverlayStore();
+  const safeAreaInsets = useSafeAreaInsets();
+  const { message, tone = "success", action } = toast;
+  const durationMs =
+    action || tone !== "success" ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => store.setState({ toast: null }),
+      durationMs,
+    );
+    return () => clearTimeout(timeout);
+  }, [store, toast, durationMs]);
+
+  function handleDismiss(): void {
+    store.setState({ toast: null });
+  }
+
+  function handleAction(): void {
+    handleDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      style={[
+        styles.container,
+        { top: safeAreaInsets.top + SPACE.sm },
+        !action && styles.nonInteractive,
+      ]}
+    >
+      <Animated.View entering={FadeInUp.duration(180)} style={styles.toast}>
+        <Banner
+          isOnBrand
+          tone={tone}
+          title={message}
+          action={action && { label: action.label, onPress: handleAction }}
+          onDismiss={action && handleDismiss}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", left: SPACE.md, right: SPACE.md },
+  // The toast covers the screen header, whose buttons must stay usable.
+  nonInteractive: { pointerEvents: "none" },
+  toast: { borderRadius: RADII.md, boxShadow: BOX_SHADOWS.floating },
+});
