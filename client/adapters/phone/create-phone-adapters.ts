@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
+
+import type { Adapters } from "@/adapters/adapters";
+import { systemClock } from "@/adapters/clock";
+
+import { createPhoneLifecycle } from "./lifecycle";
+import { phoneLocation } from "./location";
+import { createPhoneNotifications } from "./notifications";
+import { PhoneDatePicker } from "./PhoneDatePicker";
+import { phoneSharing } from "./sharing";
+import { openPhoneSocket } from "./socket";
+import { phoneTokenStorage } from "./token-storage";
+
+/** Must be called once, at an entry point's module scope, because it configures native modules. */
+export function createPhoneAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    // Expo's fetch throws on the `{ uri, name, type }` parts of an upload.
+    httpAdapter: "xhr",
+    openSocket: openPhoneSocket,
+    storage: AsyncStorage,
+    tokenStorage: phoneTokenStorage,
+    clock: systemClock,
+    timeZone: getCalendars()[0].timeZone ?? "UTC",
+    createId: randomUUID,
+    lifecycle: createPhoneLifecycle(),
+    notifications: createPhoneNotifications(),
+    location: phoneLocation,
+    sharing: phoneSharing,
+    DatePicker: PhoneDatePicker,
+  };
+}
