@@ -17,7 +17,7 @@ function restrictImports(directory, forbiddenPatterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["dist/", "**/.expo/", "ios/", "android/", "test-results/"]),
+  globalIgnores(["**/dist/", "**/.expo/", "ios/", "android/", "test-results/"]),
   expoConfig,
   {
     // TypeScript checks these, and the plugin parses every dependency to repeat it.
@@ -65,5 +65,10 @@ module.exports = defineConfig([
     "**/server/**",
     "node:*",
   ]),
+  {
+    // It must load only one platform's adapters, synchronously.
+    files: ["dev/index.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   prettierConfig,
 ]);

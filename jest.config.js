@@ -26,6 +26,8 @@ module.exports = {
       displayName: "node",
       testEnvironment: "node",
       testMatch: ["<rootDir>/test/**/*.test.ts"],
+      // The Intl polyfills ship only as ES modules.
+      transformIgnorePatterns: ["/node_modules/(?!@formatjs/)"],
       moduleNameMapper,
     },
     createPhoneProject("ios"),

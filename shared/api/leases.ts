@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { createNameSchema, idSchema } from "@shared/lib/field-schemas";
 import { isValidTimeZone } from "@shared/lib/local-time";
-import { ROLES } from "@shared/records/membership";
+import type { Lease } from "@shared/records/lease";
+import { ROLES, type Role } from "@shared/records/membership";
 
 export const INVALID_CODE_MESSAGE = "Code not valid.";
 
@@ -31,3 +32,8 @@ export const createInviteRequestSchema = z.object({
 });
 
 export type CreateLeaseRequest = z.output<typeof createLeaseRequestSchema>;
+
+/** An item of `GET /leases`. */
+export interface LeaseListItem extends Lease {
+  role: Role;
+}

@@ -59,6 +59,12 @@ export function completeTask(
   if (!task) return rejectMissingRecord("task");
   const rejection = validateCorn(task, payload);
   if (rejection) return rejection;
+  // A phone reapplies a queued completion when the socket delivers it before /sync answers.
+  if (
+    task.mediaId === payload.mediaId &&
+    task.completedBy === context.actor.userId
+  )
+    return acceptMutation();
 
   if (task.status === "done" || task.isDeleted) {
     // An offline completion is never discarded: it becomes a separate task with no successor.

@@ -1,0 +1,29 @@
+import type { ComponentType } from "react";
+import type { CreateAxiosDefaults } from "axios";
+
+import type { Clock } from "./clock";
+import type { DatePickerProps } from "./date-picker";
+import type { Lifecycle } from "./lifecycle";
+import type { LocationProvider } from "./location";
+import type { Notifications } from "./notifications";
+import type { Sharing } from "./sharing";
+import type { OpenSocket } from "./socket";
+import type { KeyValueStorage, TokenStorage } from "./storage";
+
+/** Everything that the app takes from its device. An entry point hands these to `createServices`. */
+export interface Adapters {
+  apiUrl: string;
+  httpAdapter: CreateAxiosDefaults["adapter"];
+  openSocket: OpenSocket;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  clock: Clock;
+  /** IANA time zone of the phone. */
+  timeZone: string;
+  createId(): string;
+  lifecycle: Lifecycle;
+  notifications: Notifications;
+  location: LocationProvider;
+  sharing: Sharing;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,155 @@
+import {
+  MEMBERSHIP_REMOVED_CODE,
+  type Changes,
+  type ChangesResponse,
+  type LeaseEvent,
+} from "@shared/api/sync";
+import { mergeRecords, removeRecords } from "@shared/lib/record-merge";
+import {
+  EMPTY_LEASE_RECORDS,
+  type LeaseRecords,
+} from "@shared/records/collections";
+
+import { getErrorCode } from "./api-client";
+import { createRetryingJob } from "./retrying-job";
+import type { UserContext } from "./user-context";
+
+// A snapshot of a large lease is up to 400 KB.
+const CHANGES_TIMEOUT_MS = 45_000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+/** Keeps the cached state of one lease equal to the server's. */
+export interface LeaseReplica {
+  /** Fetches and stores the changes since the cached version. A failure is retried in the background. */
+  catchUp(): Promise<void>;
+  applyEvent(event: LeaseEvent): void;
+  /** Stops retries and discards responses in flight. */
+  stopReplica(): void;
+}
+
+/** An earlier season start brings older rows into the working set, and only a snapshot carries them. */
+function isSeasonStartMovedEarlier(
+  records: LeaseRecords,
+  changes: Changes,
+): boolean {
+  const [cachedLease] = records.leases;
+  const [changedLease] = changes.records.leases ?? [];
+  return Boolean(
+    cachedLease &&
+    changedLease &&
+    changedLease.seasonStart < cachedLease.seasonStart,
+  );
+}
+
+export function createLeaseReplica(
+  context: UserContext,
+  leaseId: string,
+  onMembershipRemoved: () => Promise<void>,
+): LeaseReplica {
+  const { adapters, api, leaseCache, queueStore } = context;
+  const abortController = new AbortController();
+  const retryOptions = {
+    clock: adapters.clock,
+    signal: abortController.signal,
+    getMaxDelayMs: () => MAX_RETRY_DELAY_MS,
+  };
+
+  const persistJob = createRetryingJob(async () => {
+    const storedVersion = await leaseCache.persistLease(leaseId);
+    if (storedVersion !== null) await dropConfirmedMutations(storedVersion);
+  }, retryOptions);
+
+  const catchUpJob = createRetryingJob(async () => {
+    if (context.getToken() === null) return;
+    try {
+      await fetchChanges(leaseCache.getState()[leaseId]?.version);
+    } catch (error) {
+      if (getErrorCode(error) !== MEMBERSHIP_REMOVED_CODE) throw error;
+      await onMembershipRemoved();
+    }
+  }, retryOptions);
+
+  function dropConfirmedMutations(storedVersion: number): Promise<void> {
+    return queueStore.updateState((queue) => {
+      const items = queue.items.filter(
+        ({ mutation, acceptedVersion }) =>
+          mutation.leaseId !== leaseId ||
+          acceptedVersion === null ||
+          acceptedVersion > storedVersion,
+      );
+      return items.length === queue.items.length ? queue : { ...queue, items };
+    });
+  }
+
+  function storeChanges(
+    baseRecords: LeaseRecords,
+    changes: Changes,
+    version: number,
+  ): Promise<void> {
+    const records = removeRecords(
+      mergeRecords(baseRecords, changes.records),
+      changes.removedIds,
+    );
+    leaseCache.setLease(leaseId, {
+      version,
+      records,
+      syncedAt: adapters.clock.getNow().toISOString(),
+    });
+    return persistJob.runNow();
+  }
+
+  async function fetchChanges(sinceVersion: number | undefined): Promise<void> {
+    const { data } = await api.get<ChangesResponse>(
+      `/leases/${leaseId}/changes`,
+      {
+        params: { sinceVersion },
+        timeout: CHANGES_TIMEOUT_MS,
+        signal: abortController.signal,
+      },
+    );
+    const cached = leaseCache.getState()[leaseId];
+    // The socket overtook this response. A lower version in answer to the cached one means a restored database.
+    if (
+      cached &&
+      data.version < cached.version &&
+      cached.version !== sinceVersion
+    )
+      return persistJob.runNow();
+    if (data.isSnapshot)
+      return storeChanges(EMPTY_LEASE_RECORDS, data, data.version);
+    if (!cached)
+      throw new Error(
+        `GET changes of lease ${leaseId} returned no snapshot for an empty cache`,
+      );
+    if (isSeasonStartMovedEarlier(cached.records, data))
+      return fetchChanges(undefined);
+    return storeChanges(cached.records, data, data.version);
+  }
+
+  function applyEvent(event: LeaseEvent): void {
+    const cached = leaseCache.getState()[leaseId];
+    const isDuplicate =
+      cached && event.type === "changes" && event.version <= cached.version;
+    if (isDuplicate) return;
+
+    // A heartbeat is an empty change at the server's current version.
+    const changes =
+      event.type === "changes"
+        ? event
+        : { sinceVersion: event.version, records: {}, removedIds: {} };
+    if (
+      cached?.version === changes.sinceVersion &&
+      !isSeasonStartMovedEarlier(cached.records, changes)
+    ) {
+      void storeChanges(cached.records, changes, event.version);
+    } else {
+      void catchUpJob.runNow();
+    }
+  }
+
+  return {
+    catchUp: catchUpJob.runNow,
+    applyEvent,
+    stopReplica: () => abortController.abort(),
+  };
+}

@@ -1,0 +1,106 @@
+import { createStore } from "zustand/vanilla";
+
+import { findMembership } from "@shared/lib/record-lookup";
+import {
+  listTombstoneIds,
+  mergeRecords,
+  removeRecords,
+} from "@shared/lib/record-merge";
+import {
+  applyMutation,
+  type LeaseMutation,
+} from "@shared/mutations/apply-mutation";
+import type { MutationOutcome } from "@shared/mutations/outcome";
+import type { LeaseRecords } from "@shared/records/collections";
+import type { Lease } from "@shared/records/lease";
+import type { Membership } from "@shared/records/membership";
+
+import type { LeaseCache } from "./lease-cache";
+import type { ConfirmedLease } from "./lease-cache-storage";
+import type { ReadonlyStore } from "./persisted-store";
+import type { QueueItem, QueueState } from "./queue-store";
+
+export interface DeviceIdentity {
+  userId: string;
+  deviceId: string;
+}
+
+/** What screens render: the confirmed state with the queued mutations applied on top. */
+export interface LeaseView {
+  lease: Lease;
+  membership: Membership;
+  records: LeaseRecords;
+  /** Ids of the records changed by a mutation that the server has not answered. */
+  pendingIds: Set<string>;
+}
+
+/** Keyed by lease id. */
+export type LeaseViews = Record<string, LeaseView>;
+
+export function applyMutationLocally(
+  records: LeaseRecords,
+  mutation: LeaseMutation,
+  identity: DeviceIdentity,
+): MutationOutcome {
+  return applyMutation(records, mutation, {
+    ...identity,
+    receivedAt: mutation.createdAt,
+  });
+}
+
+function buildLeaseView(
+  leaseId: string,
+  confirmed: ConfirmedLease,
+  items: QueueItem[],
+  identity: DeviceIdentity,
+): LeaseView | null {
+  let records = confirmed.records;
+  const pendingIds = new Set<string>();
+
+  for (const { mutation, acceptedVersion } of items) {
+    const isConfirmed =
+      acceptedVersion !== null && acceptedVersion <= confirmed.version;
+    if (mutation.leaseId !== leaseId || isConfirmed) continue;
+    const outcome = applyMutationLocally(records, mutation, identity);
+    // Only the server's rejection is final, so a mutation that fails here stays queued.
+    if (outcome.status === "rejected") continue;
+    records = removeRecords(
+      mergeRecords(records, outcome.records),
+      listTombstoneIds(outcome.records),
+    );
+    if (acceptedVersion !== null) continue;
+    for (const record of Object.values(outcome.records).flat())
+      pendingIds.add(record.id);
+  }
+
+  const [lease] = records.leases;
+  const membership = findMembership(records.memberships, identity.userId);
+  return lease && membership
+    ? { lease, membership, records, pendingIds }
+    : null;
+}
+
+export function createLeaseViewStore(
+  leaseCache: LeaseCache,
+  queueStore: ReadonlyStore<QueueState>,
+  identity: DeviceIdentity,
+): ReadonlyStore<LeaseViews> {
+  function buildLeaseViews(): LeaseViews {
+    const views: LeaseViews = {};
+    for (const [leaseId, confirmed] of Object.entries(leaseCache.getState())) {
+      const view = buildLeaseView(
+        leaseId,
+        confirmed,
+        queueStore.getState().items,
+        identity,
+      );
+      if (view) views[leaseId] = view;
+    }
+    return views;
+  }
+
+  const store = createStore(buildLeaseViews);
+  leaseCache.subscribe(() => store.setState(buildLeaseViews(), true));
+  queueStore.subscribe(() => store.setState(buildLeaseViews(), true));
+  return store;
+}

@@ -1,0 +1,50 @@
+import { findRecord } from "@shared/lib/record-lookup";
+import type { CheckIn } from "@shared/records/check-in";
+import type { Lease } from "@shared/records/lease";
+import type { Stand } from "@shared/records/stand";
+
+import type { LeaseView, LeaseViews } from "./lease-view-store";
+
+export interface OwnCheckIn {
+  checkIn: CheckIn;
+  stand: Stand;
+  lease: Lease;
+  isPending: boolean;
+}
+
+export function findOpenCheckIn({
+  records,
+  membership,
+}: LeaseView): CheckIn | undefined {
+  return records.checkIns.find(
+    (checkIn) => checkIn.outAt === null && checkIn.userId === membership.userId,
+  );
+}
+
+/** A newer check-in on another lease ends `checkIn`, although only the server can close it. */
+function isSuperseded(checkIn: CheckIn, views: LeaseViews): boolean {
+  return Object.values(views).some(
+    ({ lease, records }) =>
+      lease.id !== checkIn.leaseId &&
+      records.checkIns.some(
+        (other) => other.userId === checkIn.userId && other.inAt > checkIn.inAt,
+      ),
+  );
+}
+
+/** Returns the user's one open check-in across all leases. */
+export function findOwnCheckIn(views: LeaseViews): OwnCheckIn | null {
+  for (const view of Object.values(views)) {
+    const checkIn = findOpenCheckIn(view);
+    const stand = findRecord(view.records.stands, checkIn?.standId);
+    if (checkIn && stand && !isSuperseded(checkIn, views)) {
+      return {
+        checkIn,
+        stand,
+        lease: view.lease,
+        isPending: view.pendingIds.has(checkIn.id),
+      };
+    }
+  }
+  return null;
+}

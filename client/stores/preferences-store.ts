@@ -1,0 +1,14 @@
+import type { Instant } from "@shared/records/base";
+import type { Channel } from "@shared/records/message";
+
+/** What one phone remembers about a lease and never sends. */
+export interface LeasePreferences {
+  /** `receivedAt` of the newest message read in each channel. */
+  lastReadAt?: Partial<Record<Channel, Instant>>;
+  /** Other hunters' check-ins that this phone notifies about when they become overdue. */
+  watchedCheckInIds?: string[];
+  selectedPropertyId?: string;
+}
+
+/** Keyed by lease id. */
+export type PreferencesState = Record<string, LeasePreferences>;

@@ -1,0 +1,52 @@
+import type { LeaseListItem } from "@shared/api/leases";
+
+import type { JsonStorage } from "./json-storage";
+import { openPersistedStore, type PersistedStore } from "./persisted-store";
+import type { PreferencesState } from "./preferences-store";
+import type { QueueState } from "./queue-store";
+
+/** A safety message that stays on screen until dismissed. It outlives a purge, so it names no lease data. */
+export interface Notice {
+  title: string;
+  message: string;
+}
+
+export interface UserStores {
+  queueStore: PersistedStore<QueueState>;
+  /** Null until `GET /leases` first answers. */
+  leaseListStore: PersistedStore<LeaseListItem[] | null>;
+  preferencesStore: PersistedStore<PreferencesState>;
+  noticeStore: PersistedStore<Notice | null>;
+}
+
+export async function openUserStores(
+  storage: JsonStorage,
+): Promise<UserStores> {
+  return {
+    queueStore: await openPersistedStore<QueueState>(storage, "queue", {
+      items: [],
+      rejections: [],
+    }),
+    leaseListStore: await openPersistedStore<LeaseListItem[] | null>(
+      storage,
+      "leases",
+      null,
+    ),
+    preferencesStore: await openPersistedStore<PreferencesState>(
+      storage,
+      "preferences",
+      {},
+    ),
+    noticeStore: await openPersistedStore<Notice | null>(
+      storage,
+      "notice",
+      null,
+    ),
+  };
+}
+
+export function listLeaseIds({
+  leaseListStore,
+}: Pick<UserStores, "leaseListStore">): string[] {
+  return (leaseListStore.getState() ?? []).map((lease) => lease.id);
+}

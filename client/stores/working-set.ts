@@ -1,0 +1,54 @@
+import { subDays } from "date-fns/subDays";
+
+import { getInstant, getLocalDate, getWeekStart } from "@shared/lib/local-time";
+import type { LeaseRecords } from "@shared/records/collections";
+import { CHANNELS, type Message } from "@shared/records/message";
+import {
+  CHECK_IN_HISTORY_DAY_COUNT,
+  compareMessages,
+  hasCancellationNotice,
+  MESSAGE_COUNT_PER_CHANNEL,
+} from "@shared/rules/working-set";
+
+function trimMessages(messages: Message[]): Message[] {
+  return CHANNELS.flatMap((channel) =>
+    messages
+      .filter((message) => message.channel === channel)
+      .sort((first, second) => compareMessages(second, first))
+      .filter(
+        (message, index) =>
+          index < MESSAGE_COUNT_PER_CHANNEL || message.reporterIds.length > 0,
+      ),
+  );
+}
+
+/** Drops the history that a snapshot taken at `now` would omit, so the cache does not grow with use. */
+export function trimToWorkingSet(
+  records: LeaseRecords,
+  now: Date,
+): LeaseRecords {
+  const [lease] = records.leases;
+  if (!lease) return records;
+  const checkInCutoff = subDays(now, CHECK_IN_HISTORY_DAY_COUNT).toISOString();
+  const monday = getWeekStart(getLocalDate(now, lease.timeZone));
+  const seasonStartsAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
+
+  return {
+    ...records,
+    checkIns: records.checkIns.filter(
+      (checkIn) => checkIn.outAt === null || checkIn.outAt >= checkInCutoff,
+    ),
+    reservations: records.reservations.filter(
+      (reservation) =>
+        reservation.date >= monday || hasCancellationNotice(reservation),
+    ),
+    messages: trimMessages(records.messages),
+    tasks: records.tasks.filter(
+      (task) => task.completedAt === null || task.completedAt >= seasonStartsAt,
+    ),
+    harvests: records.harvests.filter(
+      (harvest) =>
+        harvest.date >= lease.seasonStart || harvest.reviewStatus === "flagged",
+    ),
+  };
+}
