@@ -1,0 +1,28 @@
+import { accountScreens } from "@/screens/account/routes";
+import { leaseHomeScreens } from "@/screens/lease-home/routes";
+import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
+import { memberScreens } from "@/screens/members/routes";
+import { safetyScreens } from "@/screens/safety/routes";
+import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
+import { whosInScreens } from "@/screens/whos-in/routes";
+
+/** Registered in every tab's stack, so they open under the tab bar, and in the root stack, so `fullScreens` can open them. */
+export const browseScreens = (
+  <>
+    {whosInScreens}
+    {mapBrowseScreens}
+    {standBrowseScreens}
+    {leaseHomeScreens}
+    {memberScreens}
+  </>
+);
+
+/** Registered only in the root stack, so they cover the tab bar. */
+export const fullScreens = (
+  <>
+    {safetyScreens}
+    {mapFullScreens}
+    {standFullScreens}
+    {accountScreens}
+  </>
+);

@@ -1,0 +1,47 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationProp,
+  type NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+import type { AccountRoutes } from "@/screens/account/routes";
+import type { AuthRoutes } from "@/screens/auth/routes";
+import type { LeaseHomeRoutes } from "@/screens/lease-home/routes";
+import type { LeasePickerRoutes } from "@/screens/lease-picker/routes";
+import type { MapRoutes } from "@/screens/map/routes";
+import type { MemberRoutes } from "@/screens/members/routes";
+import type { SafetyRoutes } from "@/screens/safety/routes";
+import type { StandRoutes } from "@/screens/stands/routes";
+import type { WhosInRoutes } from "@/screens/whos-in/routes";
+
+export type TabRoutes = Record<"WhosInTab" | "MapTab" | "LeaseTab", undefined>;
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+} & AccountRoutes &
+  AuthRoutes &
+  LeaseHomeRoutes &
+  LeasePickerRoutes &
+  MapRoutes &
+  MemberRoutes &
+  SafetyRoutes &
+  StandRoutes &
+  WhosInRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+/** Each screen renders its own header. */
+export const STACK_OPTIONS = { headerShown: false };
+
+export function useStackNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

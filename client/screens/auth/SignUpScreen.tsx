@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { FormContent } from "@/components/form/FormContent";
+import { TextField } from "@/components/form/TextField";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { useServices } from "@/hooks/use-services";
+import { createRequestSubmitHandler } from "@/lib/request-form";
+import type { ScreenProps } from "@/navigation/stack";
+import { signUpRequestSchema } from "@shared/api/auth";
+
+import { EMAIL_INPUT_OPTIONS } from "./input-options";
+
+export function SignUpScreen({
+  navigation,
+}: ScreenProps<"SignUp">): ReactElement {
+  const { requestSession } = useServices();
+  const form = useForm({
+    resolver: zodResolver(signUpRequestSchema),
+    defaultValues: { displayName: "", email: "", password: "" },
+  });
+  const handleSubmit = createRequestSubmitHandler(form, (values) =>
+    requestSession("/auth/sign-up", values),
+  );
+
+  return (
+    <ScreenLayout
+      title="Create an account"
+      subtitle="Free for members and guests"
+      onBack={navigation.goBack}
+    >
+      <FormContent
+        control={form.control}
+        submitLabel="Sign up"
+        onSubmit={handleSubmit}
+      >
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          hint="The name they know you by at camp."
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus("email")}
+        />
+        <TextField
+          {...EMAIL_INPUT_OPTIONS}
+          control={form.control}
+          name="email"
+          label="E-mail"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <TextField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint="At least 8 characters."
+          isPassword
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={handleSubmit}
+        />
+      </FormContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { useLeaseView } from "@/hooks/use-lease";
+import { useStackNavigation } from "@/navigation/stack";
+
+interface LeaseScreenLayoutProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen inside a lease: its name, the back button and the Emergency button. */
+export function LeaseScreenLayout({
+  title,
+  children,
+}: LeaseScreenLayoutProps): ReactElement {
+  const navigation = useStackNavigation();
+  const route = useRoute();
+  const isFirstScreen = useNavigationState(
+    (state) => state.routes[0]?.key === route.key,
+  );
+  const leaseName = useLeaseView((view) => view.lease.name);
+
+  return (
+    <ScreenLayout
+      title={title}
+      subtitle={leaseName}
+      onBack={isFirstScreen ? undefined : navigation.goBack}
+      action={{
+        icon: "medkit",
+        label: "Emergency",
+        onPress: () => navigation.navigate("Emergency"),
+      }}
+    >
+      {children}
+    </ScreenLayout>
+  );
+}

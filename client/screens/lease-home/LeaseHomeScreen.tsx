@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+
+import { GroupLabel } from "@/components/GroupLabel";
+import { HeroCard } from "@/components/HeroCard";
+import { IconTile } from "@/components/IconTile";
+import { RowGroup } from "@/components/RowGroup";
+import { ScrollContent } from "@/components/ScrollContent";
+import { ROLE_BADGES } from "@/constants/roles";
+import { STATE_NAMES } from "@/constants/states";
+import {
+  useIsManager,
+  useLease,
+  useOwnMembership,
+  useRecords,
+} from "@/hooks/use-lease";
+import { useServices } from "@/hooks/use-services";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MenuRow } from "@/screens/common/MenuRow";
+
+export function LeaseHomeScreen({
+  navigation,
+}: ScreenProps<"LeaseHome">): ReactElement {
+  const { updateAccount } = useServices();
+  const lease = useLease();
+  const membership = useOwnMembership();
+  const isManager = useIsManager();
+  const memberCount = useRecords("memberships").filter(
+    ({ status }) => status === "active",
+  ).length;
+
+  return (
+    <LeaseScreenLayout title="Lease">
+      <ScrollContent>
+        <HeroCard
+          label={`${lease.season} season`}
+          title={lease.name}
+          subtitle={`${STATE_NAMES[lease.state] ?? lease.state} · ${ROLE_BADGES[membership.role].label}`}
+          leading={
+            <IconTile icon={{ material: "pine-tree" }} size="large" isInverse />
+          }
+        />
+
+        <GroupLabel title="Hunting" />
+        <RowGroup>
+          <MenuRow
+            icon="clipboard"
+            title="Sign-in log"
+            summary="Past check-ins by day"
+            onPress={() => navigation.navigate("CheckInLog")}
+          />
+        </RowGroup>
+
+        <GroupLabel title="Club" />
+        <RowGroup>
+          <MenuRow
+            icon="people"
+            tone="info"
+            title="Members"
+            summary={`${memberCount} on the lease`}
+            onPress={() => navigation.navigate("Members")}
+          />
+          {isManager && (
+            <MenuRow
+              icon="key"
+              tone="info"
+              title="Invite codes"
+              summary="Bring in a member or a guest"
+              onPress={() => navigation.navigate("Invites")}
+            />
+          )}
+        </RowGroup>
+
+        <GroupLabel title="You" />
+        <RowGroup>
+          <MenuRow
+            icon="person"
+            tone="neutral"
+            title="Account"
+            summary={
+              membership.phone
+                ? membership.displayName
+                : "Add your phone so camp can reach you"
+            }
+            onPress={() => navigation.navigate("Account")}
+          />
+          <MenuRow
+            icon="notifications"
+            tone="neutral"
+            title="Reminders"
+            summary="Test your check-out reminder"
+            onPress={() => navigation.navigate("Reminders")}
+          />
+          <MenuRow
+            icon="cloud-upload"
+            tone="neutral"
+            title="Sync"
+            onPress={() => navigation.navigate("Sync")}
+          />
+          <MenuRow
+            icon="swap-horizontal"
+            tone="neutral"
+            title="Switch lease"
+            summary="Open, join or create another"
+            onPress={() => updateAccount({ activeLeaseId: null })}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </LeaseScreenLayout>
+  );
+}

@@ -1,0 +1,3 @@
+export type MemberRoutes = { Members: undefined; Invites: undefined };
+
+export const memberScreens = <></>;

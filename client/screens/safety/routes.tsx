@@ -1,0 +1,7 @@
+export type SafetyRoutes = {
+  Emergency: undefined;
+  Sync: undefined;
+  Reminders: undefined;
+};
+
+export const safetyScreens = <></>;

@@ -1,0 +1,13 @@
+import { Stack } from "@/navigation/stack";
+
+import { WhosInScreen } from "./WhosInScreen";
+
+export type WhosInRoutes = {
+  WhosIn: undefined;
+  Hunter: { checkInId: string };
+  CheckInLog: undefined;
+};
+
+export const whosInScreens = (
+  <Stack.Screen name="WhosIn" component={WhosInScreen} />
+);
