@@ -1,0 +1,70 @@
+import { createServer as createHttpServer, type Server } from "node:http";
+import path from "node:path";
+
+import type { Logger } from "pino";
+
+import { HEARTBEAT_INTERVAL_MS } from "@shared/api/sync";
+
+import type { ServerContext } from "./context";
+import { createApp } from "./create-app";
+import { connectDatabase, migrateDatabase } from "./db/database";
+import { drainConnections } from "./lib/drain-connections";
+import { LeaseHub } from "./realtime/lease-hub";
+import { attachSocketServer } from "./realtime/socket-server";
+
+// Resolves from both server/ and the bundle in dist/.
+const MIGRATIONS_DIRECTORY = path.join(__dirname, "../migrations");
+
+export interface ServerOptions {
+  databaseUrl: string;
+  mediaDirectory: string;
+  logger: Logger;
+  getNow?: () => Date;
+  /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
+  trustProxyHopCount?: number;
+  heartbeatIntervalMs?: number;
+}
+
+export interface ApiServer {
+  httpServer: Server;
+  /** Finishes the requests in progress, then closes every socket and database connection. */
+  close: () => Promise<void>;
+}
+
+/** Migrates the database and returns a server that is not yet listening. */
+export async function createServer({
+  databaseUrl,
+  mediaDirectory,
+  logger,
+  getNow = () => new Date(),
+  trustProxyHopCount = 0,
+  heartbeatIntervalMs = HEARTBEAT_INTERVAL_MS,
+}: ServerOptions): Promise<ApiServer> {
+  await migrateDatabase(databaseUrl, MIGRATIONS_DIRECTORY);
+  const database = connectDatabase(databaseUrl, logger);
+  const hub = new LeaseHub({ databaseUrl, database, logger, getNow });
+  await hub.start(heartbeatIntervalMs);
+
+  const context: ServerContext = {
+    database,
+    hub,
+    logger,
+    mediaDirectory,
+    getNow,
+  };
+  // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
+  const httpServer = createHttpServer(
+    { keepAliveTimeout: 65_000 },
+    createApp(context, trustProxyHopCount),
+  );
+  const socketServer = attachSocketServer(httpServer, context);
+
+  return {
+    httpServer,
+    async close() {
+      await drainConnections(httpServer, socketServer);
+      await hub.close();
+      await database.$client.end();
+    },
+  };
+}

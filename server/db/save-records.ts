@@ -1,0 +1,97 @@
+import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
+
+import { COLLECTION_NAMES, type RecordSet } from "@shared/records/collections";
+
+import type { Executor } from "./database";
+import { RECORD_TABLES, type ScopedCollectionName } from "./record-tables";
+import { leases } from "./schema/leases";
+import { memberships } from "./schema/memberships";
+import { defineStatement } from "./transaction";
+
+const IMMUTABLE_COLUMN_NAMES = ["id", "leaseId", "createdVersion"];
+
+const nextAccessVersion = sql`case
+  when (${memberships.role}, ${memberships.status}) = (excluded.role, excluded.status)
+  then ${memberships.accessVersion} else excluded.version end`;
+
+/** Reads rows of `table` from one JSON parameter, so that one statement serves any row count. */
+function buildRowSource(table: PgTable): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table)).map(
+    ([name, column]) =>
+      sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${sql.placeholder("rows")}) as (${sql.join(columnDefinitions, sql`, `)})`;
+}
+
+function buildConflictUpdate(table: PgTable): Record<string, PgColumn | SQL> {
+  const update = Object.fromEntries(
+    Object.entries(getTableColumns(alias(table, "excluded"))).filter(
+      ([name]) => !IMMUTABLE_COLUMN_NAMES.includes(name),
+    ),
+  );
+  return table === memberships
+    ? { ...update, accessVersion: nextAccessVersion }
+    : update;
+}
+
+const upserts = COLLECTION_NAMES.filter((name) => name !== "leases").map(
+  (name: ScopedCollectionName) => {
+    const { leaseId, id } = RECORD_TABLES[name];
+    const table: PgTable = RECORD_TABLES[name];
+    const getStatement = defineStatement((executor) =>
+      executor
+        .insert(table)
+        .select(buildRowSource(table))
+        .onConflictDoUpdate({
+          target: [leaseId, id],
+          set: buildConflictUpdate(table),
+        })
+        .prepare(`upsert_${name}`),
+    );
+    return { name, getStatement };
+  },
+);
+
+const getVersionStatement = defineStatement((executor) =>
+  executor
+    .update(leases)
+    .set({ latestVersion: sql`${sql.placeholder("version")}` })
+    .where(eq(leases.id, sql.placeholder("leaseId")))
+    .prepare("update_latest_version"),
+);
+
+/**
+ * Stores `records` as `version` of a locked lease. Collections are written in foreign-key order and
+ * rows in array order, so a row that releases a unique key must precede the row that takes it.
+ */
+export async function saveRecords(
+  transaction: Executor,
+  leaseId: string,
+  version: number,
+  records: RecordSet,
+): Promise<void> {
+  await getVersionStatement(transaction).execute({ leaseId, version });
+  const lease = records.leases?.[0];
+  if (lease)
+    await transaction
+      .update(leases)
+      .set({ ...lease, version })
+      .where(eq(leases.id, leaseId));
+
+  // A table ignores the fields for which it has no column.
+  const serverFields = {
+    leaseId,
+    version,
+    createdVersion: version,
+    accessVersion: version,
+  };
+  for (const { name, getStatement } of upserts) {
+    const rows = records[name]?.map((record) => ({
+      ...record,
+      ...serverFields,
+    }));
+    if (rows?.length)
+      await getStatement(transaction).execute({ rows: JSON.stringify(rows) });
+  }
+}

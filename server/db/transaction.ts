@@ -1,0 +1,57 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { drizzle } from "drizzle-orm/node-postgres";
+import type { PgTransactionConfig } from "drizzle-orm/pg-core";
+import type { PoolClient } from "pg";
+
+import type { Database, Executor } from "./database";
+
+const executorsByClient = new WeakMap<PoolClient, Executor>();
+
+/**
+ * Use this instead of `database.transaction`. A prepared statement runs on the executor that
+ * prepared it, so one prepared on the pool would survive a rollback. Here each connection keeps
+ * one executor, and with it the statements of `defineStatement`.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Executor) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  const executor =
+    executorsByClient.get(client) ?? drizzle(client, { casing: "snake_case" });
+  executorsByClient.set(client, executor);
+  try {
+    const result = await executor.transaction(() => callback(executor), config);
+    client.release();
+    return result;
+  } catch (error) {
+    // After a failed query the ROLLBACK may have failed too, so the connection is discarded.
+    client.release(error instanceof DrizzleQueryError);
+    throw error;
+  }
+}
+
+/** Every query in `callback` sees the database as of one instant. */
+export function runReadTransaction<Result>(
+  database: Database,
+  callback: (transaction: Executor) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, callback, {
+    isolationLevel: "repeatable read",
+    accessMode: "read only",
+  });
+}
+
+/** Returns a getter that calls `prepareStatement` once for each executor. For the check-in path only. */
+export function defineStatement<Statement>(
+  prepareStatement: (executor: Executor) => Statement,
+): (executor: Executor) => Statement {
+  const statementsByExecutor = new WeakMap<Executor, Statement>();
+  return (executor) => {
+    const statement =
+      statementsByExecutor.get(executor) ?? prepareStatement(executor);
+    statementsByExecutor.set(executor, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,88 @@
+import { createHash, randomBytes } from "node:crypto";
+
+import { millisecondsInDay } from "date-fns/constants";
+import { eq, sql, type SQL } from "drizzle-orm";
+
+import type { ServerContext } from "@server/context";
+import { sessions } from "@server/db/schema/accounts";
+import { defineStatement } from "@server/db/transaction";
+import { ApiError } from "@server/lib/api-error";
+
+const SESSION_IDLE_TIMEOUT_MS = 400 * millisecondsInDay;
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+const getSessionStatement = defineStatement((executor) =>
+  executor
+    .select({
+      id: sessions.id,
+      userId: sessions.userId,
+      lastUsedAt: sessions.lastUsedAt,
+    })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("select_session"),
+);
+
+function hashToken(token: string): string {
+  return createHash("sha256").update(token).digest("base64url");
+}
+
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, "unauthenticated", "Sign in again to continue.");
+}
+
+/** Returns the new session's bearer token. Only its hash is stored. */
+export async function createSession(
+  { database, getNow }: Pick<ServerContext, "database" | "getNow">,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await database
+    .insert(sessions)
+    .values({
+      userId,
+      tokenHash: hashToken(token),
+      lastUsedAt: getNow().toISOString(),
+    });
+  return token;
+}
+
+/** Returns the session of an `Authorization` header, or throws a 401. */
+export async function authenticateSession(
+  { database, getNow }: ServerContext,
+  authorization = "",
+): Promise<Session> {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  if (!token) throw createUnauthenticatedError();
+  const [session] = await getSessionStatement(database).execute({
+    tokenHash: hashToken(token),
+  });
+  if (!session) throw createUnauthenticatedError();
+
+  const now = getNow();
+  const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleMs > SESSION_IDLE_TIMEOUT_MS) throw createUnauthenticatedError();
+  // Renewing once a day keeps a write off every other request.
+  if (idleMs > millisecondsInDay)
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: now.toISOString() })
+      .where(eq(sessions.id, session.id));
+  return { id: session.id, userId: session.userId };
+}
+
+/** Deletes the sessions that match `condition` and closes their sockets on every instance. */
+export async function revokeSessions(
+  { database, hub }: ServerContext,
+  condition: SQL,
+): Promise<void> {
+  const revokedSessions = await database
+    .delete(sessions)
+    .where(condition)
+    .returning({ id: sessions.id });
+  for (const { id } of revokedSessions) await hub.publishRevocation(id);
+}

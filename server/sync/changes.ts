@@ -1,0 +1,106 @@
+import { eq, gt } from "drizzle-orm";
+
+import type { ServerContext } from "@server/context";
+import type { Executor } from "@server/db/database";
+import { getRecordColumns, RECORD_TABLES } from "@server/db/record-tables";
+import { leases } from "@server/db/schema/leases";
+import { selectRecords } from "@server/db/select-records";
+import { runReadTransaction } from "@server/db/transaction";
+import {
+  createLeaseNotFoundError,
+  requireMember,
+  type LeaseAccess,
+} from "@server/services/lease-access";
+import type { ChangesResponse } from "@shared/api/sync";
+import { COLLECTION_NAMES, type RecordSet } from "@shared/records/collections";
+import { getVisibleChanges } from "@shared/rules/visibility";
+
+import { loadWorkingSet } from "./working-set";
+
+/** A phone that is further behind gets a snapshot, which omits the history that it would discard. */
+const MAX_CATCH_UP_VERSION_COUNT = 1000;
+
+/** The records that changed after `sinceVersion`, as of `version`, before visibility is applied. */
+export interface LeaseChanges {
+  sinceVersion: number;
+  version: number;
+  records: RecordSet;
+}
+
+/** `transaction` must be a read transaction, so that the records match the version. */
+export async function loadLeaseChanges(
+  transaction: Executor,
+  leaseId: string,
+  sinceVersion: number,
+): Promise<LeaseChanges> {
+  const [row] = await transaction
+    .select({
+      lease: getRecordColumns(leases),
+      version: leases.version,
+      latestVersion: leases.latestVersion,
+    })
+    .from(leases)
+    .where(eq(leases.id, leaseId));
+  if (!row) throw createLeaseNotFoundError();
+  const { lease, latestVersion } = row;
+  if (latestVersion <= sinceVersion)
+    return { sinceVersion, version: latestVersion, records: {} };
+
+  const records: RecordSet = {
+    leases: row.version > sinceVersion ? [lease] : [],
+  };
+  for (const name of COLLECTION_NAMES) {
+    if (name === "leases") continue;
+    const isChanged = gt(RECORD_TABLES[name].version, sinceVersion);
+    Object.assign(records, {
+      [name]: await selectRecords({ transaction, lease }, name, isChanged),
+    });
+  }
+  return { sinceVersion, version: latestVersion, records };
+}
+
+/** A new role changes which old records are visible. A phone is ahead after a backup is restored. */
+function canCatchUp(
+  { accessVersion, latestVersion }: LeaseAccess,
+  sinceVersion: number,
+): boolean {
+  return (
+    sinceVersion >= accessVersion &&
+    sinceVersion <= latestVersion &&
+    latestVersion - sinceVersion <= MAX_CATCH_UP_VERSION_COUNT
+  );
+}
+
+/** Returns what changed for the user after `sinceVersion`, or a snapshot where that would not suffice. */
+export function getChanges(
+  { database, getNow }: ServerContext,
+  leaseId: string,
+  userId: string,
+  sinceVersion: number | undefined,
+): Promise<ChangesResponse> {
+  return runReadTransaction(database, async (transaction) => {
+    const access = await requireMember(transaction, leaseId, userId);
+    const { lease, viewer, latestVersion: version } = access;
+    const now = getNow();
+
+    if (sinceVersion !== undefined && canCatchUp(access, sinceVersion)) {
+      const { records } = await loadLeaseChanges(
+        transaction,
+        leaseId,
+        sinceVersion,
+      );
+      return {
+        version,
+        isSnapshot: false,
+        ...getVisibleChanges(records, viewer, now.toISOString()),
+      };
+    }
+    const workingSet = await loadWorkingSet(transaction, lease, now);
+    const { records } = getVisibleChanges(
+      workingSet,
+      viewer,
+      now.toISOString(),
+    );
+    return { version, isSnapshot: true, records, removedIds: {} };
+  });
+}

@@ -1,0 +1,48 @@
+import { and, eq, sql } from "drizzle-orm";
+
+import { getRecordColumns } from "@server/db/record-tables";
+import { stands } from "@server/db/schema/stands";
+import { selectRecords, selectRecordsByIds } from "@server/db/select-records";
+import { defineStatement } from "@server/db/transaction";
+import type { Property } from "@shared/records/lease";
+import type { Stand } from "@shared/records/stand";
+
+import { hasMutation, listTargetIds, type BatchScope } from "./batch-scope";
+
+const getStandsStatement = defineStatement((executor) =>
+  executor
+    .select(getRecordColumns(stands))
+    .from(stands)
+    .where(
+      and(
+        eq(stands.leaseId, sql.placeholder("leaseId")),
+        sql`${stands.id} = any(${sql.placeholder("ids")})`,
+      ),
+    )
+    .prepare("select_stands"),
+);
+
+export function loadProperties(scope: BatchScope): Promise<Property[]> {
+  const referencedIds = scope.mutations.flatMap(({ payload }) =>
+    "propertyId" in payload && payload.propertyId ? [payload.propertyId] : [],
+  );
+  return selectRecordsByIds(scope, "properties", [
+    ...listTargetIds(scope, "property"),
+    ...referencedIds,
+  ]);
+}
+
+export async function loadStands(scope: BatchScope): Promise<Stand[]> {
+  // The stand limit counts them all.
+  if (hasMutation(scope, "stand.create")) return selectRecords(scope, "stands");
+
+  const referencedIds = scope.mutations.flatMap(({ payload }) =>
+    "standId" in payload && payload.standId ? [payload.standId] : [],
+  );
+  const ids = [...listTargetIds(scope, "stand"), ...referencedIds];
+  if (ids.length === 0) return [];
+  return getStandsStatement(scope.transaction).execute({
+    leaseId: scope.lease.id,
+    ids,
+  });
+}

@@ -1,0 +1,114 @@
+import { subHours } from "date-fns/subHours";
+import { and, desc, eq, gte, isNull, ne, not, or } from "drizzle-orm";
+
+import { RECORD_TABLES } from "@server/db/record-tables";
+import type { Executor } from "@server/db/database";
+import { selectRecords, type LeaseScope } from "@server/db/select-records";
+import { getInstant, getLocalDate, getWeekStart } from "@shared/lib/local-time";
+import { mergeRecords } from "@shared/lib/record-merge";
+import type { LeaseRecords } from "@shared/records/collections";
+import type { Lease } from "@shared/records/lease";
+import { CHANNELS, type Message } from "@shared/records/message";
+
+const CHECK_IN_HISTORY_HOURS = 14 * 24;
+const MESSAGE_COUNT_PER_CHANNEL = 200;
+
+const {
+  checkIns,
+  documents,
+  harvests,
+  messages,
+  reservations,
+  tasks,
+  workWeekends,
+} = RECORD_TABLES;
+
+async function loadRecentAndReportedMessages(
+  scope: LeaseScope,
+): Promise<Message[]> {
+  let records = {
+    messages: await selectRecords(
+      scope,
+      "messages",
+      and(not(messages.isDeleted), ne(messages.reporterIds, [])),
+    ),
+  };
+  for (const channel of CHANNELS) {
+    const recentMessages = await selectRecords(
+      scope,
+      "messages",
+      and(not(messages.isDeleted), eq(messages.channel, channel)),
+      {
+        orderBy: [messages.receivedAt, messages.sentAt, messages.id].map(desc),
+        limit: MESSAGE_COUNT_PER_CHANNEL,
+      },
+    );
+    records = mergeRecords(records, { messages: recentMessages });
+  }
+  return records.messages;
+}
+
+/** Loads what a phone keeps offline: recent records, those that still need an answer, and the small collections. */
+export async function loadWorkingSet(
+  transaction: Executor,
+  lease: Lease,
+  now: Date,
+): Promise<LeaseRecords> {
+  const scope = { transaction, lease };
+  const monday = getWeekStart(getLocalDate(now, lease.timeZone));
+  const seasonStartAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
+  const checkInCutoff = subHours(now, CHECK_IN_HISTORY_HOURS).toISOString();
+
+  const isCurrentReservation = or(
+    gte(reservations.date, monday),
+    and(
+      ne(reservations.cancellationReason, "holder"),
+      not(reservations.isCancellationDismissed),
+    ),
+  );
+  const isCurrentCheckIn = or(
+    isNull(checkIns.outAt),
+    gte(checkIns.outAt, checkInCutoff),
+  );
+  const isCurrentTask = and(
+    not(tasks.isDeleted),
+    or(isNull(tasks.completedAt), gte(tasks.completedAt, seasonStartAt)),
+  );
+  const isCurrentHarvest = and(
+    not(harvests.isDeleted),
+    or(
+      gte(harvests.date, lease.seasonStart),
+      eq(harvests.reviewStatus, "flagged"),
+    ),
+  );
+
+  return {
+    leases: [lease],
+    memberships: await selectRecords(scope, "memberships"),
+    invites: await selectRecords(scope, "invites"),
+    properties: await selectRecords(scope, "properties"),
+    stands: await selectRecords(scope, "stands"),
+    reservations: await selectRecords(
+      scope,
+      "reservations",
+      isCurrentReservation,
+    ),
+    checkIns: await selectRecords(scope, "checkIns", isCurrentCheckIn),
+    tasks: await selectRecords(scope, "tasks", isCurrentTask),
+    workWeekends: await selectRecords(
+      scope,
+      "workWeekends",
+      not(workWeekends.isDeleted),
+    ),
+    messages: await loadRecentAndReportedMessages(scope),
+    harvestRules: await selectRecords(scope, "harvestRules"),
+    harvests: await selectRecords(scope, "harvests", isCurrentHarvest),
+    dues: await selectRecords(scope, "dues"),
+    payments: await selectRecords(scope, "payments"),
+    documents: await selectRecords(
+      scope,
+      "documents",
+      not(documents.isDeleted),
+    ),
+  };
+}
