@@ -1,0 +1,26 @@
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from "./accounts";
+import { seedCheckIns } from "./check-ins";
+import type { Demo } from "./demo";
+import { createDemoApi } from "./demo-api";
+import { seedLeases } from "./leases";
+import { seedStands } from "./stands";
+
+export async function isDemoSeeded(apiUrl: string): Promise<boolean> {
+  const response = await fetch(`${apiUrl}/auth/sign-in`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify({
+      email: DEMO_ACCOUNTS.owner.email,
+      password: DEMO_PASSWORD,
+    }),
+  });
+  return response.ok;
+}
+
+/** Fills an empty database through the HTTP API, so that the data obeys every rule. */
+export async function seedDemo(apiUrl: string): Promise<Demo> {
+  const demo = await seedLeases(createDemoApi(apiUrl));
+  await seedStands(demo);
+  await seedCheckIns(demo);
+  return demo;
+}

@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { v4 as createUuid } from "uuid";
+
+import { systemClock } from "@/adapters/clock";
+import { registerApp } from "@/register-app";
+import { createServices } from "@/services/create-services";
+
+import { DEV_API_PORT } from "../api-port";
+import { previewLifecycle } from "./lifecycle";
+import { previewLocation } from "./location";
+import { createPreviewNotifications } from "./notifications";
+import { PreviewDatePicker } from "./PreviewDatePicker";
+import { previewSharing } from "./sharing";
+import { openPreviewSocket } from "./socket";
+import { previewTokenStorage } from "./token-storage";
+
+// Screenshots and end-to-end tests run their own API and pass its port in the query string.
+const apiPort =
+  new URLSearchParams(window.location.search).get("apiPort") ?? DEV_API_PORT;
+
+registerApp(
+  createServices({
+    apiUrl: `http://${window.location.hostname}:${apiPort}`,
+    httpAdapter: "xhr",
+    openSocket: openPreviewSocket,
+    storage: AsyncStorage,
+    tokenStorage: previewTokenStorage,
+    clock: systemClock,
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    createId: () => createUuid(),
+    lifecycle: previewLifecycle,
+    notifications: createPreviewNotifications(),
+    location: previewLocation,
+    sharing: previewSharing,
+    DatePicker: PreviewDatePicker,
+  }),
+);
