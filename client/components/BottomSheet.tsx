@@ -48,7 +48,7 @@ export function BottomSheet({
       <View
         style={[
           styles.container,
-          { paddingTop: safeAreaInsets.top + SPACE.xxl },
+          { paddingTop: safeAreaInsets.top + SPACE.sm },
         ]}
       >
         <Animated.View

@@ -21,7 +21,7 @@ export function BrandGradient({
           preserveAspectRatio="none"
         >
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <LinearGradient id={gradientId} x1="0" y1="0.2" x2="1" y2="0.8">
               <Stop offset="0" stopColor={BRAND_COLORS.gradientStart} />
               <Stop offset="0.55" stopColor={BRAND_COLORS.gradientMiddle} />
               <Stop offset="1" stopColor={BRAND_COLORS.gradientEnd} />

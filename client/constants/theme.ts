@@ -84,6 +84,12 @@ export const BRAND_COLORS = {
   danger: "#DC2626",
 } as const;
 
+export const MAP_COLORS = {
+  background: "#2C3A2B",
+  label: "rgba(15, 23, 42, 0.88)",
+  boundaryFill: "rgba(255, 255, 255, 0.07)",
+} as const;
+
 export const ILLUSTRATION_COLORS = {
   leaf: "#4ADE80",
   grass: "#22A355",

@@ -10,7 +10,7 @@ const { bark, blaze, ink, paper, paperShade, pine, steel, straw, timber } =
 export function WoodsScene(): ReactElement {
   return (
     <G>
-      <Circle cx={143} cy={42} r={13} fill={blaze} />
+      <Circle cx={150} cy={40} r={11} fill={blaze} />
       <Pine x={58} y={121} scale={1.15} />
       <Path
         d="M92 70 82 126M118 70l10 56M89 86l35 20M121 86l-35 20"
