@@ -5,15 +5,25 @@ const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/client/$1",
   "^@server/(.*)$": "<rootDir>/server/$1",
   "^@shared/(.*)$": "<rootDir>/shared/$1",
-  // The phone presets otherwise resolve a build of axios that has no HTTP adapter.
+  // The phone presets otherwise resolve browser builds of these, which do not run on Node.
   "^axios$": require.resolve("axios"),
+  "^uuid$": require.resolve("uuid"),
+  "^ws$": require.resolve("ws"),
 };
 
 function createPhoneProject(platform) {
+  // The preset's caller plus the React Compiler, so that tests run the code that phones run.
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    platform,
+    supportsReactCompiler: true,
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
     setupFilesAfterEnv: ["<rootDir>/test/fixtures/phone-setup.ts"],
     moduleNameMapper,
   };
