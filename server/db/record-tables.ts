@@ -42,6 +42,7 @@ const SERVER_COLUMN_NAMES = [
   "createdVersion",
   "accessVersion",
   "latestVersion",
+  "workingSetVersion",
   "deletedAt",
 ] as const;
 

@@ -76,7 +76,12 @@ export async function saveRecords(
   if (lease)
     await transaction
       .update(leases)
-      .set({ ...lease, version })
+      .set({
+        ...lease,
+        version,
+        workingSetVersion: sql`case when ${leases.seasonStart} > ${lease.seasonStart}
+          then ${version} else ${leases.workingSetVersion} end`,
+      })
       .where(eq(leases.id, leaseId));
 
   // A table ignores the fields for which it has no column.

@@ -18,7 +18,7 @@ import {
 /** Sends each subscriber what they may see. Consecutive subscribers who see the same share one frame. */
 export function broadcastChanges(
   subscribers: Iterable<Subscriber>,
-  { sinceVersion, version, records }: LeaseChanges,
+  { sinceVersion, version, records, isWorkingSetExtended }: LeaseChanges,
   now: Instant,
 ): void {
   // Several versions in one frame can hide a role that changed and changed back.
@@ -35,12 +35,11 @@ export function broadcastChanges(
       closeSocket(subscriber.socket, createMembershipRemovedError());
       continue;
     }
-    if (
-      membership &&
-      (membership.role !== subscriber.role || hasSeveralVersions)
-    ) {
-      // The phone sees that it is behind and fetches the snapshot for its new role.
-      subscriber.role = membership.role;
+    const mayHaveNewRole =
+      membership && (membership.role !== subscriber.role || hasSeveralVersions);
+    if (membership) subscriber.role = membership.role;
+    if (mayHaveNewRole || isWorkingSetExtended) {
+      // The phone sees that it is behind, asks for changes and gets a snapshot.
       sendHeartbeat(subscriber, version);
       continue;
     }

@@ -87,17 +87,19 @@ export class LeaseChannel {
           this.listSubscribers(),
         );
       if (changes.sinceVersion === this.version) this.sendChanges(changes);
-      else await this.sendStoredChanges(changes.version);
+      else if (changes.version > this.version) await this.sendStoredChanges();
     });
   }
 
   advanceToVersion(version: number): Promise<void> {
-    return this.mutex.runExclusive(() => this.sendStoredChanges(version));
+    return this.mutex.runExclusive(async () => {
+      if (version > this.version) await this.sendStoredChanges();
+    });
   }
 
   sendHeartbeats(latestVersion: number): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.sendStoredChanges(latestVersion);
+      if (latestVersion !== this.version) await this.sendStoredChanges();
       for (const subscriber of this.listSubscribers())
         sendHeartbeat(
           subscriber,
@@ -106,14 +108,16 @@ export class LeaseChannel {
     });
   }
 
-  private async sendStoredChanges(version: number): Promise<void> {
-    if (version <= this.version) return;
+  private async sendStoredChanges(): Promise<void> {
     const changes = await runReadTransaction(
       this.context.database,
       (transaction) =>
         loadLeaseChanges(transaction, this.leaseId, this.version),
     );
-    this.sendChanges(changes);
+    // A restored backup moves the version back. The phones reconnect and fetch a snapshot.
+    if (changes.version < this.version)
+      for (const { socket } of this.listSubscribers()) socket.close();
+    if (changes.version !== this.version) this.sendChanges(changes);
   }
 
   private sendChanges(changes: LeaseChanges): void {

@@ -18,6 +18,7 @@ export interface LeaseAccess {
   latestVersion: number;
   /** The version that last changed the viewer's role or status. */
   accessVersion: number;
+  workingSetVersion: number;
 }
 
 export function createLeaseNotFoundError(): ApiError {
@@ -51,6 +52,7 @@ export async function requireMember(
       viewer: { userId: memberships.userId, role: memberships.role },
       latestVersion: leases.latestVersion,
       accessVersion: memberships.accessVersion,
+      workingSetVersion: leases.workingSetVersion,
       status: memberships.status,
     })
     .from(memberships)

@@ -6,6 +6,7 @@ import { getRecordColumns } from "@server/db/record-tables";
 import { saveRecords } from "@server/db/save-records";
 import { leases } from "@server/db/schema/leases";
 import { defineStatement, runTransaction } from "@server/db/transaction";
+import type { LeaseChanges } from "@server/sync/changes";
 import type { RecordSet } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
 
@@ -47,6 +48,23 @@ export function getResultingVersion(
   return hasRecords ? latestVersion + 1 : latestVersion;
 }
 
+async function saveChanges(
+  { transaction, lease, latestVersion }: LockedLease,
+  records: RecordSet,
+): Promise<LeaseChanges | null> {
+  const version = getResultingVersion(latestVersion, records);
+  if (version === latestVersion) return null;
+
+  await saveRecords(transaction, lease.id, version, records);
+  const { seasonStart } = records.leases?.[0] ?? lease;
+  return {
+    sinceVersion: latestVersion,
+    version,
+    records,
+    isWorkingSetExtended: seasonStart < lease.seasonStart,
+  };
+}
+
 /**
  * The only way to change a lease's records. Locks the lease, saves the records that `buildWrite`
  * returns under the next version, and publishes them after the commit. `buildWrite` checks the
@@ -57,22 +75,16 @@ export async function writeLease<Result>(
   leaseId: string,
   buildWrite: (lockedLease: LockedLease) => Promise<LeaseWrite<Result>>,
 ): Promise<Result> {
-  const { result, ...changes } = await runTransaction(
-    database,
-    async (transaction) => {
-      const [row] = await getLockStatement(transaction).execute({ leaseId });
-      if (!row) throw createLeaseNotFoundError();
+  const write = await runTransaction(database, async (transaction) => {
+    const [row] = await getLockStatement(transaction).execute({ leaseId });
+    if (!row) throw createLeaseNotFoundError();
 
-      const write = await buildWrite({ transaction, ...row });
-      const version = getResultingVersion(row.latestVersion, write.records);
-      if (version > row.latestVersion)
-        await saveRecords(transaction, leaseId, version, write.records);
-      return { ...write, sinceVersion: row.latestVersion, version };
-    },
-  );
-  if (changes.version > changes.sinceVersion)
-    hub.publishChanges(leaseId, changes);
-  return result;
+    const lockedLease = { transaction, ...row };
+    const { records, result } = await buildWrite(lockedLease);
+    return { changes: await saveChanges(lockedLease, records), result };
+  });
+  if (write.changes) hub.publishChanges(leaseId, write.changes);
+  return write.result;
 }
 
 /** `writeLease` for a caller that needs no result besides the records that it saved. */

@@ -41,13 +41,11 @@ export async function createSession(
   userId: string,
 ): Promise<string> {
   const token = randomBytes(32).toString("base64url");
-  await database
-    .insert(sessions)
-    .values({
-      userId,
-      tokenHash: hashToken(token),
-      lastUsedAt: getNow().toISOString(),
-    });
+  await database.insert(sessions).values({
+    userId,
+    tokenHash: hashToken(token),
+    lastUsedAt: getNow().toISOString(),
+  });
   return token;
 }
 

@@ -25,6 +25,8 @@ export interface LeaseChanges {
   sinceVersion: number;
   version: number;
   records: RecordSet;
+  /** True if older records entered the working set, so that every phone needs a snapshot. */
+  isWorkingSetExtended: boolean;
 }
 
 /** `transaction` must be a read transaction, so that the records match the version. */
@@ -38,13 +40,18 @@ export async function loadLeaseChanges(
       lease: getRecordColumns(leases),
       version: leases.version,
       latestVersion: leases.latestVersion,
+      workingSetVersion: leases.workingSetVersion,
     })
     .from(leases)
     .where(eq(leases.id, leaseId));
   if (!row) throw createLeaseNotFoundError();
-  const { lease, latestVersion } = row;
-  if (latestVersion <= sinceVersion)
-    return { sinceVersion, version: latestVersion, records: {} };
+  const { lease, latestVersion, workingSetVersion } = row;
+  const range = {
+    sinceVersion,
+    version: latestVersion,
+    isWorkingSetExtended: workingSetVersion > sinceVersion,
+  };
+  if (latestVersion <= sinceVersion) return { ...range, records: {} };
 
   const records: RecordSet = {
     leases: row.version > sinceVersion ? [lease] : [],
@@ -56,16 +63,16 @@ export async function loadLeaseChanges(
       [name]: await selectRecords({ transaction, lease }, name, isChanged),
     });
   }
-  return { sinceVersion, version: latestVersion, records };
+  return { ...range, records };
 }
 
 /** A new role changes which old records are visible. A phone is ahead after a backup is restored. */
 function canCatchUp(
-  { accessVersion, latestVersion }: LeaseAccess,
+  { accessVersion, workingSetVersion, latestVersion }: LeaseAccess,
   sinceVersion: number,
 ): boolean {
   return (
-    sinceVersion >= accessVersion &&
+    sinceVersion >= Math.max(accessVersion, workingSetVersion) &&
     sinceVersion <= latestVersion &&
     latestVersion - sinceVersion <= MAX_CATCH_UP_VERSION_COUNT
   );

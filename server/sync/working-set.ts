@@ -9,9 +9,10 @@ import { mergeRecords } from "@shared/lib/record-merge";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
 import { CHANNELS, type Message } from "@shared/records/message";
-
-const CHECK_IN_HISTORY_HOURS = 14 * 24;
-const MESSAGE_COUNT_PER_CHANNEL = 200;
+import {
+  CHECK_IN_HISTORY_DAY_COUNT,
+  MESSAGE_COUNT_PER_CHANNEL,
+} from "@shared/rules/working-set";
 
 const {
   checkIns,
@@ -57,7 +58,10 @@ export async function loadWorkingSet(
   const scope = { transaction, lease };
   const monday = getWeekStart(getLocalDate(now, lease.timeZone));
   const seasonStartAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
-  const checkInCutoff = subHours(now, CHECK_IN_HISTORY_HOURS).toISOString();
+  const checkInCutoff = subHours(
+    now,
+    CHECK_IN_HISTORY_DAY_COUNT * 24,
+  ).toISOString();
 
   const isCurrentReservation = or(
     gte(reservations.date, monday),

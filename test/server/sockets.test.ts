@@ -196,3 +196,23 @@ test("signing out closes the session's socket", async () => {
     reason: "unauthenticated",
   });
 });
+
+test("moving the season's start back brings phones the harvests that it now covers", async () => {
+  const { lease, manager, member } = await createTestLease(server, {
+    today: "2027-08-10",
+  });
+  await sendAcceptedMutation(member, lease.id, "harvest.create", {
+    id: randomUUID(),
+    species: "hog",
+    sex: "m",
+    date: "2027-07-15",
+  });
+
+  const events = await expectEventsToMatchSnapshot(member, lease.id, () =>
+    sendAcceptedMutation(manager, lease.id, "lease.update", {
+      seasonStart: "2027-07-01",
+    }),
+  );
+
+  expect(events).toMatchObject([{ type: "heartbeat" }]);
+});

@@ -47,7 +47,7 @@ export const harvests = pgTable(
     tagNumber: text().notNull(),
     mediaId: uuid(),
     photoUrl: text(),
-    flags: text().$type<HarvestFlag>().array().notNull(),
+    flags: text().array().$type<HarvestFlag[]>().notNull(),
     reviewStatus: text().$type<Harvest["reviewStatus"]>().notNull(),
     reviewNote: text().notNull(),
     createdAt: instant().notNull(),

@@ -42,6 +42,8 @@ export const leases = pgTable("leases", {
   version: integer().notNull().default(0),
   /** The version of the newest write to any record of the lease. */
   latestVersion: integer().notNull().default(0),
+  /** The version that last moved `seasonStart` back, which adds unchanged records to the working set. */
+  workingSetVersion: integer().notNull().default(0),
   /** A deleted lease keeps this row and its removed memberships, so that phones learn to purge it. */
   deletedAt: instant(),
 });

@@ -1,0 +1,91 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  fetchBody,
+  sendAcceptedMutation,
+  type TestUser,
+} from "../fixtures/test-api";
+import type { TestServer } from "../fixtures/test-server";
+import { waitUntil } from "../fixtures/wait-until";
+
+interface StandReference {
+  id: string;
+  leaseId: string;
+}
+
+export function buildCheckIn(stand: StandReference) {
+  return {
+    clientId: randomUUID(),
+    leaseId: stand.leaseId,
+    type: "checkIn.create",
+    payload: { id: randomUUID(), standId: stand.id },
+  };
+}
+
+export function buildMessage(
+  leaseId: string,
+  text = "Hogs at the tank",
+  channel = "camp",
+) {
+  return {
+    clientId: randomUUID(),
+    leaseId,
+    type: "message.create",
+    payload: { id: randomUUID(), channel, text },
+  };
+}
+
+/** Returns the new check-in's id and the lease's version. */
+export async function createCheckIn(
+  user: TestUser,
+  stand: StandReference,
+  options?: Parameters<typeof sendAcceptedMutation>[4],
+) {
+  const id = randomUUID();
+  const { version } = await sendAcceptedMutation(
+    user,
+    stand.leaseId,
+    "checkIn.create",
+    { id, standId: stand.id },
+    options,
+  );
+  return { id, version };
+}
+
+/** Returns the first page of a resource, newest first. */
+export async function listItems(
+  user: TestUser,
+  leaseId: string,
+  resource: string,
+) {
+  const { items } = await fetchBody(
+    user,
+    "GET",
+    `/leases/${leaseId}/${resource}`,
+  );
+  return items;
+}
+
+/** Holds the lease's row lock, so that the next write stops inside its transaction. */
+export async function holdLeaseLock(server: TestServer, leaseId: string) {
+  const client = await server.database.$client.connect();
+  await client.query("begin");
+  await client.query("select 1 from leases where id = $1 for no key update", [
+    leaseId,
+  ]);
+
+  async function findBlockedPid() {
+    const [row] = await server.runSql(
+      "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    return row?.pid;
+  }
+
+  return {
+    waitForBlockedPid: () => waitUntil(findBlockedPid),
+    async releaseLock() {
+      await client.query("rollback");
+      client.release();
+    },
+  };
+}
