@@ -1,0 +1,43 @@
+import { useAdapters } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
+
+interface SharingActions {
+  callNumber(phoneNumber: string): Promise<void>;
+  textNumber(phoneNumber: string): Promise<void>;
+  copyText(text: string, successMessage: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+/** The sharing adapter for one-tap actions: a failure becomes a toast, so no action rejects. */
+export function useSharing(): SharingActions {
+  const { sharing } = useAdapters();
+  const showToast = useToast();
+
+  function showFailure(message: string): void {
+    showToast({ message, tone: "danger" });
+  }
+
+  return {
+    callNumber: (phoneNumber) =>
+      sharing
+        .callNumber(phoneNumber)
+        .catch(() =>
+          showFailure(`Couldn't start the call. Dial ${phoneNumber}.`),
+        ),
+    textNumber: (phoneNumber) =>
+      sharing
+        .composeTextMessage([phoneNumber], "")
+        .catch(() =>
+          showFailure(`Couldn't open your messages. Text ${phoneNumber}.`),
+        ),
+    copyText: (text, successMessage) =>
+      sharing.copyText(text).then(
+        () => showToast({ message: successMessage }),
+        () => showFailure("Couldn't copy that."),
+      ),
+    shareText: (text) =>
+      sharing
+        .shareText(text)
+        .catch(() => showFailure("Couldn't share that. Copy it instead.")),
+  };
+}
