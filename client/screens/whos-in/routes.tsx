@@ -6,8 +6,11 @@ export type WhosInRoutes = {
   WhosIn: undefined;
   Hunter: { checkInId: string };
   CheckInLog: undefined;
+  BackBy: { checkInId: string };
 };
 
 export const whosInScreens = (
   <Stack.Screen name="WhosIn" component={WhosInScreen} />
 );
+
+export const whosInFullScreens = <></>;
