@@ -6,6 +6,7 @@ import {
 
 import { FloatingTabBar } from "@/components/FloatingTabBar";
 import { Icon } from "@/components/Icon";
+import { useOverdueCount } from "@/screens/whos-in/use-presences";
 
 import { browseScreens } from "./lease-screens";
 import { Stack, STACK_OPTIONS, type Routes, type TabRoutes } from "./stack";
@@ -46,6 +47,7 @@ function buildTabOptions(
 }
 
 export function LeaseTabs(): ReactElement {
+  const overdueCount = useOverdueCount();
   return (
     <Tab.Navigator
       screenOptions={STACK_OPTIONS}
@@ -53,7 +55,7 @@ export function LeaseTabs(): ReactElement {
     >
       <Tab.Screen
         name="WhosInTab"
-        options={buildTabOptions("Who's In", "people")}
+        options={buildTabOptions("Who's In", "people", overdueCount)}
       >
         {() => <TabStack firstScreen="WhosIn" />}
       </Tab.Screen>

@@ -4,7 +4,7 @@ import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
 import { memberScreens } from "@/screens/members/routes";
 import { safetyScreens } from "@/screens/safety/routes";
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
-import { whosInScreens } from "@/screens/whos-in/routes";
+import { whosInFullScreens, whosInScreens } from "@/screens/whos-in/routes";
 
 /** Registered in every tab's stack, so they open under the tab bar, and in the root stack, so `fullScreens` can open them. */
 export const browseScreens = (
@@ -20,6 +20,7 @@ export const browseScreens = (
 /** Registered only in the root stack, so they cover the tab bar. */
 export const fullScreens = (
   <>
+    {whosInFullScreens}
     {safetyScreens}
     {mapFullScreens}
     {standFullScreens}
