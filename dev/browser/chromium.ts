@@ -2,7 +2,13 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import type { LaunchOptions } from "@playwright/test";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first because it opens a page with half the CPU time.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromium(): string {
   const searchPath: string = process.env.PATH ?? "";
