@@ -1,3 +1,19 @@
-export type MemberRoutes = { Members: undefined; Invites: undefined };
+import { Stack } from "@/navigation/stack";
 
-export const memberScreens = <></>;
+import { InvitesScreen } from "./InvitesScreen";
+import { MemberScreen } from "./MemberScreen";
+import { MembersScreen } from "./MembersScreen";
+
+export type MemberRoutes = {
+  Members: undefined;
+  Member: { userId: string };
+  Invites: undefined;
+};
+
+export const memberScreens = (
+  <>
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="Member" component={MemberScreen} />
+    <Stack.Screen name="Invites" component={InvitesScreen} />
+  </>
+);

@@ -3,7 +3,7 @@ import { useToast } from "@/hooks/use-toast";
 
 interface SharingActions {
   callNumber(phoneNumber: string): Promise<void>;
-  textNumber(phoneNumber: string): Promise<void>;
+  textNumber(phoneNumber: string, body?: string): Promise<void>;
   copyText(text: string, successMessage: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }
@@ -24,9 +24,9 @@ export function useSharing(): SharingActions {
         .catch(() =>
           showFailure(`Couldn't start the call. Dial ${phoneNumber}.`),
         ),
-    textNumber: (phoneNumber) =>
+    textNumber: (phoneNumber, body = "") =>
       sharing
-        .composeTextMessage([phoneNumber], "")
+        .composeTextMessage([phoneNumber], body)
         .catch(() =>
           showFailure(`Couldn't open your messages. Text ${phoneNumber}.`),
         ),

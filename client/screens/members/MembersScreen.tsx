@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchInput } from "@/components/SearchInput";
+import { SectionHeader } from "@/components/SectionHeader";
+import { SPACE } from "@/constants/theme";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import {
+  useIsManager,
+  useIsReadOnly,
+  useLease,
+  useOwnMembership,
+  useRecords,
+} from "@/hooks/use-lease";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { usePresences } from "@/screens/whos-in/use-presences";
+import type { Membership } from "@shared/records/membership";
+
+import { MemberRow } from "./MemberRow";
+import { listActiveMemberships, listRoster } from "./roster";
+
+export function MembersScreen({
+  navigation,
+}: ScreenProps<"Members">): ReactElement {
+  const { ownerId } = useLease();
+  const ownUserId = useOwnMembership().userId;
+  const memberships = useRecords("memberships");
+  const presences = usePresences();
+  const isManager = useIsManager();
+  const isReadOnly = useIsReadOnly();
+  const contentInsetStyle = useContentInsetStyle();
+  const [query, setQuery] = useState("");
+  const memberCount = listActiveMemberships(memberships).length;
+
+  function renderMember({ item }: { item: Membership }): ReactElement {
+    const presence = presences.find(
+      ({ checkIn }) => checkIn.userId === item.userId,
+    );
+    return (
+      <MemberRow
+        membership={item}
+        ownerId={ownerId}
+        isSelf={item.userId === ownUserId}
+        stand={presence?.stand}
+        isOverdue={presence?.isOverdue}
+      />
+    );
+  }
+
+  return (
+    <LeaseScreenLayout title="Members">
+      <FlatList
+        data={listRoster(memberships, ownerId, query)}
+        renderItem={renderMember}
+        contentContainerStyle={contentInsetStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SectionHeader
+              isFirst
+              title={`On the lease · ${memberCount}`}
+              trailing={
+                isManager &&
+                !isReadOnly && (
+                  <Button
+                    label="Invite"
+                    icon="person-add"
+                    size="small"
+                    onPress={() => navigation.navigate("Invites")}
+                  />
+                )
+              }
+            />
+            <SearchInput
+              label="Search members"
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="woods"
+            title="Nobody by that name"
+            message="Try part of a name, or a role such as guest."
+            action={{ label: "Show everyone", onPress: () => setQuery("") }}
+          />
+        }
+        ListFooterComponent={
+          memberCount === 1 && query === "" ? (
+            <EmptyState
+              illustration="woods"
+              title="Just you so far"
+              message="Send your hunters an invite code, and they'll show up here."
+            />
+          ) : null
+        }
+      />
+    </LeaseScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+});

@@ -1,0 +1,57 @@
+import { ROLE_BADGES } from "@/constants/roles";
+import type { Tone } from "@/constants/theme";
+import { matchesSearchQuery } from "@/lib/text-search";
+import { ROLES, type Membership, type Role } from "@shared/records/membership";
+import type { Stand } from "@shared/records/stand";
+
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  manager: "Runs the lease: stands, rules, dues and who is on it.",
+  member: "Hunts, reserves stands, takes tasks and pays dues.",
+  guest: "Checks in and chats. No dues and no members-only documents.",
+};
+
+export function getRoleBadge(
+  { userId, role }: Membership,
+  ownerId: string,
+): { label: string; tone: Tone } {
+  return userId === ownerId
+    ? { label: "Owner", tone: "blaze" }
+    : ROLE_BADGES[role];
+}
+
+export function getPresenceLabel(stand: Stand, isOverdue: boolean): string {
+  if (isOverdue) return "Overdue";
+  return stand.type === "camp" ? "At camp" : "Out now";
+}
+
+export function listActiveMemberships(memberships: Membership[]): Membership[] {
+  return memberships.filter(({ status }) => status === "active");
+}
+
+/** Returns the active memberships whose name or role matches `query`: the owner, then by role, then by name. */
+export function listRoster(
+  memberships: Membership[],
+  ownerId: string,
+  query: string,
+): Membership[] {
+  function getRank({ userId, role }: Membership): number {
+    return userId === ownerId ? -1 : ROLES.indexOf(role);
+  }
+
+  return listActiveMemberships(memberships)
+    .filter((membership) =>
+      matchesSearchQuery(
+        [
+          membership.displayName,
+          ROLE_BADGES[membership.role].label,
+          getRoleBadge(membership, ownerId).label,
+        ].join(" "),
+        query,
+      ),
+    )
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) ||
+        first.displayName.localeCompare(second.displayName),
+    );
+}
