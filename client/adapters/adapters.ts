@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { DatePickerProps } from "./date-picker";
 import type { Lifecycle } from "./lifecycle";
 import type { LocationProvider } from "./location";
+import type { SatelliteMapProps } from "./map";
 import type { Notifications } from "./notifications";
 import type { Sharing } from "./sharing";
 import type { OpenSocket } from "./socket";
@@ -26,4 +27,6 @@ export interface Adapters {
   location: LocationProvider;
   sharing: Sharing;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null where there is no imagery, so the plain map is used. */
+  SatelliteMap: ComponentType<SatelliteMapProps> | null;
 }

@@ -85,6 +85,12 @@ export const BRAND_COLORS = {
 } as const;
 
 export const MAP_COLORS = {
+  grid: "rgba(255, 255, 255, 0.06)",
+  outline: "#FFFFFF",
+  selection: "rgba(255, 255, 255, 0.3)",
+  overdue: "#EF4444",
+  position: "#3B82F6",
+  positionHalo: "rgba(59, 130, 246, 0.3)",
   background: "#2C3A2B",
   label: "rgba(15, 23, 42, 0.88)",
   boundaryFill: "rgba(255, 255, 255, 0.07)",

@@ -8,6 +8,7 @@ export interface LeasePreferences {
   /** Other hunters' check-ins that this phone notifies about when they become overdue. */
   watchedCheckInIds?: string[];
   selectedPropertyId?: string;
+  isPlainMapPreferred?: boolean;
 }
 
 /** Keyed by lease id. */

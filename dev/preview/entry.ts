@@ -33,5 +33,6 @@ registerApp(
     location: previewLocation,
     sharing: previewSharing,
     DatePicker: PreviewDatePicker,
+    SatelliteMap: null,
   }),
 );

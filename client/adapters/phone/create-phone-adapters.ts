@@ -9,6 +9,7 @@ import { createPhoneLifecycle } from "./lifecycle";
 import { phoneLocation } from "./location";
 import { createPhoneNotifications } from "./notifications";
 import { PhoneDatePicker } from "./PhoneDatePicker";
+import { getPhoneSatelliteMap } from "./satellite-map";
 import { phoneSharing } from "./sharing";
 import { openPhoneSocket } from "./socket";
 import { phoneTokenStorage } from "./token-storage";
@@ -30,5 +31,6 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     location: phoneLocation,
     sharing: phoneSharing,
     DatePicker: PhoneDatePicker,
+    SatelliteMap: getPhoneSatelliteMap(),
   };
 }
