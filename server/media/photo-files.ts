@@ -1,0 +1,76 @@
+import {
+  mkdir,
+  mkdtemp,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from "node:fs/promises";
+import path from "node:path";
+
+import { PHOTO_SIZES, type PhotoSize } from "@shared/api/media";
+
+import type { EncodedPhoto } from "./encode-photo";
+import type { PhotoKey } from "./photo-key";
+
+function getPhotoPath(
+  mediaDirectory: string,
+  key: PhotoKey,
+  size: PhotoSize,
+): string {
+  const fileName = `${key.collection}.${key.recordId}.${key.mediaId}.${size}.jpg`;
+  return path.join(mediaDirectory, key.leaseId, fileName);
+}
+
+export function readPhotoFile(
+  mediaDirectory: string,
+  key: PhotoKey,
+  size: PhotoSize,
+): Promise<Buffer> {
+  return readFile(getPhotoPath(mediaDirectory, key, size));
+}
+
+/**
+ * Writes `photo` to temporary files and passes `callback` a function that renames them into place.
+ * The slow write therefore needs no lock, and no reader sees a partial file.
+ */
+export async function stagePhotoFiles(
+  mediaDirectory: string,
+  key: PhotoKey,
+  photo: EncodedPhoto,
+  callback: (commitFiles: () => Promise<void>) => Promise<unknown>,
+): Promise<void> {
+  const leaseDirectory = path.join(mediaDirectory, key.leaseId);
+  await mkdir(leaseDirectory, { recursive: true });
+  const stagingDirectory = await mkdtemp(path.join(leaseDirectory, "upload-"));
+
+  async function commitFiles(): Promise<void> {
+    for (const size of PHOTO_SIZES) {
+      await rename(
+        path.join(stagingDirectory, size),
+        getPhotoPath(mediaDirectory, key, size),
+      );
+    }
+  }
+
+  try {
+    // The phone deletes its copy after the response, so the bytes are flushed to disk first.
+    for (const size of PHOTO_SIZES)
+      await writeFile(path.join(stagingDirectory, size), photo[size], {
+        flush: true,
+      });
+    await callback(commitFiles);
+  } finally {
+    await rm(stagingDirectory, { recursive: true, force: true });
+  }
+}
+
+export function removeLeaseMedia(
+  mediaDirectory: string,
+  leaseId: string,
+): Promise<void> {
+  return rm(path.join(mediaDirectory, leaseId), {
+    recursive: true,
+    force: true,
+  });
+}
