@@ -96,6 +96,11 @@ export const MAP_COLORS = {
   boundaryFill: "rgba(255, 255, 255, 0.07)",
 } as const;
 
+export const PHOTO_COLORS = {
+  background: "#000000",
+  overlay: "rgba(15, 23, 42, 0.8)",
+} as const;
+
 export const ILLUSTRATION_COLORS = {
   leaf: "#4ADE80",
   grass: "#22A355",

@@ -1,9 +1,14 @@
 import { accountScreens } from "@/screens/account/routes";
+import {
+  documentBrowseScreens,
+  documentFullScreens,
+} from "@/screens/documents/routes";
 import { leaseHomeScreens } from "@/screens/lease-home/routes";
 import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
 import { memberScreens } from "@/screens/members/routes";
 import { safetyScreens } from "@/screens/safety/routes";
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
+import { taskBrowseScreens, taskFullScreens } from "@/screens/tasks/routes";
 import { whosInFullScreens, whosInScreens } from "@/screens/whos-in/routes";
 
 /** Registered in every tab's stack, so they open under the tab bar, and in the root stack, so `fullScreens` can open them. */
@@ -14,6 +19,8 @@ export const browseScreens = (
     {standBrowseScreens}
     {leaseHomeScreens}
     {memberScreens}
+    {documentBrowseScreens}
+    {taskBrowseScreens}
   </>
 );
 
@@ -24,6 +31,8 @@ export const fullScreens = (
     {safetyScreens}
     {mapFullScreens}
     {standFullScreens}
+    {taskFullScreens}
+    {documentFullScreens}
     {accountScreens}
   </>
 );

@@ -10,12 +10,14 @@ import {
 
 import type { AccountRoutes } from "@/screens/account/routes";
 import type { AuthRoutes } from "@/screens/auth/routes";
+import type { DocumentRoutes } from "@/screens/documents/routes";
 import type { LeaseHomeRoutes } from "@/screens/lease-home/routes";
 import type { LeasePickerRoutes } from "@/screens/lease-picker/routes";
 import type { MapRoutes } from "@/screens/map/routes";
 import type { MemberRoutes } from "@/screens/members/routes";
 import type { SafetyRoutes } from "@/screens/safety/routes";
 import type { StandRoutes } from "@/screens/stands/routes";
+import type { TaskRoutes } from "@/screens/tasks/routes";
 import type { WhosInRoutes } from "@/screens/whos-in/routes";
 
 export type TabRoutes = Record<"WhosInTab" | "MapTab" | "LeaseTab", undefined>;
@@ -30,6 +32,8 @@ export type Routes = {
   MemberRoutes &
   SafetyRoutes &
   StandRoutes &
+  TaskRoutes &
+  DocumentRoutes &
   WhosInRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

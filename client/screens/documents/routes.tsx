@@ -1,0 +1,4 @@
+export type DocumentRoutes = { Documents: undefined };
+
+export const documentBrowseScreens = <></>;
+export const documentFullScreens = <></>;

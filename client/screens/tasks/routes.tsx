@@ -1,0 +1,4 @@
+export type TaskRoutes = { Tasks: undefined };
+
+export const taskBrowseScreens = <></>;
+export const taskFullScreens = <></>;
