@@ -9,13 +9,17 @@ import {
 import { formatNumber } from "@shared/lib/number-format";
 import { findRecord, isDanglingReference } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
-import { STAND_TYPES, type Stand } from "@shared/records/stand";
-import { standAttributesSchema } from "@shared/records/stand-attributes";
+import { STAND_TYPES, type Stand, type StandType } from "@shared/records/stand";
+import {
+  standAttributesSchema,
+  type StandAttributeChanges,
+} from "@shared/records/stand-attributes";
 import { isManager } from "@shared/rules/roles";
 import {
   canReserveStandType,
   isHuntingStandType,
   pickStandAttributes,
+  STAND_ATTRIBUTE_NAMES,
 } from "@shared/rules/stand-types";
 
 import {
@@ -47,9 +51,12 @@ export const updateStandSchema = createStandSchema
   .partial()
   .extend({ id: idSchema });
 
-function validateAttributeNames({ type, attributes }: Stand): Rejection | null {
-  const validAttributes = pickStandAttributes(type, attributes);
-  if (Object.keys(attributes).every((name) => name in validAttributes))
+function validateAttributeNames(
+  type: StandType,
+  attributes: StandAttributeChanges = {},
+): Rejection | null {
+  const validNames: string[] = STAND_ATTRIBUTE_NAMES[type];
+  if (Object.keys(attributes).every((name) => validNames.includes(name)))
     return null;
   return rejectMutation(
     "invalid_payload",
@@ -80,13 +87,16 @@ export function createStand(
     reservable:
       canReserveStandType(payload.type) &&
       (payload.reservable ?? isHuntingStandType(payload.type)),
-    attributes: payload.attributes ?? {},
+    attributes: pickStandAttributes(payload.type, payload.attributes ?? {}),
     isArchived: false,
   };
-  return validateAttributeNames(stand) ?? acceptMutation({ stands: [stand] });
+  return (
+    validateAttributeNames(payload.type, payload.attributes) ??
+    acceptMutation({ stands: [stand] })
+  );
 }
 
-/** Also moves, archives and restores a stand. */
+/** Also moves, archives and restores a stand. Attributes merge by name, so two offline edits both survive. */
 export function updateStand(
   {
     properties,
@@ -109,10 +119,12 @@ export function updateStand(
     reservable:
       canReserveStandType(type) &&
       (payload.reservable ?? previousStand.reservable),
-    attributes:
-      payload.attributes ?? pickStandAttributes(type, previousStand.attributes),
+    attributes: pickStandAttributes(type, {
+      ...previousStand.attributes,
+      ...payload.attributes,
+    }),
   };
-  const rejection = validateAttributeNames(stand);
+  const rejection = validateAttributeNames(type, payload.attributes);
   if (rejection) return rejection;
   if (stand.reservable && !stand.isArchived)
     return acceptMutation({ stands: [stand] });

@@ -30,32 +30,45 @@ const directionListSchema = z
     COMPASS_DIRECTIONS.filter((direction) => directions.includes(direction)),
   );
 
-/** Every attribute of every stand type. All are optional. */
-export const standAttributesSchema = z
-  .strictObject({
-    heightFt: createIntegerSchema("Height", 1, 60, "ft"),
-    seatCount: createIntegerSchema("Seats", 1, 8),
-    preferredWindDirections: directionListSchema,
-    weaponType: z.enum(["rifle", "bow", "either"]),
-    inspectedOn: localDateSchema,
-    windowDirections: directionListSchema,
-    entryType: z.enum(["ground", "stairs", "ladder"]),
-    prohibitedShotDirections: directionListSchema,
-    blindStyle: z.enum(["pop-up", "brush"]),
-    capacityLbs: createIntegerSchema("Capacity", 1, 5000, "lb"),
-    dailyFeedLbs: createDecimalSchema("Daily feed", 0.1, 200, "lb"),
-    /** Clock times as `HH:mm`. */
-    feedTimes: z
-      .array(z.iso.time({ precision: -1 }))
-      .max(6, "A feeder can have at most 6 feed times."),
-    cameraKind: z.enum(["card", "cellular"]),
-    facingDirection: directionSchema,
-    isClosureRequired: z.boolean(),
-    hasCellSignal: z.boolean(),
-    isEmergencyEntrance: z.boolean(),
-    streetAddress: createTextSchema("The street address", 200),
-    firstAidLocation: createTextSchema("The first-aid location", 200),
-  })
-  .partial();
+export const MAX_FEED_TIME_COUNT = 6;
 
-export type StandAttributes = z.output<typeof standAttributesSchema>;
+/** Clock times as `HH:mm`, sorted and without duplicates. */
+const feedTimesSchema = z
+  .array(z.iso.time({ precision: -1, error: "Choose a feed time." }))
+  .max(
+    MAX_FEED_TIME_COUNT,
+    `A feeder can have at most ${MAX_FEED_TIME_COUNT} feed times.`,
+  )
+  .transform((times) => [...new Set(times)].sort());
+
+/** Every attribute of every stand type. An omitted attribute keeps its value, and null clears it. */
+export const standAttributesSchema = z.strictObject({
+  heightFt: createIntegerSchema("Height", 1, 60, "ft").nullish(),
+  seatCount: createIntegerSchema("Seats", 1, 8).nullish(),
+  preferredWindDirections: directionListSchema.nullish(),
+  weaponType: z.enum(["rifle", "bow", "either"]).nullish(),
+  inspectedOn: localDateSchema.nullish(),
+  windowDirections: directionListSchema.nullish(),
+  entryType: z.enum(["ground", "stairs", "ladder"]).nullish(),
+  prohibitedShotDirections: directionListSchema.nullish(),
+  blindStyle: z.enum(["pop-up", "brush"]).nullish(),
+  capacityLbs: createIntegerSchema("Capacity", 1, 5000, "lb").nullish(),
+  dailyFeedLbs: createDecimalSchema("Daily feed", 0.1, 200, "lb").nullish(),
+  feedTimes: feedTimesSchema.nullish(),
+  cameraKind: z.enum(["card", "cellular"]).nullish(),
+  facingDirection: directionSchema.nullish(),
+  isClosureRequired: z.boolean().nullish(),
+  hasCellSignal: z.boolean().nullish(),
+  isEmergencyEntrance: z.boolean().nullish(),
+  streetAddress: createTextSchema("The street address", 200).nullish(),
+  firstAidLocation: createTextSchema("The first-aid location", 200).nullish(),
+});
+
+export type StandAttributeChanges = z.output<typeof standAttributesSchema>;
+
+/** The stored form, in which an attribute with no value is absent. */
+export type StandAttributes = {
+  [Name in keyof StandAttributeChanges]?: NonNullable<
+    StandAttributeChanges[Name]
+  >;
+};

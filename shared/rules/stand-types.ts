@@ -1,5 +1,8 @@
 import type { StandType } from "@shared/records/stand";
-import type { StandAttributes } from "@shared/records/stand-attributes";
+import type {
+  StandAttributeChanges,
+  StandAttributes,
+} from "@shared/records/stand-attributes";
 
 export const STAND_ATTRIBUTE_NAMES: Record<
   StandType,
@@ -32,14 +35,19 @@ export const STAND_ATTRIBUTE_NAMES: Record<
   camp: ["streetAddress", "firstAidLocation"],
 };
 
+function hasValue(value: unknown): boolean {
+  if (Array.isArray(value)) return value.length > 0;
+  return value !== undefined && value !== null && value !== "";
+}
+
 /** Returns the entries of `attributes` that belong to `type` and have a value. */
 export function pickStandAttributes(
   type: StandType,
-  attributes: StandAttributes,
+  attributes: StandAttributeChanges,
 ): StandAttributes {
   return Object.fromEntries(
     STAND_ATTRIBUTE_NAMES[type]
-      .filter((name) => attributes[name] !== undefined)
+      .filter((name) => hasValue(attributes[name]))
       .map((name) => [name, attributes[name]]),
   );
 }
