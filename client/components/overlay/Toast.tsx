@@ -8,7 +8,7 @@ import {
   useOverlayStore,
   type ToastOptions,
 } from "@/components/overlay/overlay-store";
-import { BOX_SHADOWS, RADII, SPACE } from "@/constants/theme";
+import { BOX_SHADOWS, MIN_TOUCH_SIZE, RADII, SPACE } from "@/constants/theme";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -46,7 +46,7 @@ export function Toast({ toast }: ToastProps): ReactElement {
       style={[
         styles.container,
         { top: safeAreaInsets.top + SPACE.sm },
-        !action && styles.nonInteractive,
+        action ? styles.belowHeader : styles.nonInteractive,
       ]}
     >
       <Animated.View entering={FadeInUp.duration(180)} style={styles.toast}>
@@ -64,7 +64,8 @@ export function Toast({ toast }: ToastProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { position: "absolute", left: SPACE.md, right: SPACE.md },
-  // The toast covers the screen header, whose buttons must stay usable.
+  // Either way, the header's Back and Emergency buttons stay usable.
+  belowHeader: { marginTop: MIN_TOUCH_SIZE + SPACE.lg },
   nonInteractive: { pointerEvents: "none" },
   toast: { borderRadius: RADII.md, boxShadow: BOX_SHADOWS.floating },
 });
