@@ -9,12 +9,15 @@ import { useSharing } from "./use-sharing";
 interface PhoneButtonsProps {
   name: string;
   phoneNumber: string;
+  /** Prefills the text message. */
+  textBody?: string;
 }
 
 /** Round Text and Call buttons, for the trailing edge of a row. */
 export function PhoneButtons({
   name,
   phoneNumber,
+  textBody,
 }: PhoneButtonsProps): ReactElement {
   const { callNumber, textNumber } = useSharing();
 
@@ -24,7 +27,7 @@ export function PhoneButtons({
         icon="chatbubble"
         label={`Text ${name}`}
         variant="secondary"
-        onPress={() => textNumber(phoneNumber)}
+        onPress={() => textNumber(phoneNumber, textBody)}
       />
       <IconButton
         icon="call"

@@ -32,7 +32,7 @@ export function listActiveMemberships(memberships: Membership[]): Membership[] {
 export function listRoster(
   memberships: Membership[],
   ownerId: string,
-  query: string,
+  query = "",
 ): Membership[] {
   function getRank({ userId, role }: Membership): number {
     return userId === ownerId ? -1 : ROLES.indexOf(role);

@@ -6,6 +6,7 @@ import {
   listUnsentMutations,
   type RejectedMutation,
 } from "@/stores/queue-store";
+import { formatCount } from "@shared/lib/number-format";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 
 interface SyncQueue {
@@ -32,4 +33,12 @@ export function useSyncQueue(): SyncQueue {
         }),
       ),
   };
+}
+
+/** Returns "3 changes waiting", or null when nothing is unsent. */
+export function useWaitingSummary(): string | null {
+  const unsentCount = useSyncQueue().unsentMutations.length;
+  return unsentCount > 0
+    ? `${formatCount(unsentCount, "change")} waiting`
+    : null;
 }

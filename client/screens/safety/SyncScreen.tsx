@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { EmptyState } from "@/components/EmptyState";
+import { SectionHeader } from "@/components/SectionHeader";
+import { SPACE } from "@/constants/theme";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+
+import { RejectionCard, UnsentMutationCard } from "./MutationCards";
+import { SyncStatusCard } from "./SyncStatusCard";
+import { useSyncQueue } from "./use-sync-queue";
+
+export function SyncScreen(): ReactElement {
+  const { unsentMutations, rejections, dismissRejection } = useSyncQueue();
+  const contentInsetStyle = useContentInsetStyle();
+
+  return (
+    <LeaseScreenLayout title="Sync">
+      <FlatList
+        data={unsentMutations}
+        keyExtractor={({ clientId }) => clientId}
+        renderItem={({ item }) => <UnsentMutationCard mutation={item} />}
+        contentContainerStyle={contentInsetStyle}
+        ListHeaderComponent={
+          <View style={styles.section}>
+            <SyncStatusCard />
+            {rejections.length > 0 && (
+              <SectionHeader
+                title={`Didn't go through · ${rejections.length}`}
+                subtitle="These won't be sent again."
+              />
+            )}
+            {rejections.map((rejection) => (
+              <RejectionCard
+                key={rejection.mutation.clientId}
+                rejection={rejection}
+                onDismiss={() => dismissRejection(rejection.mutation.clientId)}
+              />
+            ))}
+            {unsentMutations.length > 0 && (
+              <SectionHeader
+                title={`Waiting · ${unsentMutations.length}`}
+                subtitle="Camp can't see these yet."
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          rejections.length === 0 ? (
+            <EmptyState
+              illustration="woods"
+              title="Nothing is waiting"
+              message="Whatever you do with no signal is saved on this phone, and shows here until it's sent."
+            />
+          ) : null
+        }
+      />
+    </LeaseScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.md },
+});

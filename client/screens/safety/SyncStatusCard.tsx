@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { HeroCard } from "@/components/HeroCard";
+import { IconTile } from "@/components/IconTile";
+import { useIsLive } from "@/hooks/use-lease";
+import { useUserServices } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
+import { listUnsentMutations } from "@/stores/queue-store";
+
+import { useWaitingSummary } from "./use-sync-queue";
+
+function SendNowButton(): ReactElement {
+  const { syncNow, queueStore } = useUserServices();
+  const showToast = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function handlePress(): Promise<void> {
+    setIsBusy(true);
+    await syncNow();
+    setIsBusy(false);
+    if (listUnsentMutations(queueStore.getState()).length > 0)
+      showToast({
+        message: "Couldn't get through. This phone will keep trying.",
+        tone: "warning",
+      });
+  }
+
+  return (
+    <Button
+      label="Send now"
+      icon="cloud-upload"
+      variant="blaze"
+      size="large"
+      isBusy={isBusy}
+      onPress={handlePress}
+    />
+  );
+}
+
+export function SyncStatusCard(): ReactElement {
+  const isLive = useIsLive();
+  const waitingSummary = useWaitingSummary();
+
+  return (
+    <HeroCard
+      label={isLive ? "Live" : "No signal"}
+      title={waitingSummary ?? "Nothing to send"}
+      subtitle={
+        waitingSummary ? "Sending is quickest with the app open." : undefined
+      }
+      leading={
+        <IconTile
+          icon={isLive ? "cloud" : "cloud-offline"}
+          size="large"
+          isInverse
+        />
+      }
+    >
+      {waitingSummary !== null && <SendNowButton />}
+    </HeroCard>
+  );
+}
