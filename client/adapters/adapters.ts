@@ -7,6 +7,7 @@ import type { Lifecycle } from "./lifecycle";
 import type { LocationProvider } from "./location";
 import type { SatelliteMapProps } from "./map";
 import type { Notifications } from "./notifications";
+import type { Photos } from "./photos";
 import type { Sharing } from "./sharing";
 import type { OpenSocket } from "./socket";
 import type { KeyValueStorage, TokenStorage } from "./storage";
@@ -25,6 +26,7 @@ export interface Adapters {
   lifecycle: Lifecycle;
   notifications: Notifications;
   location: LocationProvider;
+  photos: Photos;
   sharing: Sharing;
   DatePicker: ComponentType<DatePickerProps>;
   /** Null where there is no imagery, so the plain map is used. */

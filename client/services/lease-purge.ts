@@ -1,12 +1,14 @@
 import { omitKey } from "@/lib/omit-key";
 
+import { removePhotos } from "./local-photos";
 import type { UserContext } from "./user-context";
 
 /** Removes everything that the phone holds of a lease. */
 export async function purgeLease(
-  { leaseCache, queueStore, preferencesStore, leaseListStore }: UserContext,
+  context: UserContext,
   leaseId: string,
 ): Promise<void> {
+  const { leaseCache, queueStore, preferencesStore, leaseListStore } = context;
   await leaseCache.removeLease(leaseId);
   await queueStore.updateState(({ items, rejections }) => ({
     items: items.filter(({ mutation }) => mutation.leaseId !== leaseId),
@@ -14,6 +16,8 @@ export async function purgeLease(
       ({ mutation }) => mutation.leaseId !== leaseId,
     ),
   }));
+  await removePhotos(context, (photo) => photo.leaseId === leaseId);
+  await context.adapters.photos.clearImageCache();
   await preferencesStore.updateState((preferences) =>
     omitKey(preferences, leaseId),
   );

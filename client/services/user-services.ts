@@ -11,7 +11,9 @@ import { listLeaseIds, openUserStores } from "@/stores/user-stores";
 import { createAuthenticatedApiClient, type Credentials } from "./api-client";
 import { startCheckInMonitor } from "./check-in-monitor";
 import { createLeaseDirectory, type LeaseDirectory } from "./lease-directory";
+import { deletePhotoFiles } from "./local-photos";
 import { createMutationQueue, type MutationQueue } from "./mutation-queue";
+import { startPhotoQueue, type PhotoQueue } from "./photo-queue";
 import {
   startReminderScheduler,
   type ReminderScheduler,
@@ -23,12 +25,13 @@ export interface UserServices
   extends
     UserContext,
     MutationQueue,
+    PhotoQueue,
     SyncEngine,
     LeaseDirectory,
     ReminderScheduler {
   /** Stops timers, sockets and storage writes, and discards responses in flight. */
   stopServices(): void;
-  /** Removes cached leases and notifications, and keeps unsent writes for this user's next sign-in. */
+  /** Removes cached leases, images and notifications, and keeps unsent writes for this user's next sign-in. */
   clearCachedData(): Promise<void>;
   clearAllData(): Promise<void>;
 }
@@ -76,6 +79,7 @@ export async function startUserServices(
     context,
     () => void syncEngine.flushQueue(),
   );
+  const photoQueue = startPhotoQueue(context);
   startCheckInMonitor(context);
   const unsubscribeFromCheckOutAction =
     adapters.notifications.subscribeToCheckOutAction(
@@ -90,14 +94,21 @@ export async function startUserServices(
     for (const id of await adapters.notifications.listNotificationIds())
       await adapters.notifications.removeNotification(id);
     await storage.removeValues(CACHE_KEY_PREFIX);
+    await adapters.photos.clearImageCache();
   }
 
   return {
     ...context,
     ...syncEngine,
     ...mutationQueue,
+    ...photoQueue,
     ...createLeaseDirectory(context, syncEngine),
     ...startReminderScheduler(context),
+    async syncNow() {
+      await syncEngine.syncNow();
+      // Not awaited, because an upload can take minutes on a weak link.
+      void photoQueue.uploadPhotos();
+    },
     stopServices() {
       abortController.abort();
       storage.disableWrites();
@@ -107,6 +118,7 @@ export async function startUserServices(
     async clearAllData() {
       await clearCachedData();
       await storage.removeValues("");
+      deletePhotoFiles(context);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { LeaseListItem } from "@shared/api/leases";
 
 import type { JsonStorage } from "./json-storage";
 import { openPersistedStore, type PersistedStore } from "./persisted-store";
+import type { LocalPhoto } from "./photo-store";
 import type { PreferencesState } from "./preferences-store";
 import type { QueueState } from "./queue-store";
 
@@ -13,6 +14,7 @@ export interface Notice {
 
 export interface UserStores {
   queueStore: PersistedStore<QueueState>;
+  photoStore: PersistedStore<LocalPhoto[]>;
   /** Null until `GET /leases` first answers. */
   leaseListStore: PersistedStore<LeaseListItem[] | null>;
   preferencesStore: PersistedStore<PreferencesState>;
@@ -27,6 +29,7 @@ export async function openUserStores(
       items: [],
       rejections: [],
     }),
+    photoStore: await openPersistedStore<LocalPhoto[]>(storage, "photos", []),
     leaseListStore: await openPersistedStore<LeaseListItem[] | null>(
       storage,
       "leases",

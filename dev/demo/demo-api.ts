@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import sharp from "sharp";
+
 import type { SessionResponse } from "@shared/api/auth";
 import type { ChangesResponse, SyncResponse } from "@shared/api/sync";
 import type { MutationPayload, MutationType } from "@shared/mutations/mutation";
@@ -11,6 +13,7 @@ import {
 import type { User } from "@shared/records/membership";
 
 import { DEMO_PASSWORD, type DemoAccount } from "./accounts";
+import { drawScene, type SceneName } from "./photo-scenes/draw-scene";
 
 export interface DemoUser extends User {
   token: string;
@@ -36,8 +39,26 @@ export interface DemoApi {
     payload: MutationPayload<Type>,
     createdAt?: Instant,
   ): Promise<void>;
+  /** Uploads a drawn photo. A record of `user` must already carry `mediaId`. */
+  uploadPhoto(
+    user: DemoUser,
+    mediaId: string,
+    sceneName: SceneName,
+  ): Promise<void>;
   /** Returns the current working set of the user's lease, as that user sees it. */
   fetchRecords(user: DemoUser): Promise<LeaseRecords>;
+}
+
+const jpegCache = new Map<SceneName, Promise<Buffer>>();
+
+function renderScene(sceneName: SceneName): Promise<Buffer> {
+  const jpeg =
+    jpegCache.get(sceneName) ??
+    sharp(Buffer.from(drawScene(sceneName)))
+      .jpeg({ quality: 90 })
+      .toBuffer();
+  jpegCache.set(sceneName, jpeg);
+  return jpeg;
 }
 
 export function createDemoApi(apiUrl: string): DemoApi {
@@ -90,6 +111,15 @@ export function createDemoApi(apiUrl: string): DemoApi {
         throw new Error(
           `${type} ${JSON.stringify(payload)} by ${user.email} was rejected with ${result.code}: ${result.reason}`,
         );
+    },
+
+    async uploadPhoto(user, mediaId, sceneName) {
+      const jpeg = new Uint8Array(await renderScene(sceneName));
+      const form = new FormData();
+      form.append("leaseId", user.leaseId);
+      form.append("mediaId", mediaId);
+      form.append("file", new Blob([jpeg], { type: "image/jpeg" }));
+      await api.sendRequest(user, "POST", "/media", form);
     },
 
     async fetchRecords(user) {

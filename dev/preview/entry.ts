@@ -9,6 +9,7 @@ import { DEV_API_PORT } from "../api-port";
 import { previewLifecycle } from "./lifecycle";
 import { previewLocation } from "./location";
 import { createPreviewNotifications } from "./notifications";
+import { previewPhotos } from "./photos";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { previewSharing } from "./sharing";
 import { openPreviewSocket } from "./socket";
@@ -31,6 +32,7 @@ registerApp(
     lifecycle: previewLifecycle,
     notifications: createPreviewNotifications(),
     location: previewLocation,
+    photos: previewPhotos,
     sharing: previewSharing,
     DatePicker: PreviewDatePicker,
     SatelliteMap: null,

@@ -22,10 +22,9 @@ export const uploadPhotoSchema = z.object({
 });
 export type UploadPhotoRequest = z.output<typeof uploadPhotoSchema>;
 
-export interface UploadPhotoResponse {
-  /** A path relative to the API's address. */
-  url: string;
-}
+/** `url` is a path relative to the API's address. */
+export const uploadPhotoResponseSchema = z.object({ url: z.string() });
+export type UploadPhotoResponse = z.output<typeof uploadPhotoResponseSchema>;
 
 /** The `size` query parameter of a photo's URL. */
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;

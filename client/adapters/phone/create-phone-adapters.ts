@@ -9,6 +9,7 @@ import { createPhoneLifecycle } from "./lifecycle";
 import { phoneLocation } from "./location";
 import { createPhoneNotifications } from "./notifications";
 import { PhoneDatePicker } from "./PhoneDatePicker";
+import { phonePhotos } from "./photos";
 import { getPhoneSatelliteMap } from "./satellite-map";
 import { phoneSharing } from "./sharing";
 import { openPhoneSocket } from "./socket";
@@ -29,6 +30,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     lifecycle: createPhoneLifecycle(),
     notifications: createPhoneNotifications(),
     location: phoneLocation,
+    photos: phonePhotos,
     sharing: phoneSharing,
     DatePicker: PhoneDatePicker,
     SatelliteMap: getPhoneSatelliteMap(),
