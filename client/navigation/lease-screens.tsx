@@ -1,15 +1,37 @@
 import { accountScreens } from "@/screens/account/routes";
+import { chatBrowseScreens, chatFullScreens } from "@/screens/chat/routes";
 import {
   documentBrowseScreens,
   documentFullScreens,
 } from "@/screens/documents/routes";
+import { duesBrowseScreens, duesFullScreens } from "@/screens/dues/routes";
+import {
+  harvestBrowseScreens,
+  harvestFullScreens,
+} from "@/screens/harvests/routes";
 import { leaseHomeScreens } from "@/screens/lease-home/routes";
 import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
 import { memberScreens } from "@/screens/members/routes";
+import {
+  reservationBrowseScreens,
+  reservationFullScreens,
+} from "@/screens/reservations/routes";
 import { safetyScreens } from "@/screens/safety/routes";
+import {
+  settingsBrowseScreens,
+  settingsFullScreens,
+} from "@/screens/settings/routes";
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
+import {
+  subscriptionBrowseScreens,
+  subscriptionFullScreens,
+} from "@/screens/subscription/routes";
 import { taskBrowseScreens, taskFullScreens } from "@/screens/tasks/routes";
 import { whosInFullScreens, whosInScreens } from "@/screens/whos-in/routes";
+import {
+  workWeekendBrowseScreens,
+  workWeekendFullScreens,
+} from "@/screens/work-weekends/routes";
 
 /** Registered in every tab's stack, so they open under the tab bar, and in the root stack, so `fullScreens` can open them. */
 export const browseScreens = (
@@ -19,6 +41,13 @@ export const browseScreens = (
     {standBrowseScreens}
     {leaseHomeScreens}
     {memberScreens}
+    {subscriptionBrowseScreens}
+    {duesBrowseScreens}
+    {harvestBrowseScreens}
+    {workWeekendBrowseScreens}
+    {chatBrowseScreens}
+    {settingsBrowseScreens}
+    {reservationBrowseScreens}
     {documentBrowseScreens}
     {taskBrowseScreens}
   </>
@@ -33,6 +62,13 @@ export const fullScreens = (
     {standFullScreens}
     {taskFullScreens}
     {documentFullScreens}
+    {reservationFullScreens}
+    {settingsFullScreens}
+    {chatFullScreens}
+    {workWeekendFullScreens}
+    {harvestFullScreens}
+    {duesFullScreens}
+    {subscriptionFullScreens}
     {accountScreens}
   </>
 );

@@ -17,6 +17,7 @@ import { useServices } from "@/hooks/use-services";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
+import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 
 export function LeaseHomeScreen({
   navigation,
@@ -91,12 +92,7 @@ export function LeaseHomeScreen({
             summary="Test your check-out reminder"
             onPress={() => navigation.navigate("Reminders")}
           />
-          <MenuRow
-            icon="cloud-upload"
-            tone="neutral"
-            title="Sync"
-            onPress={() => navigation.navigate("Sync")}
-          />
+          <SyncMenuRow />
           <MenuRow
             icon="swap-horizontal"
             tone="neutral"

@@ -1,0 +1,4 @@
+export type ChatRoutes = { Chat: undefined };
+
+export const chatBrowseScreens = <></>;
+export const chatFullScreens = <></>;

@@ -1,0 +1,4 @@
+export type DuesRoutes = { Dues: undefined };
+
+export const duesBrowseScreens = <></>;
+export const duesFullScreens = <></>;

@@ -1,0 +1,4 @@
+export type HarvestRoutes = { Harvests: undefined };
+
+export const harvestBrowseScreens = <></>;
+export const harvestFullScreens = <></>;

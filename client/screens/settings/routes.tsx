@@ -1,0 +1,4 @@
+export type SettingsRoutes = { LeaseSettings: undefined };
+
+export const settingsBrowseScreens = <></>;
+export const settingsFullScreens = <></>;

@@ -1,0 +1,4 @@
+export type SubscriptionRoutes = { Subscription: undefined };
+
+export const subscriptionBrowseScreens = <></>;
+export const subscriptionFullScreens = <></>;

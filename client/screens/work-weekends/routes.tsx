@@ -1,0 +1,4 @@
+export type WorkWeekendRoutes = { WorkWeekends: undefined };
+
+export const workWeekendBrowseScreens = <></>;
+export const workWeekendFullScreens = <></>;
