@@ -72,6 +72,9 @@ export function updateDocument(
   if (!document) return rejectMissingRecord("document");
   if (isDanglingReference(stands, payload.standId))
     return rejectMissingRecord("stand");
+  // An unchanged save must not make an old gate code look current.
+  if (Object.keys(payload).every((name) => name === "id"))
+    return acceptMutation();
   const wasVisibleToGuests =
     document.wasVisibleToGuests || payload.membersOnly === false;
   return acceptMutation({

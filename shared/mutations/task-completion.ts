@@ -5,7 +5,7 @@ import { idSchema } from "@shared/lib/field-schemas";
 import { addDaysToDate, getLocalDate } from "@shared/lib/local-time";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
-import type { Task } from "@shared/records/task";
+import type { Task, TaskType } from "@shared/records/task";
 
 import {
   acceptMutation,
@@ -29,9 +29,23 @@ export const logTaskSchema = completeTaskSchema.extend({ standId: idSchema });
 
 type Completion = z.output<typeof completeTaskSchema>;
 
+export const LOGGED_TASK_TITLES = {
+  feeder: "Feeder fill",
+  camera: "Card pull",
+};
+
+export const MISSING_CORN_MESSAGE = "Enter the pounds of corn.";
+
+export function isCornMissing(
+  type: TaskType,
+  cornLbs: Completion["cornLbs"],
+): boolean {
+  return type === "feeder" && typeof cornLbs !== "number";
+}
+
 function validateCorn(task: Task, { cornLbs }: Completion): Rejection | null {
-  if (task.type !== "feeder" || typeof cornLbs === "number") return null;
-  return rejectMutation("invalid_payload", "Enter the pounds of corn.");
+  if (!isCornMissing(task.type, cornLbs)) return null;
+  return rejectMutation("invalid_payload", MISSING_CORN_MESSAGE);
 }
 
 function buildDoneTask(
@@ -112,7 +126,7 @@ export function logTask(
     {
       id: payload.id,
       type: stand.type,
-      title: stand.type === "feeder" ? "Feeder fill" : "Card pull",
+      title: LOGGED_TASK_TITLES[stand.type],
       dueDate: getLocalDate(context.createdAt, context.lease.timeZone),
       standId: stand.id,
     },

@@ -49,6 +49,14 @@ export const updateTaskSchema = createTaskSchema
   .partial()
   .extend({ id: idSchema });
 
+/** The fields that can change only until the task is done. */
+const OPEN_TASK_FIELDS = [
+  "type",
+  "dueDate",
+  "assigneeId",
+  "repeatDays",
+] satisfies (keyof Task)[];
+
 export function rejectGuestTask(): Rejection {
   return rejectMutation("forbidden", "Only members can take on tasks.");
 }
@@ -113,6 +121,12 @@ export function updateTask(
   if (!isManager(actor)) return rejectNonManager("edit a task");
   const task = findUndeletedRecord(records.tasks, payload.id);
   if (!task) return rejectMissingRecord("task");
+  // Accepting these would hide from the manager that the task's successor did not get the edit.
+  if (
+    task.status === "done" &&
+    OPEN_TASK_FIELDS.some((name) => name in payload)
+  )
+    return rejectDoneTask();
   if (
     payload.cornLbs !== undefined &&
     (task.status !== "done" || task.type !== "feeder")

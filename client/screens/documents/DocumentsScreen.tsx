@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from "react";
+import { SectionList } from "react-native";
+
+import { EmptyState } from "@/components/EmptyState";
+import { FloatingActionButton } from "@/components/FloatingActionButton";
+import { GroupLabel } from "@/components/GroupLabel";
+import { SearchInput } from "@/components/SearchInput";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useRecords } from "@/hooks/use-lease";
+import { matchesSearchQuery } from "@/lib/text-search";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { useCanManage } from "@/screens/tasks/use-permissions";
+import { DOCUMENT_KINDS } from "@shared/records/document";
+
+import { DOCUMENT_KIND_STYLES } from "./document-kinds";
+import { compareDocuments } from "./document-text";
+import { DocumentRow } from "./DocumentRow";
+
+export function DocumentsScreen({
+  navigation,
+}: ScreenProps<"Documents">): ReactElement {
+  const documents = useRecords("documents");
+  const canManage = useCanManage();
+  const contentInsetStyle = useContentInsetStyle({
+    hasFloatingButton: canManage,
+  });
+  const [query, setQuery] = useState("");
+  const hasDocuments = documents.length > 0;
+
+  const matchingDocuments = documents
+    .filter(
+      ({ title, body }) =>
+        query === "" || matchesSearchQuery(`${title} ${body}`, query),
+    )
+    .sort(compareDocuments);
+  const sections = DOCUMENT_KINDS.map((kind) => ({
+    key: kind,
+    title: DOCUMENT_KIND_STYLES[kind].groupTitle,
+    data: matchingDocuments.filter((document) => document.kind === kind),
+  })).filter(({ data }) => data.length > 0);
+
+  return (
+    <LeaseScreenLayout title="Documents">
+      <SectionList
+        sections={sections}
+        renderItem={({ item }) => <DocumentRow document={item} />}
+        renderSectionHeader={({ section }) => (
+          <GroupLabel title={section.title} />
+        )}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={15}
+        contentContainerStyle={contentInsetStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          hasDocuments ? (
+            <SearchInput
+              label="Search documents"
+              value={query}
+              onChangeText={setQuery}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          hasDocuments ? (
+            <EmptyState
+              illustration="documents"
+              title="Nothing matches"
+              message="Try another word from the title or the text."
+              action={{ label: "Show everything", onPress: () => setQuery("") }}
+            />
+          ) : (
+            <EmptyState
+              illustration="documents"
+              title="No documents yet"
+              message={
+                canManage
+                  ? "Add your rules, gate codes and emergency information. They open with no signal."
+                  : "Rules and emergency information show up here once a manager adds them."
+              }
+            />
+          )
+        }
+      />
+      {canManage && (
+        <FloatingActionButton
+          icon="add"
+          label="Add document"
+          onPress={() => navigation.navigate("DocumentForm", {})}
+        />
+      )}
+    </LeaseScreenLayout>
+  );
+}

@@ -1,0 +1,84 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { SPACE } from "@/constants/theme";
+import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
+import { formatRelativeDay } from "@/lib/time-format";
+import { useStackNavigation } from "@/navigation/stack";
+import { RecordPhoto } from "@/screens/photos/RecordPhoto";
+import { getLocalDate } from "@shared/lib/local-time";
+import type { LocalDate } from "@shared/records/base";
+
+import { formatPounds } from "./task-labels";
+import type { DoneTask } from "./task-lists";
+import { TaskTile } from "./TaskTile";
+import { useMemberName } from "./use-member-name";
+
+interface DoneTaskRowProps {
+  task: DoneTask;
+  today: LocalDate;
+}
+
+export const DoneTaskRow = memo(function DoneTaskRow({
+  task,
+  today,
+}: DoneTaskRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const timeZone = useLeaseView((view) => view.lease.timeZone);
+  const stand = useRecord("stands", task.standId);
+  const memberName = useMemberName(task.completedBy);
+  const isPending = useIsPending(task.id);
+  const isCached = useRecord("tasks", task.id) !== undefined;
+  const completedOn = getLocalDate(task.completedAt, timeZone);
+
+  function handlePress(): void {
+    if (isCached) navigation.navigate("Task", { taskId: task.id });
+    else navigation.navigate("PastTask", { task });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <ListRow
+          title={task.title}
+          subtitle={`${memberName} · ${formatRelativeDay(completedOn, today)}`}
+          leading={<TaskTile type={task.type} size="small" />}
+          onPress={handlePress}
+        >
+          <View style={styles.badges}>
+            {task.cornLbs !== null && (
+              <Badge label={formatPounds(task.cornLbs)} tone="success" />
+            )}
+            {stand && <Badge label={stand.name} />}
+            {isPending && <Badge label="Pending" tone="warning" />}
+          </View>
+        </ListRow>
+      </View>
+      <RecordPhoto
+        mediaId={task.mediaId}
+        photoUrl={task.photoUrl}
+        label={`Photo of ${task.title}`}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    padding: 0,
+    paddingRight: SPACE.md,
+  },
+  summary: { flex: 1 },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.xs,
+    marginTop: SPACE.xs,
+  },
+});

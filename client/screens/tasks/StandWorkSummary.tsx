@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { MetadataRow } from "@/components/MetadataRow";
+import { SPACE } from "@/constants/theme";
+import { useLease, useRecords } from "@/hooks/use-lease";
+import { useNow, useToday } from "@/hooks/use-now";
+import {
+  listGateDocuments,
+  parseGateText,
+} from "@/screens/documents/document-text";
+import { getLocalDate } from "@shared/lib/local-time";
+import { formatCount } from "@shared/lib/number-format";
+import type { Stand } from "@shared/records/stand";
+
+import { estimateCorn } from "./corn";
+import { CornLevel } from "./CornLevel";
+import { formatDaysAgo } from "./task-labels";
+import { isTaskDone, listDoneTasks } from "./task-lists";
+import { useServiceTasks } from "./use-service-tasks";
+
+interface SummaryProps {
+  stand: Stand;
+}
+
+function ServiceSummary({ stand }: SummaryProps): ReactElement {
+  const { timeZone } = useLease();
+  const today = useToday();
+  const tasks = useServiceTasks(stand);
+  const estimate = estimateCorn(tasks, stand.attributes, useNow());
+  if (estimate) return <CornLevel estimate={estimate} isCompact />;
+
+  const [lastTask] = listDoneTasks(tasks);
+  const noun = stand.type === "feeder" ? "fill" : "card pull";
+  return (
+    <MetadataRow icon="time-outline">
+      {lastTask
+        ? `Last ${noun} ${formatDaysAgo(getLocalDate(lastTask.completedAt, timeZone), today)}`
+        : `No ${noun} this season`}
+    </MetadataRow>
+  );
+}
+
+function GateSummary({ stand }: SummaryProps): ReactElement | null {
+  const [document] = listGateDocuments(useRecords("documents"), stand.id);
+  const code = document && parseGateText(document.body).code;
+  if (!code) return null;
+
+  return (
+    <View accessible style={styles.codeRow}>
+      <Icon name="keypad" size={16} tone="secondary" />
+      <AppText variant="small" tone="secondary">
+        Gate code
+      </AppText>
+      <AppText variant="display">{code}</AppText>
+    </View>
+  );
+}
+
+/** The lines of a map pin's card for corn left, the last card pull, the gate code and open tasks. */
+export function StandWorkSummary({ stand }: SummaryProps): ReactElement {
+  const today = useToday();
+  const openTasks = useRecords("tasks").filter(
+    (task) => task.standId === stand.id && !isTaskDone(task),
+  );
+  const overdueCount = openTasks.filter(
+    ({ dueDate }) => dueDate < today,
+  ).length;
+
+  return (
+    <>
+      {(stand.type === "feeder" || stand.type === "camera") && (
+        <ServiceSummary stand={stand} />
+      )}
+      {stand.type === "gate" && <GateSummary stand={stand} />}
+      {openTasks.length > 0 && (
+        <MetadataRow
+          icon="hammer-outline"
+          tone={overdueCount > 0 ? "danger" : "secondary"}
+        >
+          {formatCount(openTasks.length, "open task")}
+          {overdueCount > 0 && ` · ${overdueCount} overdue`}
+        </MetadataRow>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  codeRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.sm,
+  },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { StandTile } from "@/components/StandTile";
+import { STAND_TYPE_STYLES } from "@/constants/stand-types";
+import { useRecord } from "@/hooks/use-lease";
+import { formatDayWithYear } from "@/lib/time-format";
+import { useStackNavigation } from "@/navigation/stack";
+import type { Task } from "@shared/records/task";
+
+import { formatPounds, formatRepeat } from "./task-labels";
+import { useMemberName } from "./use-member-name";
+
+const MEMBER_LABELS: Record<Task["status"], string> = {
+  open: "Assigned to",
+  claimed: "Claimed by",
+  done: "Done by",
+};
+
+export function TaskFacts({ task }: { task: Task }): ReactElement {
+  const navigation = useStackNavigation();
+  const stand = useRecord("stands", task.standId);
+  const memberName = useMemberName(task.completedBy ?? task.assigneeId);
+
+  return (
+    <RowGroup>
+      {task.cornLbs !== null && (
+        <ListRow
+          title="Corn"
+          trailing={formatPounds(task.cornLbs)}
+          leading={
+            <IconTile icon={{ material: "sack" }} tone="warning" size="small" />
+          }
+        />
+      )}
+      <ListRow
+        title={MEMBER_LABELS[task.status]}
+        trailing={memberName ?? "Nobody yet"}
+        leading={<IconTile icon="person" tone="info" size="small" />}
+      />
+      <ListRow
+        title="Due"
+        trailing={formatDayWithYear(task.dueDate)}
+        leading={<IconTile icon="calendar" size="small" />}
+      />
+      <ListRow
+        title="Repeat"
+        trailing={formatRepeat(task.repeatDays)}
+        leading={<IconTile icon="repeat" tone="neutral" size="small" />}
+      />
+      {stand && (
+        <ListRow
+          title={stand.name}
+          subtitle={STAND_TYPE_STYLES[stand.type].label}
+          leading={<StandTile type={stand.type} size="small" />}
+          hasChevron
+          onPress={() =>
+            navigation.navigate("StandDetail", { standId: stand.id })
+          }
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { RowCard } from "@/components/RowCard";
+import { SPACE } from "@/constants/theme";
+import { useIsPending, useRecord } from "@/hooks/use-lease";
+import { useStackNavigation } from "@/navigation/stack";
+import type { LocalDate } from "@shared/records/base";
+import type { Task } from "@shared/records/task";
+
+import { formatRepeat, getDueStatus } from "./task-labels";
+import { TASK_TYPE_STYLES } from "./task-types";
+import { TaskTile } from "./TaskTile";
+import { useMemberName } from "./use-member-name";
+
+interface TaskRowProps {
+  task: Task;
+  today: LocalDate;
+}
+
+export const TaskRow = memo(function TaskRow({
+  task,
+  today,
+}: TaskRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const stand = useRecord("stands", task.standId);
+  const assigneeName = useMemberName(task.assigneeId);
+  const isPending = useIsPending(task.id);
+  const subject = stand?.name ?? TASK_TYPE_STYLES[task.type].label;
+
+  return (
+    <RowCard
+      title={task.title}
+      subtitle={
+        task.repeatDays === null
+          ? subject
+          : `${subject} · ${formatRepeat(task.repeatDays)}`
+      }
+      accent={task.dueDate < today ? "danger" : undefined}
+      leading={<TaskTile type={task.type} />}
+      onPress={() => navigation.navigate("Task", { taskId: task.id })}
+    >
+      <View style={styles.badges}>
+        <Badge {...getDueStatus(task.dueDate, today)} />
+        {assigneeName ? (
+          <Badge label={assigneeName} icon="person" tone="info" />
+        ) : (
+          <Badge label="Up for grabs" tone="success" />
+        )}
+        {isPending && <Badge label="Pending" tone="warning" />}
+      </View>
+    </RowCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.xs,
+    marginTop: SPACE.sm,
+  },
+});

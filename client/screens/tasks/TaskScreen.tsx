@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollContent } from "@/components/ScrollContent";
+import { useConfirm } from "@/hooks/use-confirm";
+import { useRecord } from "@/hooks/use-lease";
+import { useSubmitMutation } from "@/hooks/use-mutation";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import type { Task } from "@shared/records/task";
+
+import { EditDeleteButtons } from "./EditDeleteButtons";
+import { formatPounds } from "./task-labels";
+import { isTaskDone } from "./task-lists";
+import { TaskDetail } from "./TaskDetail";
+import { useCanManage } from "./use-permissions";
+
+function getDeletionWarning(task: Task): string {
+  if (task.cornLbs !== null)
+    return `Its photo goes with it, and ${formatPounds(task.cornLbs)} comes off the corn total.`;
+  if (isTaskDone(task)) return "Its photo goes with it.";
+  return task.repeatDays === null
+    ? "It comes off everyone's list."
+    : "It comes off everyone's list and stops repeating.";
+}
+
+export function TaskScreen({
+  navigation,
+  route,
+}: ScreenProps<"Task">): ReactElement {
+  const { taskId } = route.params;
+  const task = useRecord("tasks", taskId);
+  const canManage = useCanManage();
+  const confirm = useConfirm();
+  const submitMutation = useSubmitMutation();
+  const isDone = task?.status === "done";
+
+  async function handleDelete(deletedTask: Task): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete “${deletedTask.title}”?`,
+      message: getDeletionWarning(deletedTask),
+      confirmLabel: "Delete task",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await submitMutation("task.delete", { id: taskId }, "Task deleted"))
+      navigation.goBack();
+  }
+
+  return (
+    <LeaseScreenLayout title="Task">
+      {task ? (
+        <TaskDetail task={task}>
+          {canManage && (
+            <EditDeleteButtons
+              editLabel={isDone ? "Correct" : "Edit"}
+              onEdit={() =>
+                navigation.navigate(isDone ? "CorrectTask" : "TaskForm", {
+                  taskId,
+                })
+              }
+              onDelete={() => handleDelete(task)}
+            />
+          )}
+        </TaskDetail>
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            illustration="tasks"
+            title="This task is gone"
+            message="A manager deleted it, or its season has ended."
+            action={{ label: "Go back", onPress: navigation.goBack }}
+          />
+        </ScrollContent>
+      )}
+    </LeaseScreenLayout>
+  );
+}

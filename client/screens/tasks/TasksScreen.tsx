@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FloatingActionButton } from "@/components/FloatingActionButton";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { SPACE } from "@/constants/theme";
+import { useHistoryPages } from "@/hooks/use-history-pages";
+import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { useStackNavigation } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { getInstant } from "@shared/lib/local-time";
+import type { Instant } from "@shared/records/base";
+import type { Task } from "@shared/records/task";
+
+import { CornTotalCard } from "./CornTotalCard";
+import {
+  groupTasksByDueDate,
+  listDoneTasks,
+  listOpenTasks,
+  type TaskSection,
+} from "./task-lists";
+import { TaskHistoryFooter } from "./TaskHistoryFooter";
+import { TaskList } from "./TaskList";
+import { useCanManage } from "./use-permissions";
+
+type TaskFilter = "open" | "mine" | "done";
+
+const EMPTY_MESSAGES: Record<TaskFilter, string> = {
+  open: "Feeder fills, card pulls and repairs that need doing show up here.",
+  mine: "Tasks that you claim or are assigned show up here.",
+  done: "This season's finished work shows up here, with photos.",
+};
+
+function FilteredTasks({
+  seasonStartAt,
+}: {
+  seasonStartAt: Instant;
+}): ReactElement {
+  const navigation = useStackNavigation();
+  const tasks = useRecords("tasks");
+  const { userId } = useOwnMembership();
+  const today = useToday();
+  const canManage = useCanManage();
+  const history = useHistoryPages<Task>("tasks", {
+    completedBefore: seasonStartAt,
+  });
+  const [filter, setFilter] = useState<TaskFilter>("open");
+  const openTasks = listOpenTasks(tasks);
+  const ownTasks = openTasks.filter(({ assigneeId }) => assigneeId === userId);
+
+  function buildSections(): TaskSection[] {
+    if (filter === "open") return groupTasksByDueDate(openTasks, today);
+    if (filter === "mine") return groupTasksByDueDate(ownTasks, today);
+    return [
+      {
+        key: "This season",
+        data: listDoneTasks(tasks).filter(
+          ({ completedAt }) => completedAt >= seasonStartAt,
+        ),
+      },
+      { key: "Earlier seasons", data: history.items },
+    ];
+  }
+
+  return (
+    <>
+      <TaskList
+        sections={buildSections()}
+        today={today}
+        emptyMessage={EMPTY_MESSAGES[filter]}
+        hasFloatingButton={canManage}
+        header={
+          <View style={styles.header}>
+            <CornTotalCard />
+            <SegmentedControl
+              options={[
+                { value: "open", label: "Open" },
+                { value: "mine", label: "Mine", badgeCount: ownTasks.length },
+                { value: "done", label: "Done" },
+              ]}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+        }
+        footer={
+          filter === "done" ? <TaskHistoryFooter history={history} /> : null
+        }
+      />
+      {canManage && (
+        <FloatingActionButton
+          icon="add"
+          label="Add task"
+          onPress={() => navigation.navigate("TaskForm", {})}
+        />
+      )}
+    </>
+  );
+}
+
+export function TasksScreen(): ReactElement {
+  const { seasonStart, timeZone } = useLease();
+  const seasonStartAt = getInstant(seasonStart, "00:00", timeZone);
+
+  return (
+    <LeaseScreenLayout title="Tasks">
+      {/* The key discards the loaded history pages when the season moves. */}
+      <FilteredTasks key={seasonStartAt} seasonStartAt={seasonStartAt} />
+    </LeaseScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+});

@@ -1,0 +1,59 @@
+import type { IconName } from "@/components/Icon";
+import { STAND_TYPE_STYLES } from "@/constants/stand-types";
+import type { StandType } from "@shared/records/stand";
+import type { TaskType } from "@shared/records/task";
+
+interface TaskTypeStyle {
+  label: string;
+  icon: IconName;
+  color: string;
+  titleExample: string;
+}
+
+const { feeder, camera, ground, box, tower, gate } = STAND_TYPE_STYLES;
+
+export const TASK_TYPE_STYLES: Record<TaskType, TaskTypeStyle> = {
+  feeder: {
+    label: "Feeder fill",
+    icon: { material: feeder.glyph },
+    color: feeder.color,
+    titleExample: "Fill the north feeder",
+  },
+  camera: {
+    label: "Camera card",
+    icon: { material: camera.glyph },
+    color: camera.color,
+    titleExample: "Swap the card and batteries",
+  },
+  plot: {
+    label: "Food plot",
+    icon: { material: "sprout" },
+    color: ground.color,
+    titleExample: "Disc and plant the oats",
+  },
+  road: {
+    label: "Road or lane",
+    icon: { material: "axe" },
+    color: box.color,
+    titleExample: "Clear the shooting lanes",
+  },
+  repair: {
+    label: "Repair",
+    icon: { material: "hammer-wrench" },
+    color: tower.color,
+    titleExample: "Replace the ratchet straps",
+  },
+  other: {
+    label: "Other",
+    icon: { material: "clipboard-check-outline" },
+    color: gate.color,
+    titleExample: "Haul off the trash",
+  },
+};
+
+/** Returns the one stand type that a task of `type` applies to, or undefined if it applies to any. */
+export function getServicedStandType(
+  type: TaskType | undefined,
+): StandType | undefined {
+  return type === "feeder" || type === "camera" ? type : undefined;
+}

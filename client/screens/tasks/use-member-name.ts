@@ -1,0 +1,9 @@
+import { useMembership } from "@/hooks/use-lease";
+import { useUserServices } from "@/hooks/use-services";
+
+/** Returns "You" for the signed-in user, and undefined if `userId` is null. */
+export function useMemberName(userId: string | null): string | undefined {
+  const { identity } = useUserServices();
+  const membership = useMembership(userId);
+  return userId === identity.userId ? "You" : membership?.displayName;
+}

@@ -1,0 +1,137 @@
+import type { Page } from "@playwright/test";
+
+import type { Scenario } from "../scenario";
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+async function openTasks(page: Page, filter = "Open"): Promise<void> {
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await page.getByRole("tab", { name: filter }).click();
+}
+
+async function openCompletionForm(page: Page): Promise<void> {
+  await openTasks(page);
+  await pressButton(page, /^Fill the tank feeder/);
+  await pressButton(page, "Complete");
+}
+
+async function fillCompletionForm(page: Page): Promise<void> {
+  await openCompletionForm(page);
+  for (const name of ["Take photo", "Shutter", "Use photo", "4 bags"])
+    await pressButton(page, name);
+}
+
+export const scenarios: Scenario[] = [
+  { name: "open", login: "owner", open: (page) => openTasks(page) },
+  { name: "mine", login: "member", open: (page) => openTasks(page, "Mine") },
+  { name: "done", login: "member", open: (page) => openTasks(page, "Done") },
+  {
+    name: "empty",
+    login: "emptyLeaseManager",
+    open: (page) => openTasks(page),
+  },
+  {
+    name: "detail",
+    login: "owner",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, /^Fill the tank feeder/);
+    },
+  },
+  {
+    name: "form",
+    login: "owner",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, "Add task");
+    },
+  },
+  {
+    name: "completion-errors",
+    login: "member",
+    async open(page) {
+      await openCompletionForm(page);
+      await pressButton(page, "Mark done");
+      await page.getByText("Enter the pounds of corn.").waitFor();
+    },
+  },
+  {
+    name: "camera",
+    login: "member",
+    async open(page) {
+      await openCompletionForm(page);
+      await pressButton(page, "Take photo");
+      await page.getByRole("button", { name: "Shutter" }).waitFor();
+    },
+  },
+  { name: "completion", login: "member", open: fillCompletionForm },
+  {
+    name: "completed-offline",
+    login: "member",
+    async open(page, { setOffline }) {
+      await setOffline(true);
+      await fillCompletionForm(page);
+      await pressButton(page, "Mark done");
+      await page.getByText("Done by").waitFor();
+    },
+  },
+  {
+    name: "photo-viewer",
+    login: "member",
+    async open(page) {
+      await openTasks(page, "Done");
+      await pressButton(page, "Photo of Trim the shooting lanes");
+    },
+  },
+  {
+    name: "correction",
+    login: "owner",
+    async open(page) {
+      await openTasks(page, "Done");
+      await pressButton(page, /^Fill the north feeder/);
+      await pressButton(page, "Correct");
+    },
+  },
+  {
+    name: "feeders",
+    login: "member",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, "Feeders");
+    },
+  },
+  {
+    name: "feeders-empty",
+    login: "emptyLeaseManager",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, "Feeders");
+    },
+  },
+  {
+    name: "feeder-detail",
+    login: "member",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, "Feeders");
+      await pressButton(page, /^North Feeder/);
+      await page
+        .getByText("This season", { exact: true })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "camera-detail",
+    login: "owner",
+    async open(page) {
+      await openTasks(page);
+      await pressButton(page, /^Swap the card/);
+      await pressButton(page, /^Crossing/);
+      await page
+        .getByRole("button", { name: "Log a card pull" })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+];
