@@ -7,6 +7,7 @@ import { findOwnCheckIn, type OwnCheckIn } from "@/stores/own-check-in";
 import type { PreferencesState } from "@/stores/preferences-store";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { CheckIn } from "@shared/records/check-in";
+import type { LeaseRecords } from "@shared/records/collections";
 import {
   buildDueTimeInput,
   computeDefaultDueAt,
@@ -63,12 +64,38 @@ function buildCheckOutReminders(
   ];
 }
 
+/**
+ * Returns the open check-in that a watch on `checkInId` now covers. A watch follows the hunter from
+ * stand to stand, and ends at a check-out or at a camp.
+ */
+export function findWatchedCheckIn(
+  { checkIns, stands }: Pick<LeaseRecords, "checkIns" | "stands">,
+  checkInId: string,
+): CheckIn | undefined {
+  const firstCheckIn = findRecord(checkIns, checkInId);
+  if (!firstCheckIn) return undefined;
+  const hunterCheckIns = checkIns
+    .filter(
+      ({ id, userId }) => userId === firstCheckIn.userId && id !== checkInId,
+    )
+    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt));
+
+  let currentCheckIn = firstCheckIn;
+  for (const checkIn of hunterCheckIns) {
+    // A move closes the previous check-in at the new one's inAt.
+    if (checkIn.inAt !== currentCheckIn.outAt) continue;
+    if (findRecord(stands, checkIn.standId)?.type === "camp") return undefined;
+    currentCheckIn = checkIn;
+  }
+  return currentCheckIn.outAt === null ? currentCheckIn : undefined;
+}
+
 function buildWatchReminder(
   { lease, records }: LeaseView,
   checkInId: string,
 ): Reminder[] {
-  const checkIn = findRecord(records.checkIns, checkInId);
-  if (!checkIn || checkIn.outAt !== null) return [];
+  const checkIn = findWatchedCheckIn(records, checkInId);
+  if (!checkIn) return [];
   const stand = findRecord(records.stands, checkIn.standId);
   const hunter = findMembership(records.memberships, checkIn.userId);
   const dueAt = stand && computeDueAt(checkIn, stand, lease);

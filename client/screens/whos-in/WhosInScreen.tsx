@@ -1,26 +1,67 @@
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/components/Badge";
-import { ScrollContent } from "@/components/ScrollContent";
-import { SectionHeader } from "@/components/SectionHeader";
-import { useIsLive, useRecords } from "@/hooks/use-lease";
+import { SPACE } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-services";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
+import { SyncBanners } from "@/screens/safety/SyncBanners";
+import type { Stand } from "@shared/records/stand";
+
+import { CheckInPanel } from "./CheckInPanel";
+import { PendingCheckOutBanners } from "./PendingCheckOutBanners";
+import { PresenceList } from "./PresenceList";
+import { ReminderBanner } from "./ReminderBanner";
+import { StandChooser } from "./StandChooser";
+import { useCheckIn } from "./use-check-in";
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function WhosInScreen(): ReactElement {
-  const openCheckIns = useRecords("checkIns").filter(
-    (checkIn) => checkIn.outAt === null,
-  );
-  const isLive = useIsLive();
+  const { clock } = useAdapters();
+  const checkIn = useCheckIn();
+  const [isChooserOpen, setIsChooserOpen] = useState(false);
+  // Check out appears where the chosen row was, so the second tap of a double tap would end the check-in.
+  const [isTouchBlocked, setIsTouchBlocked] = useState(false);
+
+  useEffect(() => {
+    if (!isTouchBlocked) return;
+    return clock.startTimer(
+      () => setIsTouchBlocked(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+  }, [clock, isTouchBlocked]);
+
+  async function handleSelect(stand: Stand): Promise<void> {
+    if (!(await checkIn(stand))) return;
+    setIsTouchBlocked(true);
+    setIsChooserOpen(false);
+  }
+
   return (
     <LeaseScreenLayout title="Who's In">
-      <ScrollContent>
-        <NoticeBanner />
-        <SectionHeader
-          title={`In the woods · ${openCheckIns.length}`}
-          trailing={<Badge label={isLive ? "Live" : "No signal"} />}
+      <PresenceList
+        header={
+          <View style={[styles.header, isTouchBlocked && styles.blocked]}>
+            <NoticeBanner />
+            <CheckInPanel onChooseStand={() => setIsChooserOpen(true)} />
+            <ReminderBanner />
+            <PendingCheckOutBanners />
+            <SyncBanners />
+          </View>
+        }
+      />
+      {isChooserOpen && (
+        <StandChooser
+          onSelect={handleSelect}
+          onClose={() => setIsChooserOpen(false)}
         />
-      </ScrollContent>
+      )}
     </LeaseScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+  blocked: { pointerEvents: "none" },
+});

@@ -7,11 +7,15 @@ import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
 
-/** An open check-in joined with its stand and its hunter. */
-export interface Presence {
+/** A check-in joined with its stand and its hunter. */
+export interface CheckInDetails {
   checkIn: CheckIn;
   stand: Stand;
   membership: Membership;
+}
+
+/** An open check-in. */
+export interface Presence extends CheckInDetails {
   /** Null at a camp. */
   dueAt: Instant | null;
   isOverdue: boolean;
@@ -36,4 +40,35 @@ export function listOpenCheckIns(
 
 export function isOverdueAt(dueAt: Instant | null, now: Date): boolean {
   return dueAt !== null && computeOverdueAt(new Date(dueAt)) <= now;
+}
+
+/** Splits `presences` by where they are listed. Overdue hunters come first; otherwise the order is kept. */
+export function groupPresences(presences: Presence[]): {
+  inWoods: Presence[];
+  atCamp: Presence[];
+} {
+  return {
+    inWoods: presences
+      .filter(({ stand }) => stand.type !== "camp")
+      .sort(
+        (first, second) => Number(second.isOverdue) - Number(first.isOverdue),
+      ),
+    atCamp: presences.filter(({ stand }) => stand.type === "camp"),
+  };
+}
+
+/** Returns "Creek Bottom", "Working at North Feeder" or "On the property · County Road Gate". */
+export function describeCheckInLocation({
+  type,
+  name,
+}: Pick<Stand, "type" | "name">): string {
+  switch (type) {
+    case "feeder":
+    case "camera":
+      return `Working at ${name}`;
+    case "gate":
+      return `On the property · ${name}`;
+    default:
+      return name;
+  }
 }

@@ -1,5 +1,8 @@
 import { Stack } from "@/navigation/stack";
 
+import { BackByScreen } from "./BackByScreen";
+import { CheckInLogScreen } from "./CheckInLogScreen";
+import { HunterScreen } from "./HunterScreen";
 import { WhosInScreen } from "./WhosInScreen";
 
 export type WhosInRoutes = {
@@ -10,7 +13,13 @@ export type WhosInRoutes = {
 };
 
 export const whosInScreens = (
-  <Stack.Screen name="WhosIn" component={WhosInScreen} />
+  <>
+    <Stack.Screen name="WhosIn" component={WhosInScreen} />
+    <Stack.Screen name="Hunter" component={HunterScreen} />
+    <Stack.Screen name="CheckInLog" component={CheckInLogScreen} />
+  </>
 );
 
-export const whosInFullScreens = <></>;
+export const whosInFullScreens = (
+  <Stack.Screen name="BackBy" component={BackByScreen} />
+);

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { SectionList } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { GroupLabel } from "@/components/GroupLabel";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useHistoryPages, type HistoryPages } from "@/hooks/use-history-pages";
+import { useLease, useLeaseView, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { useAdapters } from "@/hooks/use-services";
+import { formatRelativeDay } from "@/lib/time-format";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import type { CheckIn } from "@shared/records/check-in";
+
+import { findHistoryCursor, groupCheckInsByDay } from "./check-in-log";
+import { CheckInLogRow } from "./CheckInLogRow";
+
+function HistoryFooter({
+  history,
+}: {
+  history: HistoryPages<CheckIn>;
+}): ReactElement | null {
+  if (history.errorMessage)
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        title="Couldn't load earlier days"
+        message={history.errorMessage}
+        action={{ label: "Try again", onPress: history.loadNextPage }}
+      />
+    );
+  if (!history.hasNextPage) return null;
+  return (
+    <Button
+      label="Show earlier days"
+      variant="secondary"
+      isBusy={history.isLoading}
+      onPress={history.loadNextPage}
+    />
+  );
+}
+
+export function CheckInLogScreen(): ReactElement {
+  const { timeZone } = useLease();
+  const { clock } = useAdapters();
+  const today = useToday();
+  const cachedCheckIns = useRecords("checkIns");
+  const cursor = useLeaseView((view) =>
+    findHistoryCursor(view, clock.getNow()),
+  );
+  const history = useHistoryPages<CheckIn>("check-ins", { cursor });
+  const contentInsetStyle = useContentInsetStyle();
+
+  return (
+    <LeaseScreenLayout title="Sign-in log">
+      <SectionList
+        sections={groupCheckInsByDay(cachedCheckIns, history.items, timeZone)}
+        renderItem={({ item }) => <CheckInLogRow checkIn={item} />}
+        renderSectionHeader={({ section }) => (
+          <GroupLabel title={formatRelativeDay(section.key, today)} />
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={contentInsetStyle}
+        onEndReached={history.errorMessage ? undefined : history.loadNextPage}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="documents"
+            title={
+              history.hasNextPage ? "No recent check-ins" : "No check-ins yet"
+            }
+            message="Every check-in and check-out is kept here."
+          />
+        }
+        ListFooterComponent={<HistoryFooter history={history} />}
+      />
+    </LeaseScreenLayout>
+  );
+}

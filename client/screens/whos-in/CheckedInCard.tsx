@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { HeroCard } from "@/components/HeroCard";
+import { StandTile } from "@/components/StandTile";
+import { useNow } from "@/hooks/use-now";
+import { useStackNavigation } from "@/navigation/stack";
+import type { OwnCheckIn } from "@/stores/own-check-in";
+import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
+
+import { PendingBanner } from "./PendingBanner";
+import { useCheckOut } from "./use-check-out";
+import { useElapsedLabel, useTimeFormatter } from "./use-time-labels";
+
+interface CheckedInCardProps {
+  ownCheckIn: OwnCheckIn;
+  onMove: () => void;
+}
+
+export function CheckedInCard({
+  ownCheckIn,
+  onMove,
+}: CheckedInCardProps): ReactElement {
+  const { checkIn, stand, lease } = ownCheckIn;
+  const navigation = useStackNavigation();
+  const checkOut = useCheckOut();
+  const now = useNow();
+  const formatTime = useTimeFormatter();
+  const elapsedLabel = useElapsedLabel(checkIn.inAt);
+  const dueAt = computeDueAt(checkIn, stand, lease);
+
+  return (
+    <HeroCard
+      label={`Checked in · ${elapsedLabel}`}
+      title={stand.name}
+      subtitle={
+        dueAt ? `Due back ${formatTime(dueAt)}` : "No reminders at camp"
+      }
+      leading={<StandTile type={stand.type} size="large" isInverse />}
+    >
+      {checkIn.note ? (
+        <AppText variant="small" tone="onBrand" numberOfLines={2}>
+          “{checkIn.note}”
+        </AppText>
+      ) : null}
+      {dueAt && computeOverdueAt(dueAt) <= now && (
+        <Banner
+          isOnBrand
+          tone="danger"
+          title="You're overdue"
+          message="Check out, or set a later Back by time so nobody comes looking."
+        />
+      )}
+      <PendingBanner />
+      <Button
+        label="Check out"
+        icon="log-out"
+        variant="blaze"
+        size="hero"
+        onPress={() => checkOut(ownCheckIn)}
+      />
+      <Columns>
+        <Button
+          label="Move stand"
+          icon="swap-horizontal"
+          variant="translucent"
+          onPress={onMove}
+        />
+        <Button
+          label={dueAt ? "Back by" : "Note"}
+          icon={dueAt ? "time-outline" : "create-outline"}
+          variant="translucent"
+          onPress={() =>
+            navigation.navigate("BackBy", { checkInId: checkIn.id })
+          }
+        />
+      </Columns>
+    </HeroCard>
+  );
+}

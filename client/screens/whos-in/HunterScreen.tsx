@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+
+import { GroupLabel } from "@/components/GroupLabel";
+import { RowCard } from "@/components/RowCard";
+import { ScrollContent } from "@/components/ScrollContent";
+import { StandTile } from "@/components/StandTile";
+import { STAND_TYPE_STYLES } from "@/constants/stand-types";
+import {
+  useIsManager,
+  useLeaseView,
+  useMembership,
+  useOwnMembership,
+  useRecord,
+} from "@/hooks/use-lease";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { ContactCard } from "@/screens/members/ContactCard";
+import { CoordinatesCard } from "@/screens/stands/CoordinatesCard";
+import { findRecord } from "@shared/lib/record-lookup";
+import type { CheckIn } from "@shared/records/check-in";
+
+import { CheckInEndedState } from "./CheckInEndedState";
+import { HunterSummary } from "./HunterSummary";
+import { ManagerCheckOutButton } from "./ManagerCheckOutButton";
+import { WatchCard } from "./WatchCard";
+
+/** Returns the newest check-in of the hunter of `checkInId`, so that a move never leaves the card at the old stand. */
+function findLatestCheckIn(
+  checkIns: CheckIn[],
+  checkInId: string,
+): CheckIn | undefined {
+  const userId = findRecord(checkIns, checkInId)?.userId;
+  const hunterCheckIns = checkIns
+    .filter((checkIn) => checkIn.userId === userId)
+    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt));
+  return (
+    hunterCheckIns.find(({ outAt }) => outAt === null) ?? hunterCheckIns.at(-1)
+  );
+}
+
+export function HunterScreen({
+  navigation,
+  route,
+}: ScreenProps<"Hunter">): ReactElement {
+  const checkIn = useLeaseView(({ records }) =>
+    findLatestCheckIn(records.checkIns, route.params.checkInId),
+  );
+  const stand = useRecord("stands", checkIn?.standId);
+  const membership = useMembership(checkIn?.userId);
+  const ownUserId = useOwnMembership().userId;
+  const isManager = useIsManager();
+
+  if (!checkIn || !stand || !membership)
+    return (
+      <LeaseScreenLayout title="Hunter">
+        <CheckInEndedState />
+      </LeaseScreenLayout>
+    );
+
+  const hunter = { checkIn, stand, membership };
+  const isOtherHunterIn =
+    checkIn.outAt === null && checkIn.userId !== ownUserId;
+  return (
+    <LeaseScreenLayout title="Hunter">
+      <ScrollContent>
+        <HunterSummary {...hunter} />
+        <ContactCard membership={membership} />
+        {isOtherHunterIn && <WatchCard {...hunter} />}
+        <GroupLabel
+          title={
+            checkIn.outAt === null ? "Checked in at" : "Last checked in at"
+          }
+        />
+        <RowCard
+          title={stand.name}
+          subtitle={STAND_TYPE_STYLES[stand.type].label}
+          leading={<StandTile type={stand.type} />}
+          hasChevron
+          onPress={() =>
+            navigation.navigate("StandDetail", { standId: stand.id })
+          }
+        />
+        <CoordinatesCard
+          name={`${membership.displayName} at ${stand.name}`}
+          coordinate={stand}
+        />
+        {isOtherHunterIn && isManager && <ManagerCheckOutButton {...hunter} />}
+      </ScrollContent>
+    </LeaseScreenLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { useLeaseView } from "@/hooks/use-lease";
+import { useAdapters } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
+import { useSharing } from "@/screens/members/use-sharing";
+import { useSyncQueue } from "@/screens/safety/use-sync-queue";
+
+import {
+  buildCheckInTextMessage,
+  describePendingCheckIn,
+  findPendingCheckIn,
+  listOtherManagerPhoneNumbers,
+  type PendingCheckIn,
+} from "./pending-check-in";
+
+/** Says what camp sees while the user's check-in or check-out is unsent. */
+export function PendingBanner(): ReactElement | null {
+  const { clock, sharing } = useAdapters();
+  const { copyText } = useSharing();
+  const showToast = useToast();
+  const view = useLeaseView((leaseView) => leaseView);
+  const { unsentMutations } = useSyncQueue();
+  const pendingCheckIn = findPendingCheckIn(
+    view,
+    unsentMutations.map(({ clientId }) => clientId),
+  );
+
+  function composeTextMessage(subject: PendingCheckIn): void {
+    const body = buildCheckInTextMessage(view, subject, clock.getNow());
+    sharing
+      .composeTextMessage(listOtherManagerPhoneNumbers(view), body)
+      .catch(() =>
+        showToast({
+          message: "Couldn't open your messages.",
+          tone: "danger",
+          action: {
+            label: "Copy text",
+            onPress: () => copyText(body, "Text copied"),
+          },
+        }),
+      );
+  }
+
+  if (!pendingCheckIn) return null;
+  return (
+    <Banner
+      isOnBrand
+      tone="warning"
+      icon="cloud-offline"
+      title="Pending"
+      message={describePendingCheckIn(pendingCheckIn)}
+      action={{
+        label: "Text it instead",
+        onPress: () => composeTextMessage(pendingCheckIn),
+      }}
+    />
+  );
+}

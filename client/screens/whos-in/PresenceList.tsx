@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { SectionList } from "react-native";
+
+import { RowGroup } from "@/components/RowGroup";
+import { SectionHeader } from "@/components/SectionHeader";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useStackNavigation } from "@/navigation/stack";
+import { MenuRow } from "@/screens/common/MenuRow";
+
+import { FreshnessBadge } from "./FreshnessBadge";
+import { groupPresences } from "./presence";
+import { PresenceEmptyState } from "./PresenceEmptyState";
+import { PresenceRow } from "./PresenceRow";
+import { usePresences } from "./use-presences";
+
+interface PresenceListProps {
+  header: ReactElement;
+}
+
+export function PresenceList({ header }: PresenceListProps): ReactElement {
+  const navigation = useStackNavigation();
+  const contentInsetStyle = useContentInsetStyle();
+  const { inWoods, atCamp } = groupPresences(usePresences());
+  const woodsSection = { key: "woods", title: "In the woods", data: inWoods };
+  const campSection = { key: "camp", title: "At camp", data: atCamp };
+
+  return (
+    <SectionList
+      sections={
+        atCamp.length > 0 ? [woodsSection, campSection] : [woodsSection]
+      }
+      keyExtractor={({ checkIn }) => checkIn.id}
+      renderItem={({ item }) => <PresenceRow {...item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader
+          isFirst
+          title={`${section.title} · ${section.data.length}`}
+          trailing={section.key === "woods" && <FreshnessBadge />}
+        />
+      )}
+      renderSectionFooter={({ section }) =>
+        section.data.length === 0 ? <PresenceEmptyState /> : null
+      }
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={contentInsetStyle}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <RowGroup>
+          <MenuRow
+            icon="reader"
+            title="Sign-in log"
+            summary="Past check-ins, day by day"
+            onPress={() => navigation.navigate("CheckInLog")}
+          />
+        </RowGroup>
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Banner } from "@/components/Banner";
+import { useUserServices } from "@/hooks/use-services";
+import { useStackNavigation } from "@/navigation/stack";
+
+import { useOwnCheckIn } from "./use-own-check-in";
+
+export function ReminderBanner(): ReactElement | null {
+  const navigation = useStackNavigation();
+  const { reminderStatusStore, rescheduleReminders } = useUserServices();
+  const { permission, hasSchedulingFailed } = useStore(reminderStatusStore);
+  const ownCheckIn = useOwnCheckIn();
+  // The first check-in prompts for the permission, so until then an undetermined one is no fault.
+  const isReminderNeeded =
+    ownCheckIn !== null && ownCheckIn.stand.type !== "camp";
+
+  if (
+    permission === "denied" ||
+    (permission === "undetermined" && isReminderNeeded)
+  )
+    return (
+      <Banner
+        tone="warning"
+        icon="notifications-off"
+        title="Check-out reminders are off"
+        message="This phone won't remind you after dark."
+        action={{
+          label: "Turn on",
+          onPress: () => navigation.navigate("Reminders"),
+        }}
+      />
+    );
+  if (!hasSchedulingFailed) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="notifications-off"
+      title="Your reminders couldn't be set"
+      action={{ label: "Try again", onPress: rescheduleReminders }}
+    />
+  );
+}

@@ -1,0 +1,167 @@
+import { useState, type ReactElement } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { GroupLabel } from "@/components/GroupLabel";
+import { SearchInput } from "@/components/SearchInput";
+import { STAND_TYPE_STYLES } from "@/constants/stand-types";
+import { SPACE } from "@/constants/theme";
+import { useOwnMembership, useRecords } from "@/hooks/use-lease";
+import { useLocation } from "@/hooks/use-location";
+import { formatDistanceAndDirection } from "@/lib/geo";
+import { findRecord } from "@shared/lib/record-lookup";
+import type { Stand } from "@shared/records/stand";
+
+import { listRemainingReservations, SLOT_LABELS } from "./current-reservations";
+import {
+  getStandStatus,
+  listStandClaims,
+  type StandStatus,
+} from "./stand-availability";
+import {
+  buildStandSections,
+  listRecentStandIds,
+  sortActiveStands,
+} from "./stand-sections";
+import { StandChooserRow } from "./StandChooserRow";
+import { useCurrentSlot } from "./use-current-slot";
+import { useStaleSinceLabel } from "./use-freshness";
+import { useOwnCheckIn } from "./use-own-check-in";
+import { useSortOrigin } from "./use-sort-origin";
+
+const CURRENT_STAND_STATUS: StandStatus = {
+  label: "You're here",
+  tone: "info",
+};
+
+interface StandChooserProps {
+  /** Never receives the stand that the user is already checked in at. */
+  onSelect: (stand: Stand) => void;
+  onClose: () => void;
+}
+
+export function StandChooser({
+  onSelect,
+  onClose,
+}: StandChooserProps): ReactElement {
+  const { userId } = useOwnMembership();
+  const stands = useRecords("stands");
+  const checkIns = useRecords("checkIns");
+  const reservations = useRecords("reservations");
+  const memberships = useRecords("memberships");
+  const properties = useRecords("properties");
+  const currentStandId = useOwnCheckIn()?.stand.id;
+  const currentSlot = useCurrentSlot();
+  const staleSinceLabel = useStaleSinceLabel();
+  const location = useLocation();
+  const { origin, canSortByDistance, sortByDistance } = useSortOrigin(location);
+  const safeAreaInsets = useSafeAreaInsets();
+  const [query, setQuery] = useState("");
+
+  const claims = listStandClaims(
+    { checkIns, reservations, memberships },
+    userId,
+    currentSlot,
+  );
+  const ownReservations = listRemainingReservations(
+    reservations,
+    userId,
+    currentSlot,
+  );
+  const sections = buildStandSections(sortActiveStands(stands, origin), {
+    reservedStandIds: ownReservations.map(({ standId }) => standId),
+    recentStandIds: listRecentStandIds(checkIns, userId),
+    query,
+  });
+
+  function renderStand({ item: stand }: { item: Stand }): ReactElement {
+    const reservation = ownReservations.find(
+      ({ standId }) => standId === stand.id,
+    );
+    const isCurrentStand = stand.id === currentStandId;
+    const details = [
+      reservation
+        ? SLOT_LABELS[reservation.slot]
+        : STAND_TYPE_STYLES[stand.type].label,
+      properties.length > 1 && findRecord(properties, stand.propertyId)?.name,
+      location.fix && formatDistanceAndDirection(location.fix, stand),
+    ];
+    return (
+      <StandChooserRow
+        {...(isCurrentStand
+          ? CURRENT_STAND_STATUS
+          : getStandStatus(stand, claims))}
+        stand={stand}
+        subtitle={details.filter(Boolean).join(" · ")}
+        isReservedByUser={reservation !== undefined}
+        onSelect={isCurrentStand ? onClose : onSelect}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      title="Where will you be?"
+      subtitle={
+        staleSinceLabel
+          ? `No signal. Who's where is as of ${staleSinceLabel}.`
+          : "Pick your stand while you have signal."
+      }
+      layout="list"
+      onClose={onClose}
+      header={
+        <View style={styles.toolbar}>
+          <View style={styles.search}>
+            <SearchInput
+              label="Search stands"
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          {canSortByDistance && (
+            <Button
+              label="Nearest"
+              aria-label="Nearest first"
+              icon="navigate"
+              variant="secondary"
+              onPress={sortByDistance}
+            />
+          )}
+        </View>
+      }
+    >
+      <SectionList
+        sections={sections}
+        renderItem={renderStand}
+        renderSectionHeader={({ section }) => (
+          <GroupLabel title={section.title} />
+        )}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.list,
+          { paddingBottom: safeAreaInsets.bottom + SPACE.lg },
+        ]}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="map"
+            title="No stand by that name"
+            message="Try part of a name, or a type such as tower."
+            action={{ label: "Show all stands", onPress: () => setQuery("") }}
+          />
+        }
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", gap: SPACE.sm, paddingBottom: SPACE.sm },
+  search: { flex: 1 },
+  list: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});
