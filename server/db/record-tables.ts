@@ -1,6 +1,10 @@
 import { getTableColumns, type Table } from "drizzle-orm";
 
-import type { CollectionName, RecordTypes } from "@shared/records/collections";
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordTypes,
+} from "@shared/records/collections";
 
 import { checkIns } from "./schema/check-ins";
 import { documents } from "./schema/documents";
@@ -16,6 +20,10 @@ import { workWeekends } from "./schema/work-weekends";
 
 /** Every collection whose records have a `leaseId`. */
 export type ScopedCollectionName = Exclude<CollectionName, "leases">;
+
+export const SCOPED_COLLECTION_NAMES = COLLECTION_NAMES.filter(
+  (name) => name !== "leases",
+);
 
 /** Does not compile unless each table has a column for every field of its record. */
 export const RECORD_TABLES = {

@@ -1,10 +1,10 @@
 import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
-import { COLLECTION_NAMES, type RecordSet } from "@shared/records/collections";
+import type { RecordSet } from "@shared/records/collections";
 
 import type { Executor } from "./database";
-import { RECORD_TABLES, type ScopedCollectionName } from "./record-tables";
+import { RECORD_TABLES, SCOPED_COLLECTION_NAMES } from "./record-tables";
 import { leases } from "./schema/leases";
 import { memberships } from "./schema/memberships";
 import { defineStatement } from "./transaction";
@@ -35,23 +35,21 @@ function buildConflictUpdate(table: PgTable): Record<string, PgColumn | SQL> {
     : update;
 }
 
-const upserts = COLLECTION_NAMES.filter((name) => name !== "leases").map(
-  (name: ScopedCollectionName) => {
-    const { leaseId, id } = RECORD_TABLES[name];
-    const table: PgTable = RECORD_TABLES[name];
-    const getStatement = defineStatement((executor) =>
-      executor
-        .insert(table)
-        .select(buildRowSource(table))
-        .onConflictDoUpdate({
-          target: [leaseId, id],
-          set: buildConflictUpdate(table),
-        })
-        .prepare(`upsert_${name}`),
-    );
-    return { name, getStatement };
-  },
-);
+const upserts = SCOPED_COLLECTION_NAMES.map((name) => {
+  const { leaseId, id } = RECORD_TABLES[name];
+  const table: PgTable = RECORD_TABLES[name];
+  const getStatement = defineStatement((executor) =>
+    executor
+      .insert(table)
+      .select(buildRowSource(table))
+      .onConflictDoUpdate({
+        target: [leaseId, id],
+        set: buildConflictUpdate(table),
+      })
+      .prepare(`upsert_${name}`),
+  );
+  return { name, getStatement };
+});
 
 const getVersionStatement = defineStatement((executor) =>
   executor

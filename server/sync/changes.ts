@@ -1,18 +1,22 @@
-import { eq, gt } from "drizzle-orm";
+import { eq, gt, max, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import type { Executor } from "@server/db/database";
-import { getRecordColumns, RECORD_TABLES } from "@server/db/record-tables";
+import {
+  getRecordColumns,
+  RECORD_TABLES,
+  SCOPED_COLLECTION_NAMES,
+} from "@server/db/record-tables";
 import { leases } from "@server/db/schema/leases";
 import { selectRecords } from "@server/db/select-records";
-import { runReadTransaction } from "@server/db/transaction";
+import { defineStatement, runReadTransaction } from "@server/db/transaction";
 import {
   createLeaseNotFoundError,
   requireMember,
   type LeaseAccess,
 } from "@server/services/lease-access";
 import type { ChangesResponse } from "@shared/api/sync";
-import { COLLECTION_NAMES, type RecordSet } from "@shared/records/collections";
+import type { RecordSet } from "@shared/records/collections";
 import { getVisibleChanges } from "@shared/rules/visibility";
 
 import { loadWorkingSet } from "./working-set";
@@ -28,6 +32,24 @@ export interface LeaseChanges {
   /** True if older records entered the working set, so that every phone needs a snapshot. */
   isWorkingSetExtended: boolean;
 }
+
+/** Selects the newest version of each collection, so that only the changed ones are queried. */
+const getCollectionVersionsStatement = defineStatement((executor) => {
+  const leaseId = sql.placeholder("leaseId");
+  const fields = SCOPED_COLLECTION_NAMES.map((name) => {
+    const table = RECORD_TABLES[name];
+    const newestVersion = executor
+      .select({ version: max(table.version) })
+      .from(table)
+      .where(eq(table.leaseId, leaseId));
+    return [name, sql<number | null>`${newestVersion}`] as const;
+  });
+  return executor
+    .select(Object.fromEntries(fields))
+    .from(leases)
+    .where(eq(leases.id, leaseId))
+    .prepare("select_collection_versions");
+});
 
 /** `transaction` must be a read transaction, so that the records match the version. */
 export async function loadLeaseChanges(
@@ -56,8 +78,11 @@ export async function loadLeaseChanges(
   const records: RecordSet = {
     leases: row.version > sinceVersion ? [lease] : [],
   };
-  for (const name of COLLECTION_NAMES) {
-    if (name === "leases") continue;
+  const [collectionVersions] = await getCollectionVersionsStatement(
+    transaction,
+  ).execute({ leaseId });
+  for (const name of SCOPED_COLLECTION_NAMES) {
+    if ((collectionVersions?.[name] ?? 0) <= sinceVersion) continue;
     const isChanged = gt(RECORD_TABLES[name].version, sinceVersion);
     Object.assign(records, {
       [name]: await selectRecords({ transaction, lease }, name, isChanged),

@@ -1,4 +1,5 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, ne, sql, type SQL } from "drizzle-orm";
+import { alias, type PgColumn } from "drizzle-orm/pg-core";
 
 import type { ServerContext } from "@server/context";
 import { checkIns } from "@server/db/schema/check-ins";
@@ -8,34 +9,48 @@ import { defineStatement } from "@server/db/transaction";
 import { writeLeaseRecords } from "@server/services/lease-writes";
 import { buildClosedCheckIn } from "@shared/mutations/check-in";
 
-/** Selects a user's check-ins in every lease from the oldest open one on, by `inAt` and then by arrival. */
-const getTimelineStatement = defineStatement((executor) => {
-  const isOwn = eq(checkIns.userId, sql.placeholder("userId"));
-  // OFFSET 0 keeps the planner on the index of open check-ins; min() alone scans the user's history.
-  const oldestOpenInAt = sql`select min(in_at) from
-    (select ${checkIns.inAt} from ${checkIns} where ${isOwn} and ${isNull(checkIns.outAt)} offset 0) as open_check_ins`;
+/** Orders check-ins by `inAt` and then by arrival. */
+function buildSortKey({
+  inAt,
+  userId,
+  clientId,
+  leaseId,
+}: Record<"inAt" | "userId" | "clientId" | "leaseId", PgColumn>): SQL {
+  const arrivedAt = sql`select ${mutationResults.processedAt} from ${mutationResults}
+    where ${mutationResults.userId} = ${userId} and ${mutationResults.clientId} = ${clientId}`;
+  return sql`(${inAt}, coalesce((${arrivedAt}), '-infinity'), ${leaseId})`;
+}
+
+const getSupersededStatement = defineStatement((executor) => {
+  const other = alias(checkIns, "other");
+  const nextCheckIn = executor
+    .select({ inAt: other.inAt })
+    .from(other)
+    .where(
+      and(
+        eq(other.userId, checkIns.userId),
+        ne(other.leaseId, checkIns.leaseId),
+        gt(buildSortKey(other), buildSortKey(checkIns)),
+      ),
+    )
+    .orderBy(other.inAt)
+    .limit(1)
+    .as("next_check_in");
   return executor
     .select({
       id: checkIns.id,
       leaseId: checkIns.leaseId,
-      inAt: checkIns.inAt,
-      outAt: checkIns.outAt,
+      nextInAt: nextCheckIn.inAt,
     })
     .from(checkIns)
-    .leftJoin(
-      mutationResults,
+    .crossJoinLateral(nextCheckIn)
+    .where(
       and(
-        eq(mutationResults.userId, checkIns.userId),
-        eq(mutationResults.clientId, checkIns.clientId),
+        eq(checkIns.userId, sql.placeholder("userId")),
+        isNull(checkIns.outAt),
       ),
     )
-    .where(and(isOwn, sql`${checkIns.inAt} >= (${oldestOpenInAt})`))
-    .orderBy(
-      checkIns.inAt,
-      sql`${mutationResults.processedAt} nulls first`,
-      checkIns.leaseId,
-    )
-    .prepare("select_check_in_timeline");
+    .prepare("select_superseded_check_ins");
 });
 
 /**
@@ -47,16 +62,10 @@ export async function closeSupersededCheckIns(
   context: ServerContext,
   userId: string,
 ): Promise<void> {
-  const timeline = await getTimelineStatement(context.database).execute({
+  const rows = await getSupersededStatement(context.database).execute({
     userId,
   });
-  for (const [index, { id, leaseId, outAt }] of timeline.entries()) {
-    if (outAt !== null) continue;
-    const nextCheckIn = timeline
-      .slice(index + 1)
-      .find((checkIn) => checkIn.leaseId !== leaseId);
-    if (!nextCheckIn) continue;
-
+  for (const { id, leaseId, nextInAt } of rows) {
     await writeLeaseRecords(context, leaseId, async (lockedLease) => {
       const openCheckIns = await selectRecords(
         lockedLease,
@@ -65,7 +74,7 @@ export async function closeSupersededCheckIns(
       );
       return {
         checkIns: openCheckIns.map((checkIn) =>
-          buildClosedCheckIn(checkIn, nextCheckIn.inAt, userId),
+          buildClosedCheckIn(checkIn, nextInAt, userId),
         ),
       };
     });

@@ -1,5 +1,15 @@
 import { subHours } from "date-fns/subHours";
-import { and, desc, eq, gte, isNull, ne, not, or } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNull,
+  ne,
+  not,
+  notInArray,
+  or,
+} from "drizzle-orm";
 
 import { RECORD_TABLES } from "@server/db/record-tables";
 import type { Executor } from "@server/db/database";
@@ -66,7 +76,10 @@ export async function loadWorkingSet(
   const isCurrentReservation = or(
     gte(reservations.date, monday),
     and(
-      ne(reservations.cancellationReason, "holder"),
+      notInArray(reservations.cancellationReason, [
+        "holder",
+        "membership_ended",
+      ]),
       not(reservations.isCancellationDismissed),
     ),
   );
