@@ -11,6 +11,7 @@ import { requireSession } from "./middleware/require-session";
 import { createAuthRouter } from "./routes/auth";
 import { createHealthRouter } from "./routes/health";
 import { createLeasesRouter } from "./routes/leases";
+import { createMediaRouter } from "./routes/media";
 import { createRecordsRouter } from "./routes/records";
 import { createSyncRouter } from "./routes/sync";
 
@@ -37,6 +38,7 @@ export function createApp(
   app.use(createSyncRouter(context));
   app.use(createLeasesRouter(context));
   app.use(createRecordsRouter(context));
+  app.use(createMediaRouter(context));
 
   app.use(() => {
     throw new ApiError(404, "not_found", "The server has no such address.");

@@ -3,6 +3,8 @@ import {
   desc,
   eq,
   gte,
+  isNotNull,
+  lt,
   lte,
   sql,
   type SQL,
@@ -18,7 +20,11 @@ import {
 import { selectRecords, type LeaseScope } from "@server/db/select-records";
 import { runReadTransaction } from "@server/db/transaction";
 import type { Page } from "@shared/api/sync";
-import { idSchema, localDateSchema } from "@shared/lib/field-schemas";
+import {
+  idSchema,
+  instantSchema,
+  localDateSchema,
+} from "@shared/lib/field-schemas";
 import type { LeaseScopedRecord } from "@shared/records/base";
 import { CHANNELS } from "@shared/records/message";
 import { isManager, type Viewer } from "@shared/rules/roles";
@@ -38,12 +44,15 @@ export const pageQuerySchema = z
     from: localDateSchema,
     to: localDateSchema,
     standId: idSchema,
+    completedBefore: instantSchema,
   })
   .partial();
 
 type PageQuery = z.output<typeof pageQuerySchema>;
 
 const { checkIns, harvests, messages, payments, tasks } = RECORD_TABLES;
+
+const taskHistoryKey = sql`coalesce(${tasks.completedAt}, ${tasks.createdAt})`;
 
 /** Pages descend by these keys and then by id. Each table that grows with history has a matching index. */
 const SORT_KEYS: Record<ResourceName, SQLWrapper[]> = {
@@ -53,7 +62,7 @@ const SORT_KEYS: Record<ResourceName, SQLWrapper[]> = {
   stands: [RECORD_TABLES.stands.createdVersion],
   reservations: [RECORD_TABLES.reservations.date],
   checkIns: [checkIns.inAt],
-  tasks: [sql`coalesce(${tasks.completedAt}, ${tasks.createdAt})`],
+  tasks: [taskHistoryKey],
   workWeekends: [RECORD_TABLES.workWeekends.date],
   messages: [messages.receivedAt, messages.sentAt],
   harvests: [harvests.date, harvests.createdAt],
@@ -64,12 +73,16 @@ const SORT_KEYS: Record<ResourceName, SQLWrapper[]> = {
 
 function buildFilter(
   name: ResourceName,
-  { channel, from, to, standId }: PageQuery,
+  { channel, from, to, standId, completedBefore }: PageQuery,
   viewer: Viewer,
 ): SQL | undefined {
   switch (name) {
     case "checkIns":
       return standId ? eq(checkIns.standId, standId) : undefined;
+    case "tasks":
+      return completedBefore
+        ? and(isNotNull(tasks.completedAt), lt(taskHistoryKey, completedBefore))
+        : undefined;
     case "messages":
       return channel ? eq(messages.channel, channel) : undefined;
     case "harvests":
