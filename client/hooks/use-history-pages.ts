@@ -14,7 +14,10 @@ export interface HistoryPages<Item> {
   loadNextPage(): Promise<void>;
 }
 
-/** Pages `GET /leases/:id/<resource>`. To change `resource` or `params`, remount the caller with a `key`. */
+/**
+ * Pages `GET /leases/:id/<resource>`, from `params.cursor` if it is set.
+ * To change `resource` or `params`, remount the caller with a `key`.
+ */
 export function useHistoryPages<Item>(
   resource: string,
   params: Record<string, string | undefined> = {},
@@ -36,7 +39,7 @@ export function useHistoryPages<Item>(
     try {
       const { data } = await api.get<Page<Item>>(
         `/leases/${leaseId}/${resource}`,
-        { params: { ...params, cursor } },
+        { params: { ...params, cursor: cursor ?? params.cursor } },
       );
       setPages([...pages, data]);
     } catch (error) {

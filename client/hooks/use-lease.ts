@@ -78,3 +78,9 @@ export function useIsReadOnly(): boolean {
     isLeaseExpired(lease, now.toISOString()),
   );
 }
+
+/** True for a manager whose plan has not expired. */
+export function useCanManage(): boolean {
+  const isReadOnly = useIsReadOnly();
+  return useIsManager() && !isReadOnly;
+}

@@ -6,6 +6,7 @@ import {
 
 import { FloatingTabBar } from "@/components/FloatingTabBar";
 import { Icon } from "@/components/Icon";
+import { useDueTaskCount } from "@/screens/tasks/use-due-task-count";
 import { useOverdueCount } from "@/screens/whos-in/use-presences";
 
 import { browseScreens } from "./lease-screens";
@@ -30,7 +31,7 @@ function TabStack({
 
 function buildTabOptions(
   title: string,
-  glyph: "people" | "map" | "grid",
+  glyph: "people" | "map" | "hammer" | "grid",
   badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
@@ -48,6 +49,7 @@ function buildTabOptions(
 
 export function LeaseTabs(): ReactElement {
   const overdueCount = useOverdueCount();
+  const dueTaskCount = useDueTaskCount();
   return (
     <Tab.Navigator
       screenOptions={STACK_OPTIONS}
@@ -61,6 +63,12 @@ export function LeaseTabs(): ReactElement {
       </Tab.Screen>
       <Tab.Screen name="MapTab" options={buildTabOptions("Map", "map")}>
         {() => <TabStack firstScreen="Map" />}
+      </Tab.Screen>
+      <Tab.Screen
+        name="TasksTab"
+        options={buildTabOptions("Tasks", "hammer", dueTaskCount)}
+      >
+        {() => <TabStack firstScreen="Tasks" />}
       </Tab.Screen>
       <Tab.Screen name="LeaseTab" options={buildTabOptions("Lease", "grid")}>
         {() => <TabStack firstScreen="LeaseHome" />}

@@ -27,7 +27,10 @@ import type { TaskRoutes } from "@/screens/tasks/routes";
 import type { WhosInRoutes } from "@/screens/whos-in/routes";
 import type { WorkWeekendRoutes } from "@/screens/work-weekends/routes";
 
-export type TabRoutes = Record<"WhosInTab" | "MapTab" | "LeaseTab", undefined>;
+export type TabRoutes = Record<
+  "WhosInTab" | "MapTab" | "TasksTab" | "LeaseTab",
+  undefined
+>;
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -2,8 +2,10 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from "./accounts";
 import { seedCheckIns } from "./check-ins";
 import type { Demo } from "./demo";
 import { createDemoApi } from "./demo-api";
+import { seedDocuments } from "./documents";
 import { seedLeases } from "./leases";
 import { seedStands } from "./stands";
+import { seedTasks } from "./tasks";
 
 export async function isDemoSeeded(apiUrl: string): Promise<boolean> {
   const response = await fetch(`${apiUrl}/auth/sign-in`, {
@@ -22,5 +24,7 @@ export async function seedDemo(apiUrl: string): Promise<Demo> {
   const demo = await seedLeases(createDemoApi(apiUrl));
   await seedStands(demo);
   await seedCheckIns(demo);
+  await seedTasks(demo);
+  await seedDocuments(demo);
   return demo;
 }

@@ -17,6 +17,7 @@ import { useServices } from "@/hooks/use-services";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
+import { DocumentsMenuRow } from "@/screens/documents/DocumentsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 
 export function LeaseHomeScreen({
@@ -54,6 +55,7 @@ export function LeaseHomeScreen({
 
         <GroupLabel title="Club" />
         <RowGroup>
+          <DocumentsMenuRow />
           <MenuRow
             icon="people"
             tone="info"
