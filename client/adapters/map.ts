@@ -41,9 +41,9 @@ export interface MapMarker {
 
 /** The props of both the satellite map and the plain map. */
 export interface MapProps {
-  /** The map opens here, and moves here whenever the object's identity changes. */
-  requestedCamera: MapCamera;
-  /** The latest camera, requested or reported, and the size of the view. */
+  /** The map moves here whenever the object's identity changes. Null once the map has reported a camera. */
+  requestedCamera: MapCamera | null;
+  /** The latest camera, requested or reported, and the size of the view. The map opens here. */
   viewport: MapViewport;
   boundary: Coordinate[];
   markers: MapMarker[];

@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { createNameSchema, idSchema } from "@shared/lib/field-schemas";
 import { findRecord } from "@shared/lib/record-lookup";
+import type { Instant } from "@shared/records/base";
 import type { LeaseRecords } from "@shared/records/collections";
+import type { Lease } from "@shared/records/lease";
 import { boundarySchema } from "@shared/rules/boundary";
 import { getEffectivePlan } from "@shared/rules/plans";
 import { isManager } from "@shared/rules/roles";
@@ -17,6 +19,9 @@ import {
   type MutationOutcome,
 } from "./outcome";
 
+export const PROPERTY_LIMIT_MESSAGE =
+  "This plan covers one property. The Ranch plan covers more.";
+
 export const createPropertySchema = z.object({
   id: idSchema,
   name: createNameSchema("The property name"),
@@ -27,6 +32,10 @@ export const updatePropertySchema = createPropertySchema
   .partial()
   .extend({ id: idSchema });
 
+export function canAddProperty(lease: Lease, at: Instant): boolean {
+  return getEffectivePlan(lease, at) === "ranch";
+}
+
 export function createProperty(
   { properties }: Pick<LeaseRecords, "properties">,
   payload: z.output<typeof createPropertySchema>,
@@ -34,12 +43,8 @@ export function createProperty(
 ): MutationOutcome {
   if (!isManager(actor)) return rejectNonManager("add a property");
   if (findRecord(properties, payload.id)) return rejectDuplicateId();
-  if (getEffectivePlan(lease, effectiveAt) !== "ranch") {
-    return rejectMutation(
-      "property_limit_reached",
-      "This plan covers one property. The Ranch plan covers more.",
-    );
-  }
+  if (!canAddProperty(lease, effectiveAt))
+    return rejectMutation("property_limit_reached", PROPERTY_LIMIT_MESSAGE);
   return acceptMutation({
     properties: [{ ...payload, leaseId: lease.id, boundary: [] }],
   });

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { coordinateSchema } from "@shared/lib/field-schemas";
 import type { Coordinate } from "@shared/records/base";
 
+export const MIN_VERTEX_COUNT = 3;
 const MAX_VERTEX_COUNT = 500;
 
 function hasSelfIntersection(boundary: Coordinate[]): boolean {
@@ -15,19 +16,22 @@ function hasSelfIntersection(boundary: Coordinate[]): boolean {
   );
 }
 
+/** Returns the message for the user if `vertices` do not form a boundary, otherwise null. */
+export function findBoundaryError(vertices: Coordinate[]): string | null {
+  if (vertices.length < MIN_VERTEX_COUNT)
+    return "A boundary needs at least three corners.";
+  // The intersection test is quadratic, so the size limit comes first.
+  if (vertices.length > MAX_VERTEX_COUNT)
+    return `A boundary can have at most ${MAX_VERTEX_COUNT} corners.`;
+  if (hasSelfIntersection(vertices))
+    return "The boundary crosses itself. Move or undo a corner.";
+  return null;
+}
+
 /** An empty array clears the boundary. */
 export const boundarySchema = z
   .array(coordinateSchema)
-  // The intersection test is quadratic, so an oversized boundary aborts before it.
-  .max(MAX_VERTEX_COUNT, {
-    error: `A boundary can have at most ${MAX_VERTEX_COUNT} corners.`,
-    abort: true,
-  })
-  .refine((boundary) => boundary.length === 0 || boundary.length >= 3, {
-    error: "A boundary needs at least three corners.",
-    abort: true,
-  })
-  .refine(
-    (boundary) => !hasSelfIntersection(boundary),
-    "The boundary crosses itself. Move or undo a corner.",
-  );
+  .superRefine((vertices, context) => {
+    const error = vertices.length > 0 && findBoundaryError(vertices);
+    if (error) context.addIssue(error);
+  });

@@ -36,6 +36,7 @@ function convertToNativeCamera({ center, zoom }: MapCamera): Camera {
 /** Google's satellite imagery. Mounting it in a build without an API key crashes the app. */
 export function PhoneSatelliteMap({
   requestedCamera,
+  viewport,
   boundary,
   markers,
   bottomInset,
@@ -46,12 +47,13 @@ export function PhoneSatelliteMap({
 }: SatelliteMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const [initialCamera] = useState(() => convertToNativeCamera(viewport));
   const vertices = boundary.map(convertToLatLng);
   // The bottom padding lifts Google's logo; an equal top padding keeps the camera at the view's center.
   const padding = { top: bottomInset, bottom: bottomInset, left: 0, right: 0 };
 
   useEffect(() => {
-    if (isReady)
+    if (isReady && requestedCamera)
       mapRef.current?.animateCamera(convertToNativeCamera(requestedCamera));
   }, [isReady, requestedCamera]);
 
@@ -75,7 +77,7 @@ export function PhoneSatelliteMap({
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
       mapType="satellite"
-      initialCamera={convertToNativeCamera(requestedCamera)}
+      initialCamera={initialCamera}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
       mapPadding={isReady ? padding : undefined}

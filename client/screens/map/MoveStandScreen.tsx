@@ -1,0 +1,162 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { EmptyState } from "@/components/EmptyState";
+import { StandTile } from "@/components/StandTile";
+import { SPACE } from "@/constants/theme";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useRecord } from "@/hooks/use-lease";
+import { useSubmitMutation } from "@/hooks/use-mutation";
+import { useServices } from "@/hooks/use-services";
+import { formatCoordinates, formatDistanceAndDirection } from "@/lib/geo";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { LocationCapture } from "@/screens/stands/form/LocationCapture";
+import { useConfirmPosition } from "@/screens/stands/use-confirm-position";
+import type { Coordinate } from "@shared/records/base";
+import type { Property } from "@shared/records/lease";
+import type { Stand } from "@shared/records/stand";
+
+import { EditorPanel } from "./EditorPanel";
+import { LeaseMap } from "./LeaseMap";
+import { MapNotice } from "./MapNotice";
+import { buildReferenceMarkers } from "./pins/pin-markers";
+import { usePinStatuses } from "./pins/use-pin-statuses";
+import { useMapController } from "./use-map-controller";
+
+interface PositionEditorProps {
+  stand: Stand;
+  property: Property;
+}
+
+function PositionEditor({
+  stand,
+  property,
+}: PositionEditorProps): ReactElement {
+  const { requestLocationPermission } = useServices();
+  const submitMutation = useSubmitMutation();
+  const confirmPosition = useConfirmPosition();
+  const statuses = usePinStatuses(property.id);
+  const controller = useMapController({ property, initialFocus: stand });
+  const [position, setPosition] = useState<Coordinate | null>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [captureCount, setCaptureCount] = useState(0);
+  const leaveScreen = useDiscardGuard(position !== null);
+
+  const { viewport } = controller;
+  const movedStatuses = statuses.map((status) =>
+    status.stand.id === stand.id
+      ? { ...status, stand: { ...stand, ...position } }
+      : status,
+  );
+
+  function handleMapPress(coordinate: Coordinate): void {
+    setIsCapturing(false);
+    setPosition(coordinate);
+  }
+
+  function handleCapture({ lat, lng }: Coordinate): void {
+    setPosition({ lat, lng });
+    controller.focusCoordinate({ lat, lng });
+  }
+
+  async function handleUseLocation(): Promise<void> {
+    setIsCapturing(true);
+    setCaptureCount(captureCount + 1);
+    await requestLocationPermission();
+  }
+
+  async function handleSave(): Promise<void> {
+    if (!position || !(await confirmPosition(stand, position))) return;
+    if (
+      await submitMutation(
+        "stand.update",
+        { id: stand.id, ...position },
+        `Moved ${stand.name}`,
+      )
+    )
+      leaveScreen();
+  }
+
+  return (
+    <>
+      <LeaseMap
+        controller={controller}
+        boundary={property.boundary}
+        markers={
+          viewport
+            ? buildReferenceMarkers(movedStatuses, viewport, stand.id)
+            : []
+        }
+        onPress={handleMapPress}
+        onLongPress={handleMapPress}
+        header={
+          isCapturing ? (
+            <LocationCapture key={captureCount} onCapture={handleCapture} />
+          ) : (
+            <MapNotice
+              icon={{ material: "gesture-tap" }}
+              message="Tap where the pin belongs"
+            />
+          )
+        }
+      />
+      <EditorPanel>
+        <View style={styles.summary}>
+          <StandTile type={stand.type} />
+          <View style={styles.texts}>
+            <AppText variant="heading" numberOfLines={2}>
+              {stand.name}
+            </AppText>
+            <AppText variant="small" tone="secondary">
+              {position
+                ? `${formatDistanceAndDirection(stand, position)} from where it was`
+                : formatCoordinates(stand)}
+            </AppText>
+          </View>
+        </View>
+        <Columns>
+          <Button
+            variant="secondary"
+            label="Use my location"
+            onPress={handleUseLocation}
+          />
+          <Button
+            label="Save position"
+            isDisabled={!position}
+            onPress={handleSave}
+          />
+        </Columns>
+      </EditorPanel>
+    </>
+  );
+}
+
+export function MoveStandScreen({
+  route,
+  navigation,
+}: ScreenProps<"MoveStand">): ReactElement {
+  const stand = useRecord("stands", route.params.standId);
+  const property = useRecord("properties", stand?.propertyId);
+  return (
+    <LeaseScreenLayout title="Move stand">
+      {stand && property ? (
+        <PositionEditor stand={stand} property={property} />
+      ) : (
+        <EmptyState
+          illustration="map"
+          title="That stand isn't on this lease"
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </LeaseScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  texts: { flex: 1 },
+});

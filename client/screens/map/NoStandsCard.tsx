@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { RowCard } from "@/components/RowCard";
+import { useCanManage } from "@/screens/tasks/use-permissions";
+
+export function NoStandsCard(): ReactElement {
+  const canManage = useCanManage();
+  return (
+    <RowCard
+      leading={<IconTile icon="location" />}
+      title={
+        canManage
+          ? "No stands yet — add your first on the map"
+          : "No stands yet"
+      }
+      subtitle={
+        canManage
+          ? "Hold a spot on the map, or tap Add stand to use your location or coordinates."
+          : "They'll show here once a manager adds them."
+      }
+    />
+  );
+}

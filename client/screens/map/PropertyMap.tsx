@@ -1,0 +1,162 @@
+import { useState, type ReactElement } from "react";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+
+import { useBottomInset } from "@/hooks/use-content-inset";
+import { useIsManager } from "@/hooks/use-lease";
+import { useStackNavigation } from "@/navigation/stack";
+import { useCanManage } from "@/screens/tasks/use-permissions";
+import type { Coordinate } from "@shared/records/base";
+import type { Property } from "@shared/records/lease";
+import type { Stand, StandType } from "@shared/records/stand";
+
+import { PinCard } from "./card/PinCard";
+import { LeaseMap } from "./LeaseMap";
+import { MapHeader } from "./MapHeader";
+import { MapOptionsSheet } from "./MapOptionsSheet";
+import { layOutPins, type PinCluster } from "./pins/pin-layout";
+import { buildPinMarkers } from "./pins/pin-markers";
+import { isPinVisible, type PinStatus } from "./pins/pin-status";
+import { usePinStatuses } from "./pins/use-pin-statuses";
+import { StandListSheet } from "./StandListSheet";
+import { useMapController } from "./use-map-controller";
+
+type Sheet =
+  { type: "list" | "options" } | { type: "cluster"; standIds: string[] };
+
+interface PropertyMapProps {
+  property: Property;
+  /** The map shows this stand whenever the object's identity changes. */
+  focusRequest: { standId?: string } | undefined;
+}
+
+function findStand(
+  statuses: PinStatus[],
+  standId: string | undefined,
+): Stand | undefined {
+  return statuses.find(({ stand }) => stand.id === standId)?.stand;
+}
+
+export function PropertyMap({
+  property,
+  focusRequest,
+}: PropertyMapProps): ReactElement {
+  const navigation = useStackNavigation();
+  const isManager = useIsManager();
+  const canManage = useCanManage();
+  const bottomInset = useBottomInset();
+  const statuses = usePinStatuses(property.id);
+  const requestedStand = findStand(statuses, focusRequest?.standId);
+  const controller = useMapController({
+    property,
+    bottomInset,
+    initialFocus: requestedStand,
+  });
+  const [handledRequest, setHandledRequest] = useState(focusRequest);
+  const [selectedId, setSelectedId] = useState(requestedStand?.id);
+  const [filterTypes, setFilterTypes] = useState<StandType[]>([]);
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+
+  function showStand(stand: Stand): void {
+    setSheet(null);
+    if (stand.id === selectedId) return;
+    setSelectedId(stand.id);
+    controller.focusCoordinate(stand);
+  }
+
+  function handlePinPress({ top, covered }: PinCluster): void {
+    if (covered.length === 0) setSelectedId(top.stand.id);
+    else
+      setSheet({
+        type: "cluster",
+        standIds: [top, ...covered].map(({ stand }) => stand.id),
+      });
+  }
+
+  function handleLongPress(position: Coordinate): void {
+    if (!canManage) return;
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    navigation.navigate("StandForm", { position });
+  }
+
+  if (focusRequest !== handledRequest) {
+    setHandledRequest(focusRequest);
+    if (requestedStand) showStand(requestedStand);
+  }
+
+  const { viewport } = controller;
+  const selectedStand = findStand(statuses, selectedId);
+  const visibleStatuses = statuses.filter(
+    (status) =>
+      isPinVisible(status, filterTypes) || status.stand.id === selectedId,
+  );
+  const clusters = viewport
+    ? layOutPins(visibleStatuses, viewport, selectedId)
+    : [];
+
+  return (
+    <>
+      <LeaseMap
+        controller={controller}
+        boundary={property.boundary}
+        markers={buildPinMarkers(clusters, {
+          selectedId,
+          onPress: handlePinPress,
+        })}
+        onPress={() => setSelectedId(undefined)}
+        onLongPress={handleLongPress}
+        header={
+          !selectedStand && (
+            <MapHeader
+              hasStands={statuses.some((status) => isPinVisible(status))}
+              filterTypes={filterTypes}
+              onClearFilter={() => setFilterTypes([])}
+              onOpenList={() => setSheet({ type: "list" })}
+              onOpenOptions={() => setSheet({ type: "options" })}
+            />
+          )
+        }
+        card={
+          selectedStand && (
+            <PinCard
+              key={selectedStand.id}
+              stand={selectedStand}
+              onCoveredHeightChange={(height) =>
+                controller.revealPin(selectedStand, height)
+              }
+              onClose={() => setSelectedId(undefined)}
+            />
+          )
+        }
+      />
+      {sheet?.type === "list" && (
+        <StandListSheet
+          title="Stands"
+          subtitle={property.name}
+          statuses={statuses.filter(
+            (status) => isManager || isPinVisible(status),
+          )}
+          onSelect={showStand}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet?.type === "cluster" && (
+        <StandListSheet
+          title={`${sheet.standIds.length} stands here`}
+          statuses={statuses.filter(({ stand }) =>
+            sheet.standIds.includes(stand.id),
+          )}
+          onSelect={showStand}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet?.type === "options" && (
+        <MapOptionsSheet
+          satelliteView={controller.satelliteView}
+          filterTypes={filterTypes}
+          onFilterChange={setFilterTypes}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { useCheckIn } from "@/screens/whos-in/use-check-in";
+import { useCheckOut } from "@/screens/whos-in/use-check-out";
+import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
+import type { Stand } from "@shared/records/stand";
+
+/** Checks the user in at `stand`, or out if they are in it. */
+export function CheckInButton({ stand }: { stand: Stand }): ReactElement {
+  const ownCheckIn = useOwnCheckIn();
+  const checkIn = useCheckIn();
+  const checkOut = useCheckOut();
+  return ownCheckIn?.stand.id === stand.id ? (
+    <Button
+      variant="blaze"
+      size="large"
+      icon="log-out-outline"
+      label="Check out"
+      onPress={() => checkOut(ownCheckIn)}
+    />
+  ) : (
+    <Button
+      variant="blaze"
+      size="large"
+      icon="log-in-outline"
+      label="Check in here"
+      onPress={() => checkIn(stand)}
+    />
+  );
+}

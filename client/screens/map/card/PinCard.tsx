@@ -1,0 +1,126 @@
+import { useEffect, type ReactElement } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+
+import { AppText } from "@/components/AppText";
+import { Columns } from "@/components/Columns";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { MetadataRow } from "@/components/MetadataRow";
+import { PressableScale } from "@/components/PressableScale";
+import { StandTile } from "@/components/StandTile";
+import { SPACE } from "@/constants/theme";
+import { useToday } from "@/hooks/use-now";
+import { useStackNavigation } from "@/navigation/stack";
+import { DistanceRow } from "@/screens/stands/DistanceRow";
+import {
+  formatInspectionWarning,
+  formatStandSummary,
+} from "@/screens/stands/stand-summary";
+import { StandWorkSummary } from "@/screens/tasks/StandWorkSummary";
+import { PendingBanner } from "@/screens/whos-in/PendingBanner";
+import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
+import { usePresences } from "@/screens/whos-in/use-presences";
+import type { Stand } from "@shared/records/stand";
+
+import { CheckInButton } from "./CheckInButton";
+import { MapCard } from "./MapCard";
+import { OccupantRow } from "./OccupantRow";
+import { TodayReservationsRow } from "./TodayReservationsRow";
+
+interface PinCardProps {
+  stand: Stand;
+  onCoveredHeightChange: (height: number) => void;
+  onClose: () => void;
+}
+
+function useAndroidBackButton(onBack: () => void): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== "android" || !isFocused) return;
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isFocused, onBack]);
+}
+
+export function PinCard({
+  stand,
+  onCoveredHeightChange,
+  onClose,
+}: PinCardProps): ReactElement {
+  const navigation = useStackNavigation();
+  const occupants = usePresences().filter(
+    (presence) => presence.stand.id === stand.id,
+  );
+  const inspectionWarning = formatInspectionWarning(stand, useToday());
+  const staleSinceLabel = useStaleSinceLabel();
+  useAndroidBackButton(onClose);
+
+  return (
+    <MapCard onCoveredHeightChange={onCoveredHeightChange}>
+      <View style={styles.header}>
+        <PressableScale
+          aria-label={`Open ${stand.name}: ${formatStandSummary(stand)}`}
+          onPress={() =>
+            navigation.navigate("StandDetail", { standId: stand.id })
+          }
+          style={styles.link}
+        >
+          <StandTile type={stand.type} size="large" />
+          <View style={styles.texts}>
+            <View style={styles.title}>
+              <AppText variant="heading" numberOfLines={2} style={styles.name}>
+                {stand.name}
+              </AppText>
+              <Icon name="chevron-forward" tone="primary" />
+            </View>
+            <AppText variant="small" tone="secondary">
+              {formatStandSummary(stand)}
+            </AppText>
+          </View>
+        </PressableScale>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {stand.isArchived && (
+        <MetadataRow icon="archive-outline">Archived</MetadataRow>
+      )}
+      {occupants.map((presence) => (
+        <OccupantRow key={presence.checkIn.id} {...presence} />
+      ))}
+      <TodayReservationsRow stand={stand} />
+      {inspectionWarning && (
+        <MetadataRow icon="warning-outline" tone="warning">
+          {inspectionWarning}
+        </MetadataRow>
+      )}
+      <StandWorkSummary stand={stand} />
+      <DistanceRow coordinate={stand} />
+      {staleSinceLabel && (
+        <MetadataRow icon="cloud-offline-outline" tone="warning">
+          No signal · as of {staleSinceLabel}
+        </MetadataRow>
+      )}
+      <PendingBanner />
+      <View style={styles.actions}>
+        <Columns>
+          <CheckInButton stand={stand} />
+        </Columns>
+      </View>
+    </MapCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", gap: SPACE.sm, marginBottom: SPACE.xs },
+  link: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  texts: { flex: 1 },
+  title: { flexDirection: "row", alignItems: "center", gap: 2 },
+  name: { flexShrink: 1 },
+  actions: { marginTop: SPACE.xs },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { MetadataRow } from "@/components/MetadataRow";
+import { useOwnMembership, useRecords } from "@/hooks/use-lease";
+import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
+import { getFirstName } from "@/screens/whos-in/hunter-names";
+import { findMembership } from "@shared/lib/record-lookup";
+import { SLOTS, type Reservation } from "@shared/records/reservation";
+import type { Stand } from "@shared/records/stand";
+
+import { useTodayReservations } from "../use-today-reservations";
+
+export function TodayReservationsRow({
+  stand,
+}: {
+  stand: Stand;
+}): ReactElement | null {
+  const ownUserId = useOwnMembership().userId;
+  const memberships = useRecords("memberships");
+  const reservations = useTodayReservations()
+    .filter(({ standId }) => standId === stand.id)
+    .sort(
+      (first, second) => SLOTS.indexOf(first.slot) - SLOTS.indexOf(second.slot),
+    );
+
+  function describeReservation({ slot, userId }: Reservation): string {
+    const displayName =
+      findMembership(memberships, userId)?.displayName ?? "Reserved";
+    return `${SLOT_LABELS[slot]}: ${userId === ownUserId ? "You" : getFirstName(displayName)}`;
+  }
+
+  if (!stand.reservable || stand.isArchived) return null;
+  return (
+    <MetadataRow icon="calendar-outline">
+      {reservations.map(describeReservation).join(" · ") ||
+        "Not reserved today"}
+    </MetadataRow>
+  );
+}
