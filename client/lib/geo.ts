@@ -18,6 +18,16 @@ export function computeDistanceMeters(
   return getDistance(from, to);
 }
 
+/** Returns each of `points` with its distance from `origin`, nearest first. */
+export function sortByDistance<Point extends Coordinate>(
+  origin: Coordinate,
+  points: Point[],
+): { point: Point; meters: number }[] {
+  return points
+    .map((point) => ({ point, meters: computeDistanceMeters(origin, point) }))
+    .sort((first, second) => first.meters - second.meters);
+}
+
 function computeDirection(from: Coordinate, to: Coordinate): CompassDirection {
   const index = Math.round(getGreatCircleBearing(from, to) / 45);
   // Index 8 is the half of the north sector that precedes 360°.

@@ -5,9 +5,8 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
-import { useAdapters } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
 import { formatCoordinates } from "@/lib/geo";
+import { useSharing } from "@/screens/members/use-sharing";
 import type { Coordinate } from "@shared/records/base";
 
 import { DistanceRow } from "./DistanceRow";
@@ -22,30 +21,9 @@ export function CoordinatesCard({
   name,
   coordinate,
 }: CoordinatesCardProps): ReactElement {
-  const { sharing } = useAdapters();
-  const showToast = useToast();
+  const { copyText, shareText } = useSharing();
   const coordinatesText = formatCoordinates(coordinate);
   const mapUrl = `https://www.google.com/maps/search/?api=1&query=${coordinatesText.replace(" ", "")}`;
-
-  async function handleCopy(): Promise<void> {
-    try {
-      await sharing.copyText(coordinatesText);
-      showToast({ message: "Coordinates copied" });
-    } catch {
-      showToast({ message: "Couldn't copy the coordinates.", tone: "danger" });
-    }
-  }
-
-  async function handleShare(): Promise<void> {
-    try {
-      await sharing.shareText(`${name}: ${coordinatesText}\n${mapUrl}`);
-    } catch {
-      showToast({
-        message: "Couldn't open sharing. Copy the coordinates instead.",
-        tone: "danger",
-      });
-    }
-  }
 
   return (
     <Card>
@@ -59,14 +37,14 @@ export function CoordinatesCard({
           aria-label="Copy coordinates"
           icon="copy-outline"
           variant="secondary"
-          onPress={handleCopy}
+          onPress={() => copyText(coordinatesText, "Coordinates copied")}
         />
         <Button
           label="Share"
           aria-label="Share coordinates"
           icon="share-outline"
           variant="secondary"
-          onPress={handleShare}
+          onPress={() => shareText(`${name}: ${coordinatesText}\n${mapUrl}`)}
         />
       </Columns>
     </Card>

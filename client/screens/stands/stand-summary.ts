@@ -12,15 +12,11 @@ import {
   type CompassDirection,
 } from "@shared/records/stand-attributes";
 
-import {
-  BLIND_STYLE_LABELS,
-  CAMERA_KIND_LABELS,
-  WEAPON_LABELS,
-} from "./attribute-labels";
+import { BLIND_STYLES, CAMERA_KINDS, WEAPON_TYPES } from "./attribute-labels";
 
 type TypedAttributes = Pick<Stand, "type" | "attributes">;
 /** A falsy part stands for an attribute that is not set. */
-type SummaryPart = string | 0 | false | undefined;
+type SummaryPart = string | 0 | false | null | undefined;
 
 function formatWinds(directions: CompassDirection[] = []): SummaryPart {
   if (directions.length === COMPASS_DIRECTIONS.length) return "Any wind";
@@ -33,6 +29,14 @@ function formatFeedTimes(times: string[] = []): SummaryPart {
   return times.length > 0 && `Feeds ${times.map(formatTimeOfDay).join(", ")}`;
 }
 
+/** Returns "Don't shoot SE, S", or null if no direction is prohibited. */
+export function formatShotWarning({
+  attributes,
+}: Pick<Stand, "attributes">): string | null {
+  const directions = attributes.prohibitedShotDirections?.join(", ");
+  return directions ? `Don't shoot ${directions}` : null;
+}
+
 function listSummaryParts({
   type,
   attributes,
@@ -40,7 +44,7 @@ function listSummaryParts({
   const { heightFt, seatCount, weaponType } = attributes;
   const height = heightFt && `${heightFt} ft`;
   const seats = seatCount && formatCount(seatCount, "seat");
-  const weapon = weaponType && WEAPON_LABELS[weaponType];
+  const weapon = weaponType && WEAPON_TYPES[weaponType].label;
   const winds = formatWinds(attributes.preferredWindDirections);
 
   switch (type) {
@@ -48,14 +52,12 @@ function listSummaryParts({
       return [height, seats, weapon, winds];
     case "box":
       return [seats, winds];
-    case "tower": {
-      const directions = attributes.prohibitedShotDirections?.join(", ");
-      return [directions && `Don't shoot ${directions}`, height, seats, winds];
-    }
+    case "tower":
+      return [formatShotWarning({ attributes }), height, seats, winds];
     case "ground": {
       const { blindStyle } = attributes;
       return [
-        blindStyle && BLIND_STYLE_LABELS[blindStyle],
+        blindStyle && BLIND_STYLES[blindStyle].label,
         seats,
         weapon,
         winds,
@@ -71,7 +73,7 @@ function listSummaryParts({
     case "camera": {
       const { cameraKind, facingDirection } = attributes;
       return [
-        cameraKind && CAMERA_KIND_LABELS[cameraKind],
+        cameraKind && CAMERA_KINDS[cameraKind].label,
         facingDirection && `Faces ${facingDirection}`,
       ];
     }

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SectionHeader } from "@/components/SectionHeader";
+import { TextLink } from "@/components/TextLink";
+import { useRecord } from "@/hooks/use-lease";
+import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { GateCodeSection } from "@/screens/documents/GateCodeSection";
+import { useCanManage } from "@/screens/map/use-can-manage";
+import { CameraSection } from "@/screens/tasks/CameraSection";
+import { FeederSection } from "@/screens/tasks/FeederSection";
+import { StandTasksSection } from "@/screens/tasks/StandTasksSection";
+import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
+import { PresenceRow } from "@/screens/whos-in/PresenceRow";
+import { usePresences } from "@/screens/whos-in/use-presences";
+import type { Stand } from "@shared/records/stand";
+import { isHuntingStandType } from "@shared/rules/stand-types";
+
+import { CoordinatesCard } from "./CoordinatesCard";
+import { LastHuntedSection } from "./detail/LastHuntedSection";
+import { ManageSection } from "./detail/ManageSection";
+import { StandBanners } from "./detail/StandBanners";
+import { StandHero } from "./detail/StandHero";
+import { TypeSection } from "./detail/TypeSection";
+
+function StandSections({ stand }: { stand: Stand }): ReactElement {
+  const navigation = useStackNavigation();
+  const canManage = useCanManage();
+  const presences = usePresences().filter(
+    (presence) => presence.stand.id === stand.id,
+  );
+  const isOccupied = presences.length > 0;
+
+  function handleShowOnMap(): void {
+    navigation.navigate("Map", { standId: stand.id }, { pop: true });
+  }
+
+  return (
+    <ScrollContent>
+      <StandBanners stand={stand} />
+      <StandHero stand={stand} isOccupied={isOccupied} />
+      {isOccupied && (
+        <SectionHeader
+          title={stand.type === "camp" ? "At camp" : "Here now"}
+          trailing={<FreshnessBadge />}
+          isFirst
+        />
+      )}
+      {presences.map((presence) => (
+        <PresenceRow key={presence.checkIn.id} {...presence} />
+      ))}
+      {stand.type === "gate" && <GateCodeSection stand={stand} />}
+      {stand.type === "feeder" && <FeederSection stand={stand} />}
+      {stand.type === "camera" && <CameraSection stand={stand} />}
+      <TypeSection stand={stand} />
+      {isHuntingStandType(stand.type) && (
+        <LastHuntedSection standId={stand.id} />
+      )}
+      <StandTasksSection stand={stand} />
+      <SectionHeader
+        title="Location"
+        trailing={
+          <TextLink label="Show on map" hasChevron onPress={handleShowOnMap} />
+        }
+      />
+      <CoordinatesCard name={stand.name} coordinate={stand} />
+      {canManage && <ManageSection stand={stand} />}
+    </ScrollContent>
+  );
+}
+
+export function StandDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<"StandDetail">): ReactElement {
+  const stand = useRecord("stands", route.params.standId);
+
+  return (
+    <LeaseScreenLayout title={stand?.name ?? "Stand"}>
+      {stand ? (
+        <StandSections key={stand.id} stand={stand} />
+      ) : (
+        <EmptyState
+          illustration="map"
+          title="This stand isn't on the lease"
+          message="It couldn't be saved."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </LeaseScreenLayout>
+  );
+}

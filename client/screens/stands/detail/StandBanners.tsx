@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { useIsLive, useIsPending } from "@/hooks/use-lease";
+import { useSubmitMutation } from "@/hooks/use-mutation";
+import { useCanManage } from "@/screens/map/use-can-manage";
+import type { Stand } from "@shared/records/stand";
+
+export function StandBanners({ stand }: { stand: Stand }): ReactElement {
+  const canManage = useCanManage();
+  const isPending = useIsPending(stand.id);
+  const isLive = useIsLive();
+  const submitMutation = useSubmitMutation();
+
+  function handleRestore(): void {
+    void submitMutation(
+      "stand.update",
+      { id: stand.id, isArchived: false },
+      `${stand.name} restored`,
+    );
+  }
+
+  return (
+    <>
+      {stand.isArchived && (
+        <Banner
+          icon="archive"
+          title="Archived"
+          message="It's off the map and can't be reserved."
+          action={
+            canManage ? { label: "Restore", onPress: handleRestore } : undefined
+          }
+        />
+      )}
+      {isPending && !isLive && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="Pending"
+          message="Camp sees your changes to this stand once this phone has signal."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+
+import { Button } from "@/components/Button";
+import { LabeledInput } from "@/components/form/LabeledInput";
+import { useServices } from "@/hooks/use-services";
+import { formatDistanceAndDirection, sortByDistance } from "@/lib/geo";
+import { parseCoordinates } from "@/lib/geo-parsing";
+import type { Coordinate } from "@shared/records/base";
+import type { Stand } from "@shared/records/stand";
+
+import { LocationCapture } from "./LocationCapture";
+import type { StandFormControl } from "./stand-form-values";
+
+/** Relates the position to a stand that the user knows, which exposes a mistyped digit. */
+function buildPositionHint(
+  text: string,
+  otherStands: Stand[],
+): string | undefined {
+  const result = parseCoordinates(text);
+  if ("error" in result) return "Paste from Google Maps, onX or a Garmin.";
+  const nearestStand = sortByDistance(result.coordinate, otherStands)[0]?.point;
+  return (
+    nearestStand &&
+    `${formatDistanceAndDirection(nearestStand, result.coordinate)} from ${nearestStand.name}`
+  );
+}
+
+interface PositionFieldsProps {
+  control: StandFormControl;
+  otherStands: Stand[];
+  onCapture: (position: Coordinate) => void;
+}
+
+export function PositionFields({
+  control,
+  otherStands,
+  onCapture,
+}: PositionFieldsProps): ReactElement {
+  const { requestLocationPermission } = useServices();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: "position" });
+  const [isCapturing, setIsCapturing] = useState(value === "");
+  const [captureCount, setCaptureCount] = useState(0);
+
+  function handleChangeText(text: string): void {
+    setIsCapturing(false);
+    onChange(text);
+  }
+
+  async function handleUseLocation(): Promise<void> {
+    setIsCapturing(true);
+    setCaptureCount(captureCount + 1);
+    await requestLocationPermission();
+  }
+
+  return (
+    <>
+      <LabeledInput
+        ref={ref}
+        label="Coordinates"
+        placeholder="Latitude, longitude"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        selectTextOnFocus
+        value={value}
+        onChangeText={handleChangeText}
+        onBlur={onBlur}
+        hint={buildPositionHint(value, otherStands)}
+        error={error?.message}
+      />
+      {isCapturing && (
+        <LocationCapture key={captureCount} onCapture={onCapture} />
+      )}
+      <Button
+        label="Use my location"
+        icon="locate"
+        variant="secondary"
+        onPress={handleUseLocation}
+      />
+    </>
+  );
+}

@@ -1,0 +1,161 @@
+import { useState, type ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { FormContent } from "@/components/form/FormContent";
+import { SelectField } from "@/components/form/SelectField";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { SectionHeader } from "@/components/SectionHeader";
+import { STAND_TYPE_STYLES } from "@/constants/stand-types";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useIsReadOnly, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { useToast } from "@/hooks/use-toast";
+import { formatCoordinates } from "@/lib/geo";
+import {
+  useSelectedProperty,
+  useSortedProperties,
+} from "@/screens/map/use-selected-property";
+import { findRecord } from "@shared/lib/record-lookup";
+import type { Coordinate } from "@shared/records/base";
+import type { StandType } from "@shared/records/stand";
+import {
+  canReserveStandType,
+  isHuntingStandType,
+  STAND_ATTRIBUTE_NAMES,
+} from "@shared/rules/stand-types";
+
+import { AttributeField } from "./AttributeField";
+import { PositionFields } from "./PositionFields";
+import {
+  buildNewStandValues,
+  buildStandValues,
+  resolveStandForm,
+} from "./stand-form-values";
+import { StandNameField } from "./StandNameField";
+import { StandTypeField } from "./StandTypeField";
+import { useSaveStand } from "./use-save-stand";
+
+interface StandFormProps {
+  /** Omitted for a new stand. */
+  standId?: string;
+  /** The position of a new stand. Without it the form uses the phone's location. */
+  position?: Coordinate;
+}
+
+export function StandForm({ standId, position }: StandFormProps): ReactElement {
+  // Changes are measured from the stand as it was opened, so a save does not revert another manager's edit.
+  const [stands] = useState(useRecords("stands"));
+  const stand = findRecord(stands, standId);
+  const otherStands = stands.filter(
+    ({ id, isArchived }) => id !== standId && !isArchived,
+  );
+  const properties = useSortedProperties();
+  const selectedProperty = useSelectedProperty();
+  const isReadOnly = useIsReadOnly();
+  const today = useToday();
+  const showToast = useToast();
+  const saveStand = useSaveStand(stand);
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    setError,
+    clearErrors,
+    formState: { isDirty },
+  } = useForm({
+    resolver: resolveStandForm,
+    defaultValues: stand
+      ? buildStandValues(stand)
+      : buildNewStandValues(selectedProperty.id, position),
+  });
+  const type = useWatch({ control, name: "type" });
+  const leaveScreen = useDiscardGuard(isDirty);
+
+  function handleChangeType(nextType: StandType): void {
+    if (nextType === type) return;
+    const isChoiceRetained =
+      type !== null && isHuntingStandType(type) && isHuntingStandType(nextType);
+    if (!isChoiceRetained) setValue("reservable", isHuntingStandType(nextType));
+    setValue("type", nextType, { shouldDirty: true });
+    clearErrors(["type", "attributes"]);
+  }
+
+  function handleCapture(capturedPosition: Coordinate): void {
+    // A new form fills this in unprompted, which alone is nothing to lose.
+    setValue("position", formatCoordinates(capturedPosition), {
+      shouldDirty: stand !== undefined,
+    });
+    clearErrors("position");
+  }
+
+  const handleSave = handleSubmit(async (values) => {
+    const result = await saveStand(values);
+    if (result.status === "cancelled") return;
+    if (result.status === "rejected")
+      return setError("root", { message: result.reason });
+    if (result.status === "queued")
+      showToast({ message: `${values.name} ${stand ? "saved" : "added"}` });
+    leaveScreen();
+  });
+
+  return (
+    <FormContent
+      control={control}
+      submitLabel="Save stand"
+      isSubmitDisabled={isReadOnly}
+      onSubmit={handleSave}
+    >
+      <StandTypeField control={control} onChange={handleChangeType} />
+      <StandNameField control={control} otherStands={otherStands} />
+      {properties.length > 1 && (
+        <SelectField
+          control={control}
+          name="propertyId"
+          label="Property"
+          options={properties.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+        />
+      )}
+      <PositionFields
+        control={control}
+        otherStands={otherStands}
+        onCapture={handleCapture}
+      />
+      {type && (
+        <>
+          <SectionHeader
+            title={`${STAND_TYPE_STYLES[type].label} details`}
+            subtitle="All optional. Add what hunters would ask about."
+          />
+          {STAND_ATTRIBUTE_NAMES[type].map((attributeName) => (
+            <AttributeField
+              key={attributeName}
+              control={control}
+              standType={type}
+              attributeName={attributeName}
+              today={today}
+            />
+          ))}
+          {canReserveStandType(type) && (
+            <SwitchField
+              control={control}
+              name="reservable"
+              label="Can be reserved"
+              hint="Members can book it for a morning, an evening or all day."
+            />
+          )}
+        </>
+      )}
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Where to park, how to walk in, what to bring"
+        multiline
+      />
+    </FormContent>
+  );
+}
