@@ -18,6 +18,7 @@ import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { DocumentsMenuRow } from "@/screens/documents/DocumentsMenuRow";
+import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 
 export function LeaseHomeScreen({
@@ -63,16 +64,23 @@ export function LeaseHomeScreen({
             summary={`${memberCount} on the lease`}
             onPress={() => navigation.navigate("Members")}
           />
-          {isManager && (
-            <MenuRow
-              icon="key"
-              tone="info"
-              title="Invite codes"
-              summary="Bring in a member or a guest"
-              onPress={() => navigation.navigate("Invites")}
-            />
-          )}
         </RowGroup>
+
+        {isManager && (
+          <>
+            <GroupLabel title="Manage" />
+            <RowGroup>
+              <MenuRow
+                icon="key"
+                tone="info"
+                title="Invite codes"
+                summary="Bring in a member or a guest"
+                onPress={() => navigation.navigate("Invites")}
+              />
+              <PropertiesMenuRow />
+            </RowGroup>
+          </>
+        )}
 
         <GroupLabel title="You" />
         <RowGroup>
