@@ -1,5 +1,6 @@
 import type { UserServices } from "@/services/user-services";
 import { findOwnCheckIn } from "@/stores/own-check-in";
+import { isPhotoUnsent } from "@/stores/photo-store";
 import { listUnsentMutations } from "@/stores/queue-store";
 import { formatCount } from "@shared/lib/number-format";
 
@@ -8,10 +9,14 @@ import { useServices, useUserServices } from "./use-services";
 
 function buildSignOutWarning({
   leaseViewStore,
+  photoStore,
   queueStore,
 }: UserServices): string {
   const ownCheckIn = findOwnCheckIn(leaseViewStore.getState());
   const unsentCount = listUnsentMutations(queueStore.getState()).length;
+  const unsentPhotoCount = photoStore
+    .getState()
+    .filter((photo) => isPhotoUnsent(photo, queueStore.getState())).length;
   const sentences: string[] = [];
   if (ownCheckIn)
     sentences.push(
@@ -20,6 +25,10 @@ function buildSignOutWarning({
   if (unsentCount > 0)
     sentences.push(
       `${formatCount(unsentCount, "unsent change")} will be lost.`,
+    );
+  if (unsentPhotoCount > 0)
+    sentences.push(
+      `${formatCount(unsentPhotoCount, "unsent photo")} will be lost.`,
     );
   sentences.push("You'll need signal to sign in again.");
   return sentences.join(" ");

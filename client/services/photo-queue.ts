@@ -74,11 +74,18 @@ export function startPhotoQueue(context: UserContext): PhotoQueue {
     if (!isRejected && !unsubmittedIds.has(mediaId)) await removePhoto(mediaId);
   }
 
+  async function reconcileUpload(photo: LocalPhoto): Promise<void> {
+    const isQueued = queueStore
+      .getState()
+      .items.some((item) => hasMediaId(item, photo.mediaId));
+    if (!isQueued && !isAwaitedByCachedRecord(photo))
+      await removePhoto(photo.mediaId);
+  }
+
   async function reconcilePhotos(): Promise<void> {
     for (const photo of photoStore.getState()) {
       if (photo.status === "draft") await reconcileDraft(photo);
-      if (photo.status === "uploaded" && !isAwaitedByCachedRecord(photo))
-        await removePhoto(photo.mediaId);
+      if (photo.status === "uploaded") await reconcileUpload(photo);
     }
   }
 

@@ -1,5 +1,5 @@
 import type { LocalPhoto } from "@/stores/photo-store";
-import { listUnsentMutations, type QueueState } from "@/stores/queue-store";
+import { hasUnsentCheckIn } from "@/stores/queue-store";
 import {
   PHOTO_REFUSAL_CODES,
   PHOTO_UNREFERENCED_CODE,
@@ -12,12 +12,6 @@ import type { UserContext } from "./user-context";
 
 // On Android the timeout covers the whole request. This one allows 500 KB at 25 kbit/s.
 const UPLOAD_TIMEOUT_MS = 180_000;
-
-function hasUnsentCheckIn(queue: QueueState): boolean {
-  return listUnsentMutations(queue).some(({ type }) =>
-    type.startsWith("checkIn."),
-  );
-}
 
 function isRefusal(error: unknown): boolean {
   return Object.values(PHOTO_REFUSAL_CODES).some(

@@ -1,6 +1,7 @@
 import {
   mkdir,
   mkdtemp,
+  readdir,
   readFile,
   rename,
   rm,
@@ -9,9 +10,10 @@ import {
 import path from "node:path";
 
 import { PHOTO_SIZES, type PhotoSize } from "@shared/api/media";
+import { idSchema } from "@shared/lib/field-schemas";
 
 import type { EncodedPhoto } from "./encode-photo";
-import type { PhotoKey } from "./photo-key";
+import { photoKeySchema, type PhotoKey } from "./photo-key";
 
 function getPhotoPath(
   mediaDirectory: string,
@@ -63,6 +65,39 @@ export async function stagePhotoFiles(
   } finally {
     await rm(stagingDirectory, { recursive: true, force: true });
   }
+}
+
+export async function listMediaLeaseIds(
+  mediaDirectory: string,
+): Promise<string[]> {
+  await mkdir(mediaDirectory, { recursive: true });
+  const names = await readdir(mediaDirectory);
+  return names.filter((name) => idSchema.safeParse(name).success);
+}
+
+export async function listPhotoKeys(
+  mediaDirectory: string,
+  leaseId: string,
+): Promise<PhotoKey[]> {
+  const fileNames = await readdir(path.join(mediaDirectory, leaseId));
+  return fileNames.flatMap((fileName) => {
+    const [collection, recordId, mediaId, size] = fileName.split(".");
+    const key = photoKeySchema.safeParse({
+      leaseId,
+      collection,
+      recordId,
+      mediaId,
+    });
+    return key.success && size === "full" ? [key.data] : [];
+  });
+}
+
+export async function removePhotoFiles(
+  mediaDirectory: string,
+  key: PhotoKey,
+): Promise<void> {
+  for (const size of PHOTO_SIZES)
+    await rm(getPhotoPath(mediaDirectory, key, size), { force: true });
 }
 
 export function removeLeaseMedia(

@@ -1,0 +1,58 @@
+import type { ServerContext } from "@server/context";
+import { selectRecordsByIds } from "@server/db/select-records";
+import { describeError } from "@server/lib/error-description";
+import { PHOTO_COLLECTION_NAMES } from "@shared/records/photo";
+
+import {
+  listMediaLeaseIds,
+  listPhotoKeys,
+  removePhotoFiles,
+} from "./photo-files";
+
+const CLEANUP_INTERVAL_MS = 6 * 60 * 60 * 1000;
+
+type CleanupContext = Pick<ServerContext, "database" | "mediaDirectory">;
+
+async function removeUnusedLeasePhotos(
+  { database, mediaDirectory }: CleanupContext,
+  leaseId: string,
+): Promise<void> {
+  const scope = { transaction: database, lease: { id: leaseId } };
+  const leaseKeys = await listPhotoKeys(mediaDirectory, leaseId);
+  for (const collection of PHOTO_COLLECTION_NAMES) {
+    const keys = leaseKeys.filter((key) => key.collection === collection);
+    const records = await selectRecordsByIds(
+      scope,
+      collection,
+      keys.map(({ recordId }) => recordId),
+    );
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    for (const key of keys) {
+      const record = recordsById.get(key.recordId);
+      // A file with no record stays, so that a wrong or restored database cannot empty the directory.
+      if (record && (record.isDeleted || record.mediaId !== key.mediaId))
+        await removePhotoFiles(mediaDirectory, key);
+    }
+  }
+}
+
+/** Removes the files of deleted records and of replaced photos. */
+export async function removeUnusedPhotos(
+  context: CleanupContext,
+): Promise<void> {
+  for (const leaseId of await listMediaLeaseIds(context.mediaDirectory))
+    await removeUnusedLeasePhotos(context, leaseId);
+}
+
+/** Runs `removeUnusedPhotos` periodically, and returns a function that stops it. */
+export function startPhotoCleanup(context: ServerContext): () => void {
+  const interval = setInterval(() => {
+    removeUnusedPhotos(context).catch((error: unknown) =>
+      context.logger.error(
+        { error: describeError(error) },
+        "Photo cleanup failed",
+      ),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
