@@ -11,12 +11,12 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
+import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { StandField } from "@/screens/tasks/StandField";
-import { useMutationSubmit } from "@/screens/tasks/use-mutation-submit";
+import { StandField } from "@/screens/common/StandField";
 import { createDocumentSchema } from "@shared/mutations/document";
 import { DOCUMENT_KINDS, type DocumentKind } from "@shared/records/document";
 

@@ -9,13 +9,17 @@ import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
 import { useConfirm } from "@/hooks/use-confirm";
-import { useIsPending, useLease, useRecord } from "@/hooks/use-lease";
+import {
+  useCanManage,
+  useIsPending,
+  useLease,
+  useRecord,
+} from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
+import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { EditDeleteButtons } from "@/screens/tasks/EditDeleteButtons";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { LeaseDocument } from "@shared/records/document";
 

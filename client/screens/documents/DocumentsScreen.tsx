@@ -6,11 +6,10 @@ import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { GroupLabel } from "@/components/GroupLabel";
 import { SearchInput } from "@/components/SearchInput";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
-import { useRecords } from "@/hooks/use-lease";
+import { useCanManage, useRecords } from "@/hooks/use-lease";
 import { matchesSearchQuery } from "@/lib/text-search";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 import { DOCUMENT_KINDS } from "@shared/records/document";
 
 import { DOCUMENT_KIND_STYLES } from "./document-kinds";

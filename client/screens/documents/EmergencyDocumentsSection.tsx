@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { GroupLabel } from "@/components/GroupLabel";
-import { useRecords } from "@/hooks/use-lease";
+import { useCanManage, useRecords } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 
 import { compareDocuments } from "./document-text";
 import { DocumentRow } from "./DocumentRow";

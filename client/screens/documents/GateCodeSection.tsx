@@ -7,9 +7,13 @@ import { Card } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SplitRow } from "@/components/SplitRow";
 import { TextLink } from "@/components/TextLink";
-import { useIsPending, useOwnMembership, useRecords } from "@/hooks/use-lease";
+import {
+  useCanManage,
+  useIsPending,
+  useOwnMembership,
+  useRecords,
+} from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 import type { LeaseDocument } from "@shared/records/document";
 import type { Stand } from "@shared/records/stand";
 

@@ -6,7 +6,7 @@ import { useStackNavigation } from "@/navigation/stack";
 import type { Stand } from "@shared/records/stand";
 
 import { ServiceRows } from "./ServiceRows";
-import { useCanCompleteTasks } from "./use-permissions";
+import { useCanCompleteTasks } from "./use-can-complete-tasks";
 import { useServiceTasks } from "./use-service-tasks";
 
 export function CameraSection({ stand }: { stand: Stand }): ReactElement {

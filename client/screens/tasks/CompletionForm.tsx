@@ -7,6 +7,7 @@ import { FormContent } from "@/components/form/FormContent";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowCard } from "@/components/RowCard";
 import { useRecord } from "@/hooks/use-lease";
+import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
 import { formatDay } from "@/lib/time-format";
 import { PhotoField } from "@/screens/photos/PhotoField";
@@ -21,7 +22,6 @@ import type { Task } from "@shared/records/task";
 
 import { CornField } from "./CornField";
 import { TaskTile } from "./TaskTile";
-import { useMutationSubmit } from "./use-mutation-submit";
 
 const completionSchema = completeTaskSchema.omit({ id: true });
 

@@ -6,15 +6,15 @@ import { FormContent } from "@/components/form/FormContent";
 import { TextField } from "@/components/form/TextField";
 import { useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
+import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { StandField } from "@/screens/common/StandField";
 import { updateTaskSchema } from "@shared/mutations/task";
 
 import { CornField } from "./CornField";
-import { StandField } from "./StandField";
 import { getServicedStandType } from "./task-types";
-import { useMutationSubmit } from "./use-mutation-submit";
 
 const formSchema = updateTaskSchema.pick({
   title: true,

@@ -15,7 +15,7 @@ import { estimateCorn, listSeasonFills, sumCornLbs } from "./corn";
 import { CornLevel } from "./CornLevel";
 import { ServiceRows } from "./ServiceRows";
 import { formatPounds } from "./task-labels";
-import { useCanCompleteTasks } from "./use-permissions";
+import { useCanCompleteTasks } from "./use-can-complete-tasks";
 import { useServiceTasks } from "./use-service-tasks";
 
 export function FeederSection({ stand }: { stand: Stand }): ReactElement {

@@ -4,14 +4,13 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { SectionHeader } from "@/components/SectionHeader";
-import { useRecords } from "@/hooks/use-lease";
+import { useCanManage, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Stand } from "@shared/records/stand";
 
 import { listOpenTasks } from "./task-lists";
 import { TaskRow } from "./TaskRow";
-import { useCanManage } from "./use-permissions";
 
 export function StandTasksSection({ stand }: { stand: Stand }): ReactElement {
   const navigation = useStackNavigation();

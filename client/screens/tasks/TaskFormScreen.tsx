@@ -13,20 +13,20 @@ import { TextField } from "@/components/form/TextField";
 import type { SelectOption } from "@/components/SelectSheet";
 import { useRecord, useRecords } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
+import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { StandField } from "@/screens/common/StandField";
 import { addDaysToDate } from "@shared/lib/local-time";
 import { createTaskSchema } from "@shared/mutations/task";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 import { TASK_TYPES, type TaskType } from "@shared/records/task";
 
-import { StandField } from "./StandField";
 import { getServicedStandType, TASK_TYPE_STYLES } from "./task-types";
-import { useMutationSubmit } from "./use-mutation-submit";
 
 const formSchema = createTaskSchema.omit({ id: true });
 

@@ -3,17 +3,16 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useConfirm } from "@/hooks/use-confirm";
-import { useRecord } from "@/hooks/use-lease";
+import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import type { ScreenProps } from "@/navigation/stack";
+import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import type { Task } from "@shared/records/task";
 
-import { EditDeleteButtons } from "./EditDeleteButtons";
 import { formatPounds } from "./task-labels";
 import { isTaskDone } from "./task-lists";
 import { TaskDetail } from "./TaskDetail";
-import { useCanManage } from "./use-permissions";
 
 function getDeletionWarning(task: Task): string {
   if (task.cornLbs !== null)

@@ -5,7 +5,12 @@ import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SPACE } from "@/constants/theme";
 import { useHistoryPages } from "@/hooks/use-history-pages";
-import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
+import {
+  useCanManage,
+  useLease,
+  useOwnMembership,
+  useRecords,
+} from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -22,7 +27,6 @@ import {
 } from "./task-lists";
 import { TaskHistoryFooter } from "./TaskHistoryFooter";
 import { TaskList } from "./TaskList";
-import { useCanManage } from "./use-permissions";
 
 type TaskFilter = "open" | "mine" | "done";
 

@@ -1,0 +1,33 @@
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useToast } from "@/hooks/use-toast";
+import type { EnqueueResult } from "@/services/mutation-queue";
+
+/**
+ * Guards the unsaved changes of `form` and returns its submit handler, which runs `enqueue` and
+ * then either shows the refusal in the form or leaves the screen with `successMessage`.
+ */
+export function useMutationSubmit<TValues extends FieldValues, TOutput>(
+  { control, handleSubmit, setError }: UseFormReturn<TValues, unknown, TOutput>,
+  successMessage: string,
+  enqueue: (values: TOutput) => Promise<EnqueueResult>,
+): () => Promise<void> {
+  const showToast = useToast();
+  const { isDirty } = useFormState({ control });
+  const leaveScreen = useDiscardGuard(isDirty);
+
+  return handleSubmit(async (values) => {
+    const result = await enqueue(values);
+    if (result.status === "rejected") {
+      setError("root", { message: result.reason });
+      return;
+    }
+    showToast({ message: successMessage });
+    leaveScreen();
+  });
+}
