@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 
 import { Banner } from "@/components/Banner";
 import { FormContent } from "@/components/form/FormContent";
@@ -8,6 +8,7 @@ import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { STATE_OPTIONS } from "@/constants/states";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useServices, useUserServices } from "@/hooks/use-services";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
@@ -25,6 +26,7 @@ export function CreateLeaseScreen({
     resolver: zodResolver(createLeaseRequestSchema),
     defaultValues: { id, name: "", timeZone: adapters.timeZone },
   });
+  useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const handleSubmit = createRequestSubmitHandler(form, async (values) => {
     const lease = await createLease(values);
     await updateAccount({ activeLeaseId: lease.id });

@@ -7,8 +7,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { SelectSheet } from "@/components/SelectSheet";
 import { ROLE_BADGES } from "@/constants/roles";
 import {
+  useCanManage,
   useIsManager,
-  useIsReadOnly,
   useLease,
   useOwnMembership,
 } from "@/hooks/use-lease";
@@ -35,12 +35,11 @@ export function MemberAccessSection({
   const { ownerId } = useLease();
   const ownUserId = useOwnMembership().userId;
   const isManager = useIsManager();
-  const isReadOnly = useIsReadOnly();
+  const canChangeRole = useCanManage();
   const actions = useMemberActions(membership);
   const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
 
   const isSelf = membership.userId === ownUserId;
-  const canChangeRole = isManager && !isReadOnly;
   const canTransferOwnership =
     ownUserId === ownerId && membership.role === "manager";
 
@@ -72,7 +71,7 @@ export function MemberAccessSection({
               icon="shield-checkmark"
               tone="info"
               title="Change role"
-              summary="Manager, member or guest"
+              summary={ROLE_BADGES[membership.role].label}
               onPress={() => setIsRoleSheetOpen(true)}
             />
           )}

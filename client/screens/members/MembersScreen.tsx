@@ -8,8 +8,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
-  useIsManager,
-  useIsReadOnly,
+  useCanManage,
   useLease,
   useOwnMembership,
   useRecords,
@@ -29,8 +28,7 @@ export function MembersScreen({
   const ownUserId = useOwnMembership().userId;
   const memberships = useRecords("memberships");
   const presences = usePresences();
-  const isManager = useIsManager();
-  const isReadOnly = useIsReadOnly();
+  const canManage = useCanManage();
   const contentInsetStyle = useContentInsetStyle();
   const [query, setQuery] = useState("");
   const memberCount = listActiveMemberships(memberships).length;
@@ -64,8 +62,7 @@ export function MembersScreen({
               isFirst
               title={`On the lease · ${memberCount}`}
               trailing={
-                isManager &&
-                !isReadOnly && (
+                canManage && (
                   <Button
                     label="Invite"
                     icon="person-add"

@@ -25,6 +25,10 @@ export function RemovedMemberNotice({
           icon={{ material: "gate" }}
           title="Change the gate codes"
           message={`${membership.displayName} may still know them. Revoke any invite code they have, too.`}
+          action={{
+            label: "Documents",
+            onPress: () => navigation.navigate("Documents"),
+          }}
         />
       )}
       {isPending && (

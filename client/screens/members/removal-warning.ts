@@ -27,14 +27,18 @@ function listReleaseSentences({
 export function buildRemovalWarning(
   displayName: string,
   effects: RemovalEffects,
+  isLive: boolean,
 ): string {
   const consequences = [
     "They lose access, and the lease is erased from their phone.",
     ...listReleaseSentences(effects),
     "Their harvests and payments stay on record.",
   ].join(" ");
-  if (!effects.standName) return consequences;
-  return `${displayName} is checked in at ${effects.standName}. Removing them checks them out, so make sure they're back safe first.\n\n${consequences}`;
+  if (effects.standName)
+    return `${displayName} is checked in at ${effects.standName}. Removing them checks them out, so make sure they're back safe first.\n\n${consequences}`;
+  if (!isLive)
+    return `With no signal, this phone can't tell whether ${displayName} is in the woods. If they are, removing them checks them out.\n\n${consequences}`;
+  return consequences;
 }
 
 export function buildLeaveWarning(effects: RemovalEffects): string {

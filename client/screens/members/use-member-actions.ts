@@ -1,6 +1,5 @@
-import { ROLE_BADGES } from "@/constants/roles";
 import { useConfirm } from "@/hooks/use-confirm";
-import { useLeaseView } from "@/hooks/use-lease";
+import { useIsLive, useLeaseView } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useAdapters, useUserServices } from "@/hooks/use-services";
 import { applyMutationLocally } from "@/stores/lease-view-store";
@@ -20,11 +19,12 @@ interface MemberActions {
   leaveLease(): Promise<void>;
 }
 
-/** Each action that the user cannot undo asks first. */
+/** Each action that the user cannot undo asks first. None shows a success toast, because it may still be pending. */
 export function useMemberActions(membership: Membership): MemberActions {
   const { lease, records } = useLeaseView((view) => view);
   const { identity } = useUserServices();
   const { clock, createId } = useAdapters();
+  const isLive = useIsLive();
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
   const { userId, displayName } = membership;
@@ -53,7 +53,6 @@ export function useMemberActions(membership: Membership): MemberActions {
 
   async function changeRole(role: Role): Promise<void> {
     if (role === membership.role) return;
-    const { label } = ROLE_BADGES[role];
     const isConfirmed =
       userId !== identity.userId ||
       (await confirm({
@@ -63,11 +62,7 @@ export function useMemberActions(membership: Membership): MemberActions {
         isDestructive: true,
       }));
     if (isConfirmed)
-      await submitMutation(
-        "membership.changeRole",
-        { userId, role },
-        `Role changed to ${label}`,
-      );
+      await submitMutation("membership.changeRole", { userId, role });
   }
 
   async function transferOwnership(): Promise<void> {
@@ -78,17 +73,13 @@ export function useMemberActions(membership: Membership): MemberActions {
       isDestructive: true,
     });
     if (isConfirmed)
-      await submitMutation(
-        "membership.transferOwnership",
-        { userId },
-        "Ownership handed over",
-      );
+      await submitMutation("membership.transferOwnership", { userId });
   }
 
   async function removeMember(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${displayName}?`,
-      message: buildRemovalWarning(displayName, previewRemoval()),
+      message: buildRemovalWarning(displayName, previewRemoval(), isLive),
       confirmLabel: "Remove",
       isDestructive: true,
     });

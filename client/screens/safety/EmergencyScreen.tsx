@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -8,10 +7,10 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { SplitRow } from "@/components/SplitRow";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useLocation } from "@/hooks/use-location";
-import { useUserServices } from "@/hooks/use-services";
 import type { ScreenProps } from "@/navigation/stack";
+import { EmergencyDocumentsSection } from "@/screens/documents/EmergencyDocumentsSection";
 import { useSharing } from "@/screens/members/use-sharing";
-import { findOwnCheckIn } from "@/stores/own-check-in";
+import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
 
 import {
   buildEmergencyMessage,
@@ -31,10 +30,7 @@ export function EmergencyScreen({
   const { displayName } = useOwnMembership();
   const { callNumber, textNumber } = useSharing();
   const location = useLocation();
-  const checkedInStand = useStore(
-    useUserServices().leaseViewStore,
-    (views) => findOwnCheckIn(views)?.stand,
-  );
+  const checkedInStand = useOwnCheckIn()?.stand;
   const position = resolveEmergencyPosition(location, checkedInStand);
   const stands = listEmergencyStands(
     useRecords("stands"),
@@ -79,6 +75,7 @@ export function EmergencyScreen({
         />
         <EmergencyStandsSection stands={stands} origin={position?.coordinate} />
         <EmergencyContactsSection message={message} />
+        <EmergencyDocumentsSection />
       </ScrollContent>
     </ScreenLayout>
   );

@@ -10,6 +10,10 @@ import { RowGroup } from "@/components/RowGroup";
 import { StandTile } from "@/components/StandTile";
 import { useRecords } from "@/hooks/use-lease";
 import { formatCoordinates, formatDistanceAndDirection } from "@/lib/geo";
+import {
+  listGateDocuments,
+  parseGateText,
+} from "@/screens/documents/document-text";
 import type { Coordinate } from "@shared/records/base";
 import type { Stand } from "@shared/records/stand";
 
@@ -47,9 +51,7 @@ function CampCard({ stand, origin }: StandCardProps): ReactElement {
 }
 
 function EntranceCard({ stand, origin }: StandCardProps): ReactElement {
-  const gateDocuments = useRecords("documents").filter(
-    ({ kind, standId }) => kind === "gate" && standId === stand.id,
-  );
+  const gateDocuments = listGateDocuments(useRecords("documents"), stand.id);
   return (
     <RowCard
       title="Emergency entrance"
@@ -60,8 +62,8 @@ function EntranceCard({ stand, origin }: StandCardProps): ReactElement {
         {formatCoordinates(stand)}
       </AppText>
       {gateDocuments.map(({ id, body }) => (
-        <AppText key={id} variant="smallStrong">
-          Gate code: {body}
+        <AppText key={id} variant="bodyStrong">
+          Gate code: {parseGateText(body).code ?? body}
         </AppText>
       ))}
     </RowCard>
@@ -81,7 +83,7 @@ export function EmergencyStandsSection({
   const [signalGate] = signalGates;
   return (
     <>
-      <GroupLabel title="Getting help in" />
+      <GroupLabel title="Getting help to you" />
       {camps.map((stand) => (
         <CampCard key={stand.id} stand={stand} origin={origin} />
       ))}

@@ -47,6 +47,25 @@ function TestReminderButton(): ReactElement {
   );
 }
 
+interface FaultCardProps {
+  title: string;
+  message: string;
+  action: Action;
+}
+
+function FaultCard({ title, message, action }: FaultCardProps): ReactElement {
+  return (
+    <HeroCard
+      label="Check-out reminders"
+      title={title}
+      leading={<IconTile icon="notifications-off" size="large" isInverse />}
+    >
+      <Banner isOnBrand tone="danger" message={message} />
+      <Button {...action} variant="blaze" size="large" />
+    </HeroCard>
+  );
+}
+
 export function ReminderStatusCard(): ReactElement {
   const {
     reminderStatusStore,
@@ -54,66 +73,42 @@ export function ReminderStatusCard(): ReactElement {
     rescheduleReminders,
   } = useUserServices();
   const { permission, hasSchedulingFailed } = useStore(reminderStatusStore);
-  const disabledTile = (
-    <IconTile icon="notifications-off" size="large" isInverse />
-  );
 
   if (permission === "denied")
     return (
-      <HeroCard
-        label="Check-out reminders"
+      <FaultCard
         title="Turned off"
-        subtitle="Nothing will ring if you forget to check out. Allow notifications for Standboard."
-        leading={disabledTile}
-      >
-        <Button
-          label="Open Settings"
-          icon="settings"
-          variant="blaze"
-          size="large"
-          onPress={() => Linking.openSettings()}
-        />
-      </HeroCard>
+        message="Nothing will ring if you forget to check out. Allow notifications for Standboard."
+        action={{
+          label: "Open Settings",
+          onPress: () => Linking.openSettings(),
+        }}
+      />
     );
   if (hasSchedulingFailed)
     return (
-      <HeroCard
-        label="Check-out reminders"
+      <FaultCard
         title="Not working"
-        subtitle="This phone couldn't set them. Set an alarm of your own for now."
-        leading={disabledTile}
-      >
-        <Button
-          label="Try again"
-          icon="refresh"
-          variant="blaze"
-          size="large"
-          onPress={rescheduleReminders}
-        />
-      </HeroCard>
+        message="This phone couldn't set them. Set an alarm of your own for now."
+        action={{ label: "Try again", onPress: rescheduleReminders }}
+      />
     );
   if (permission !== "granted")
     return (
-      <HeroCard
-        label="Check-out reminders"
+      <FaultCard
         title="Not set up"
-        subtitle="Your phone needs your OK before it can ring."
-        leading={disabledTile}
-      >
-        <Button
-          label="Allow notifications"
-          icon="notifications"
-          variant="blaze"
-          size="large"
-          onPress={requestReminderPermission}
-        />
-      </HeroCard>
+        message="Nothing will ring until you allow notifications."
+        action={{
+          label: "Allow notifications",
+          onPress: requestReminderPermission,
+        }}
+      />
     );
   return (
     <HeroCard
       label="Check-out reminders"
       title="Turned on"
-      subtitle="They ring with no signal and with the app closed."
+      subtitle="They work with no signal, even when the app is closed."
       leading={<IconTile icon="notifications" size="large" isInverse />}
     >
       <TestReminderButton />

@@ -91,7 +91,7 @@ export function RemindersScreen(): ReactElement {
             leading={<IconTile icon="time" tone="info" size="small" />}
           />
         </RowGroup>
-        <GroupLabel title="Check on this phone" />
+        <GroupLabel title="Phone settings" />
         <PhoneSettingsGroup />
       </ScrollContent>
     </LeaseScreenLayout>

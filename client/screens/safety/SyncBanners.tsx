@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useIsLive } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
+import { isCheckInMutation } from "@/stores/queue-store";
 import { formatCount } from "@shared/lib/number-format";
 
 import { MUTATION_LABELS } from "./mutation-labels";
@@ -15,9 +16,10 @@ const MAX_REJECTION_BANNER_COUNT = 2;
 export function SyncBanners(): ReactElement {
   const navigation = useStackNavigation();
   const isLive = useIsLive();
-  const { unsentMutations, rejections, dismissRejection } = useSyncQueue();
+  const { unsentMutations, rejections, refusedPhotoCount, dismissRejection } =
+    useSyncQueue();
   const unsentCount = unsentMutations.filter(
-    ({ type }) => !type.startsWith("checkIn."),
+    (mutation) => !isCheckInMutation(mutation),
   ).length;
 
   function openSyncScreen(): void {
@@ -39,9 +41,17 @@ export function SyncBanners(): ReactElement {
             tone="danger"
             title={reason}
             message={`${MUTATION_LABELS[mutation.type]} didn't go through.`}
+            action={{ label: "Details", onPress: openSyncScreen }}
             onDismiss={() => dismissRejection(mutation.clientId)}
           />
         ))
+      )}
+      {refusedPhotoCount > 0 && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(refusedPhotoCount, "photo")} didn't go through`}
+          action={{ label: "See why", onPress: openSyncScreen }}
+        />
       )}
       {!isLive && unsentCount > 0 && (
         <Banner

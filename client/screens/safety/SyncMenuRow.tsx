@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
 
-import { useSyncQueue, useWaitingSummary } from "./use-sync-queue";
+import { useSyncQueue } from "./use-sync-queue";
 
 export function SyncMenuRow(): ReactElement {
   const navigation = useStackNavigation();
-  const { rejections } = useSyncQueue();
-  const waitingSummary = useWaitingSummary();
+  const { rejections, refusedPhotoCount, waitingSummary } = useSyncQueue();
+  const refusedCount = rejections.length + refusedPhotoCount;
 
   return (
     <MenuRow
@@ -16,7 +16,7 @@ export function SyncMenuRow(): ReactElement {
       tone={waitingSummary ? "warning" : "neutral"}
       title="Sync"
       summary={waitingSummary ?? "Nothing to send"}
-      alert={rejections.length > 0 ? `${rejections.length} refused` : undefined}
+      alert={refusedCount > 0 ? `${refusedCount} refused` : undefined}
       onPress={() => navigation.navigate("Sync")}
     />
   );

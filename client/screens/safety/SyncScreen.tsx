@@ -6,14 +6,23 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { WaitingPhotosSection } from "@/screens/photos/WaitingPhotosSection";
 
 import { RejectionCard, UnsentMutationCard } from "./MutationCards";
 import { SyncStatusCard } from "./SyncStatusCard";
 import { useSyncQueue } from "./use-sync-queue";
 
 export function SyncScreen(): ReactElement {
-  const { unsentMutations, rejections, dismissRejection } = useSyncQueue();
+  const {
+    unsentMutations,
+    rejections,
+    refusedPhotoCount,
+    waitingSummary,
+    dismissRejection,
+  } = useSyncQueue();
   const contentInsetStyle = useContentInsetStyle();
+  const isEmpty =
+    waitingSummary === null && rejections.length + refusedPhotoCount === 0;
 
   return (
     <LeaseScreenLayout title="Sync">
@@ -46,8 +55,10 @@ export function SyncScreen(): ReactElement {
             )}
           </View>
         }
+        ListFooterComponent={<WaitingPhotosSection />}
+        ListFooterComponentStyle={styles.section}
         ListEmptyComponent={
-          rejections.length === 0 ? (
+          isEmpty ? (
             <EmptyState
               illustration="woods"
               title="Nothing is waiting"

@@ -8,7 +8,7 @@ import { useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { listUnsentMutations } from "@/stores/queue-store";
 
-import { useWaitingSummary } from "./use-sync-queue";
+import { useSyncQueue } from "./use-sync-queue";
 
 function SendNowButton(): ReactElement {
   const { syncNow, queueStore } = useUserServices();
@@ -40,14 +40,16 @@ function SendNowButton(): ReactElement {
 
 export function SyncStatusCard(): ReactElement {
   const isLive = useIsLive();
-  const waitingSummary = useWaitingSummary();
+  const { waitingSummary } = useSyncQueue();
 
   return (
     <HeroCard
-      label={isLive ? "Live" : "No signal"}
-      title={waitingSummary ?? "Nothing to send"}
+      label="Connection"
+      title={isLive ? "Live" : "No signal"}
       subtitle={
-        waitingSummary ? "Sending is quickest with the app open." : undefined
+        waitingSummary
+          ? `${waitingSummary}. This phone keeps trying.`
+          : undefined
       }
       leading={
         <IconTile

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import { useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
+import { useWaitingPhotos } from "@/screens/photos/use-photo";
 import {
   listUnsentMutations,
   type RejectedMutation,
@@ -12,19 +13,42 @@ import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 interface SyncQueue {
   unsentMutations: LeaseMutation[];
   rejections: RejectedMutation[];
+  refusedPhotoCount: number;
+  /** Such as "3 changes and 1 photo waiting". Null when nothing is unsent. */
+  waitingSummary: string | null;
   /** Shows a storage failure as a toast. */
   dismissRejection(clientId: string): Promise<void>;
+}
+
+function buildWaitingSummary(
+  mutationCount: number,
+  photoCount: number,
+): string | null {
+  const counts: string[] = [];
+  if (mutationCount > 0) counts.push(formatCount(mutationCount, "change"));
+  if (photoCount > 0) counts.push(formatCount(photoCount, "photo"));
+  return counts.length > 0 ? `${counts.join(" and ")} waiting` : null;
 }
 
 /** The user's unsent and rejected mutations, across all leases, oldest first. */
 export function useSyncQueue(): SyncQueue {
   const { queueStore, dismissRejection } = useUserServices();
   const queue = useStore(queueStore);
+  const photos = useWaitingPhotos();
   const showToast = useToast();
+  const unsentMutations = listUnsentMutations(queue);
+  const refusedPhotoCount = photos.filter(
+    ({ status }) => status === "refused",
+  ).length;
 
   return {
-    unsentMutations: listUnsentMutations(queue),
+    unsentMutations,
     rejections: queue.rejections,
+    refusedPhotoCount,
+    waitingSummary: buildWaitingSummary(
+      unsentMutations.length,
+      photos.length - refusedPhotoCount,
+    ),
     dismissRejection: (clientId) =>
       dismissRejection(clientId).catch(() =>
         showToast({
@@ -33,12 +57,4 @@ export function useSyncQueue(): SyncQueue {
         }),
       ),
   };
-}
-
-/** Returns "3 changes waiting", or null when nothing is unsent. */
-export function useWaitingSummary(): string | null {
-  const unsentCount = useSyncQueue().unsentMutations.length;
-  return unsentCount > 0
-    ? `${formatCount(unsentCount, "change")} waiting`
-    : null;
 }

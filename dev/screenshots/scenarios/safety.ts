@@ -1,0 +1,86 @@
+import type { Page } from "@playwright/test";
+
+import type { Scenario } from "../scenario";
+
+async function openEmergency(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "Emergency" }).click();
+  await page.getByRole("button", { name: "Call 911" }).waitFor();
+}
+
+async function openLeaseMenuRow(page: Page, name: RegExp): Promise<void> {
+  await page.getByRole("tab", { name: "Lease" }).click();
+  await page.getByRole("button", { name }).click();
+}
+
+async function makeWadeGuest(page: Page): Promise<void> {
+  await openLeaseMenuRow(page, /^Members/);
+  await page.getByRole("button", { name: /Wade Sutton/ }).click();
+  await page.getByRole("button", { name: /^Change role/ }).click();
+  await page.getByRole("radio", { name: "Guest" }).click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: "emergency", login: "member", open: openEmergency },
+  {
+    name: "emergency-managers",
+    login: "member",
+    async open(page) {
+      await openEmergency(page);
+      await page.getByText("Lena Bauer").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "emergency-location-off",
+    login: "dale",
+    permissions: ["notifications"],
+    open: openEmergency,
+  },
+  {
+    name: "emergency-empty",
+    login: "emptyLeaseManager",
+    permissions: [],
+    open: openEmergency,
+  },
+  {
+    name: "sync-empty",
+    login: "member",
+    open: (page) => openLeaseMenuRow(page, /^Sync/),
+  },
+  {
+    name: "sync-waiting",
+    login: "manager",
+    async open(page, { setOffline }) {
+      await setOffline(true);
+      await makeWadeGuest(page);
+      await openLeaseMenuRow(page, /^Sync/);
+    },
+  },
+  {
+    name: "sync-rejected",
+    login: "manager",
+    async open(page, { demo, setOffline }) {
+      await setOffline(true);
+      await makeWadeGuest(page);
+      await demo.sendMutation(demo.users.owner, "membership.changeRole", {
+        userId: demo.users.manager.id,
+        role: "member",
+      });
+      await openLeaseMenuRow(page, /^Sync/);
+      await setOffline(false);
+      await page
+        .getByRole("button", { name: "Dismiss: Role change" })
+        .waitFor();
+    },
+  },
+  {
+    name: "reminders",
+    login: "dale",
+    open: (page) => openLeaseMenuRow(page, /^Reminders/),
+  },
+  {
+    name: "reminders-off",
+    login: "member",
+    permissions: ["geolocation"],
+    open: (page) => openLeaseMenuRow(page, /^Reminders/),
+  },
+];
