@@ -41,6 +41,7 @@ export function createServices(adapters: Adapters): Services {
       const { userServices } = session.sessionStore.getState();
       await userServices?.syncNow();
       await userServices?.rescheduleReminders();
+      await userServices?.uploadPhotos();
     },
   };
 }

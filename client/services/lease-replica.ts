@@ -17,6 +17,7 @@ import type { UserContext } from "./user-context";
 // A snapshot of a large lease is up to 400 KB.
 const CHANGES_TIMEOUT_MS = 45_000;
 const MAX_RETRY_DELAY_MS = 15_000;
+const NO_CHANGES: Changes = { records: {}, removedIds: {} };
 
 /** Keeps the cached state of one lease equal to the server's. */
 export interface LeaseReplica {
@@ -27,18 +28,11 @@ export interface LeaseReplica {
   stopReplica(): void;
 }
 
-/** An earlier season start brings older rows into the working set, and only a snapshot carries them. */
-function isSeasonStartMovedEarlier(
-  records: LeaseRecords,
-  changes: Changes,
-): boolean {
-  const [cachedLease] = records.leases;
-  const [changedLease] = changes.records.leases ?? [];
-  return Boolean(
-    cachedLease &&
-    changedLease &&
-    changedLease.seasonStart < cachedLease.seasonStart,
-  );
+/** A frame carries whole records, so it may overlap the cached version. It may not leave a gap. */
+function canApplyEvent(event: LeaseEvent, cachedVersion: number): boolean {
+  return event.type === "heartbeat"
+    ? event.version === cachedVersion
+    : event.sinceVersion <= cachedVersion;
 }
 
 export function createLeaseReplica(
@@ -121,30 +115,17 @@ export function createLeaseReplica(
       throw new Error(
         `GET changes of lease ${leaseId} returned no snapshot for an empty cache`,
       );
-    if (isSeasonStartMovedEarlier(cached.records, data))
-      return fetchChanges(undefined);
     return storeChanges(cached.records, data, data.version);
   }
 
   function applyEvent(event: LeaseEvent): void {
     const cached = leaseCache.getState()[leaseId];
-    const isDuplicate =
-      cached && event.type === "changes" && event.version <= cached.version;
-    if (isDuplicate) return;
-
-    // A heartbeat is an empty change at the server's current version.
-    const changes =
-      event.type === "changes"
-        ? event
-        : { sinceVersion: event.version, records: {}, removedIds: {} };
-    if (
-      cached?.version === changes.sinceVersion &&
-      !isSeasonStartMovedEarlier(cached.records, changes)
-    ) {
-      void storeChanges(cached.records, changes, event.version);
-    } else {
+    if (!cached || !canApplyEvent(event, cached.version))
       void catchUpJob.runNow();
-    }
+    else if (event.type === "heartbeat")
+      void storeChanges(cached.records, NO_CHANGES, event.version);
+    else if (event.version > cached.version)
+      void storeChanges(cached.records, event, event.version);
   }
 
   return {

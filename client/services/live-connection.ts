@@ -21,7 +21,7 @@ export interface LiveConnection {
 }
 
 export function createLiveConnection(
-  { adapters, leaseCache }: UserContext,
+  { adapters, getToken, leaseCache }: UserContext,
   onConnected: () => void,
 ): LiveConnection {
   const isLiveStore = createStore<boolean>(() => false);
@@ -48,6 +48,7 @@ export function createLiveConnection(
         setServerVersion(Math.max(serverVersion ?? 0, event.version));
       },
       onDisconnect() {
+        if (token !== getToken()) return setTarget(null);
         setServerVersion(null);
         // A closed socket carries no HTTP status, so a 401 or 403 is learned from this request.
         void replica.catchUp();
@@ -55,22 +56,20 @@ export function createLiveConnection(
     });
   }
 
-  leaseCache.subscribe(() => setServerVersion(serverVersion));
+  function setTarget(target: LiveTarget | null): void {
+    if (
+      target?.replica === currentTarget?.replica &&
+      target?.token === currentTarget?.token
+    ) {
+      socket?.reconnectNow();
+      return;
+    }
+    socket?.closeSocket();
+    currentTarget = target;
+    setServerVersion(null);
+    socket = target && connectTarget(target);
+  }
 
-  return {
-    isLiveStore,
-    setTarget(target) {
-      if (
-        target?.replica === currentTarget?.replica &&
-        target?.token === currentTarget?.token
-      ) {
-        socket?.reconnectNow();
-        return;
-      }
-      socket?.closeSocket();
-      currentTarget = target;
-      setServerVersion(null);
-      socket = target && connectTarget(target);
-    },
-  };
+  leaseCache.subscribe(() => setServerVersion(serverVersion));
+  return { isLiveStore, setTarget };
 }

@@ -1,4 +1,5 @@
 import { applyMutationLocally } from "@/stores/lease-view-store";
+import { isCheckInMutation, type QueueState } from "@/stores/queue-store";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 import {
   parseMutation,
@@ -8,6 +9,9 @@ import {
 import { rejectMutation, type Rejection } from "@shared/mutations/outcome";
 
 import type { UserContext } from "./user-context";
+
+// The queue is one storage value, which must stay under 1 MB. The remainder is reserved for check-ins.
+const MAX_QUEUE_BYTES = 800_000;
 
 export type EnqueueResult = { status: "queued"; clientId: string } | Rejection;
 
@@ -19,6 +23,21 @@ export interface MutationQueue {
     payload: MutationPayload<Type>,
   ): Promise<EnqueueResult>;
   dismissRejection(clientId: string): Promise<void>;
+}
+
+function findSizeRejection(
+  queue: QueueState,
+  mutation: LeaseMutation,
+): Rejection | null {
+  if (isCheckInMutation(mutation)) return null;
+  const { byteLength } = new TextEncoder().encode(
+    JSON.stringify([queue, mutation]),
+  );
+  if (byteLength <= MAX_QUEUE_BYTES) return null;
+  return rejectMutation(
+    "queue_full",
+    "This phone can't hold more unsent changes. Find signal to send them, or dismiss the refused ones. You can still check in and out.",
+  );
 }
 
 export function createMutationQueue(
@@ -39,7 +58,8 @@ export function createMutationQueue(
     let rejection: Rejection | null = null;
     // Validating inside the update lets each of two rapid taps see the one before it.
     await queueStore.updateState((queue) => {
-      rejection = findLocalRejection(mutation);
+      rejection =
+        findLocalRejection(mutation) ?? findSizeRejection(queue, mutation);
       return rejection
         ? queue
         : {

@@ -1,5 +1,9 @@
 import { splitByJsonLength } from "@/lib/json-chunks";
-import { listUnsentMutations, type QueueState } from "@/stores/queue-store";
+import {
+  hasUnsentCheckIn,
+  listUnsentMutations,
+  type QueueState,
+} from "@/stores/queue-store";
 import {
   MAX_SYNC_MUTATION_COUNT,
   MEMBERSHIP_REMOVED_CODE,
@@ -113,10 +117,9 @@ export function createQueueFlushJob(
   }
 
   function getMaxDelayMs(): number {
-    const hasUnsentCheckIn = listUnsentMutations(queueStore.getState()).some(
-      ({ type }) => type.startsWith("checkIn."),
-    );
-    return hasUnsentCheckIn ? MAX_CHECK_IN_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
+    return hasUnsentCheckIn(queueStore.getState())
+      ? MAX_CHECK_IN_RETRY_DELAY_MS
+      : MAX_RETRY_DELAY_MS;
   }
 
   return createRetryingJob(flushMutationQueue, {

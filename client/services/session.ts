@@ -50,12 +50,25 @@ export function createSession(adapters: Adapters): Session {
   }));
   const mutex = new Mutex();
 
+  function getActiveLeaseId(): string | null {
+    return store.getState().account?.activeLeaseId ?? null;
+  }
+
+  function deselectPurgedLease(): void {
+    const { userServices } = store.getState();
+    const leaseId = getActiveLeaseId();
+    if (
+      userServices &&
+      leaseId &&
+      !listLeaseIds(userServices).includes(leaseId)
+    )
+      void updateAccount({ activeLeaseId: null });
+  }
+
   async function startServices({
     user,
     deviceId,
   }: StoredAccount): Promise<UserServices> {
-    const getActiveLeaseId = (): string | null =>
-      store.getState().account?.activeLeaseId ?? null;
     const userServices = await startUserServices(adapters, {
       identity: { userId: user.id, deviceId },
       credentials: {
@@ -64,11 +77,7 @@ export function createSession(adapters: Adapters): Session {
       },
       getActiveLeaseId,
     });
-    userServices.leaseListStore.subscribe(() => {
-      const activeLeaseId = getActiveLeaseId();
-      if (activeLeaseId && !listLeaseIds(userServices).includes(activeLeaseId))
-        void updateAccount({ activeLeaseId: null });
-    });
+    userServices.leaseListStore.subscribe(deselectPurgedLease);
     return userServices;
   }
 
@@ -85,6 +94,8 @@ export function createSession(adapters: Adapters): Session {
         token,
         userServices: account && (await startServices(account)),
       });
+      // The previous launch may have ended between a purge and its account write.
+      deselectPurgedLease();
     } catch {
       store.setState({ status: "unreadable" });
     }

@@ -93,11 +93,11 @@ export async function writeStoredLease(
 export function removeUnreferencedChunks(
   storage: JsonStorage,
   leaseId: string,
-  { chunkKeys }: StoredLease,
+  storedLease: StoredLease | undefined,
 ): Promise<void> {
   return storage.removeValues(getLeasePrefix(leaseId), [
     getManifestKey(leaseId),
-    ...Object.values(chunkKeys).flat(),
+    ...Object.values(storedLease?.chunkKeys ?? {}).flat(),
   ]);
 }
 

@@ -47,29 +47,35 @@ export async function openLeaseCache(
       [leaseId]: {
         version,
         syncedAt,
-        records: trimToWorkingSet(records, new Date(syncedAt)),
+        records: trimToWorkingSet(records),
       },
     });
+  }
+
+  async function persistLease(leaseId: string): Promise<number | null> {
+    const lease = store.getState()[leaseId];
+    if (!lease) return null;
+    try {
+      const previous = storedLeases.get(leaseId);
+      storedLeases.set(
+        leaseId,
+        await writeStoredLease(storage, leaseId, lease, previous, createId()),
+      );
+      return lease.version;
+    } finally {
+      // On a full disk, the chunks of a failed write would take the space that the queue needs.
+      await removeUnreferencedChunks(
+        storage,
+        leaseId,
+        storedLeases.get(leaseId),
+      );
+    }
   }
 
   return {
     ...store,
     setLease: (leaseId, lease) => store.setState({ [leaseId]: lease }),
-    persistLease: (leaseId) =>
-      mutex.runExclusive(async () => {
-        const lease = store.getState()[leaseId];
-        if (!lease) return null;
-        const storedLease = await writeStoredLease(
-          storage,
-          leaseId,
-          lease,
-          storedLeases.get(leaseId),
-          createId(),
-        );
-        storedLeases.set(leaseId, storedLease);
-        await removeUnreferencedChunks(storage, leaseId, storedLease);
-        return storedLease.version;
-      }),
+    persistLease: (leaseId) => mutex.runExclusive(() => persistLease(leaseId)),
     removeLease(leaseId) {
       store.setState(omitKey(store.getState(), leaseId), true);
       return mutex.runExclusive(() => {

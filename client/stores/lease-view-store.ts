@@ -11,6 +11,7 @@ import {
   type LeaseMutation,
 } from "@shared/mutations/apply-mutation";
 import type { MutationOutcome } from "@shared/mutations/outcome";
+import type { Instant } from "@shared/records/base";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
 import type { Membership } from "@shared/records/membership";
@@ -32,20 +33,36 @@ export interface LeaseView {
   records: LeaseRecords;
   /** Ids of the records changed by a mutation that the server has not answered. */
   pendingIds: Set<string>;
+  /** True if the last check-in in the queue is on this lease. */
+  hasLastQueuedCheckIn: boolean;
 }
 
 /** Keyed by lease id. */
 export type LeaseViews = Record<string, LeaseView>;
+
+/** Only the server can correct a slow clock. Until it does, a queued check-in counts as the user's newest. */
+function getLocalCreatedAt(
+  { checkIns }: LeaseRecords,
+  { type, createdAt }: LeaseMutation,
+  userId: string,
+): Instant {
+  if (type !== "checkIn.create") return createdAt;
+  return checkIns
+    .filter((checkIn) => checkIn.userId === userId)
+    .reduce((latest, { inAt }) => (inAt > latest ? inAt : latest), createdAt);
+}
 
 export function applyMutationLocally(
   records: LeaseRecords,
   mutation: LeaseMutation,
   identity: DeviceIdentity,
 ): MutationOutcome {
-  return applyMutation(records, mutation, {
-    ...identity,
-    receivedAt: mutation.createdAt,
-  });
+  const createdAt = getLocalCreatedAt(records, mutation, identity.userId);
+  return applyMutation(
+    records,
+    { ...mutation, createdAt },
+    { ...identity, receivedAt: createdAt },
+  );
 }
 
 function buildLeaseView(
@@ -75,9 +92,12 @@ function buildLeaseView(
 
   const [lease] = records.leases;
   const membership = findMembership(records.memberships, identity.userId);
-  return lease && membership
-    ? { lease, membership, records, pendingIds }
-    : null;
+  if (!lease || !membership) return null;
+  const lastCheckInItem = items.findLast(
+    ({ mutation }) => mutation.type === "checkIn.create",
+  );
+  const hasLastQueuedCheckIn = lastCheckInItem?.mutation.leaseId === leaseId;
+  return { lease, membership, records, pendingIds, hasLastQueuedCheckIn };
 }
 
 export function createLeaseViewStore(

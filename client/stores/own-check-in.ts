@@ -23,6 +23,11 @@ export function findOpenCheckIn({
 
 /** A newer check-in on another lease ends `checkIn`, although only the server can close it. */
 function isSuperseded(checkIn: CheckIn, views: LeaseViews): boolean {
+  // A queued check-in's inAt comes from this phone's clock, which may be wrong, so queue order decides.
+  const queuedView = Object.values(views).find(
+    (view) => view.hasLastQueuedCheckIn,
+  );
+  if (queuedView) return queuedView.lease.id !== checkIn.leaseId;
   return Object.values(views).some(
     ({ lease, records }) =>
       lease.id !== checkIn.leaseId &&

@@ -18,8 +18,16 @@ export interface QueueState {
   rejections: RejectedMutation[];
 }
 
+export function isCheckInMutation({ type }: LeaseMutation): boolean {
+  return type.startsWith("checkIn.");
+}
+
 export function listUnsentMutations({ items }: QueueState): LeaseMutation[] {
   return items
     .filter((item) => item.acceptedVersion === null)
     .map((item) => item.mutation);
+}
+
+export function hasUnsentCheckIn(queue: QueueState): boolean {
+  return listUnsentMutations(queue).some(isCheckInMutation);
 }

@@ -1,4 +1,4 @@
-import { subDays } from "date-fns/subDays";
+import { subHours } from "date-fns/subHours";
 
 import { getInstant, getLocalDate, getWeekStart } from "@shared/lib/local-time";
 import type { LeaseRecords } from "@shared/records/collections";
@@ -22,14 +22,22 @@ function trimMessages(messages: Message[]): Message[] {
   );
 }
 
-/** Drops the history that a snapshot taken at `now` would omit, so the cache does not grow with use. */
-export function trimToWorkingSet(
-  records: LeaseRecords,
-  now: Date,
-): LeaseRecords {
+/** Returns a time that the server's clock has passed. A phone clock that runs ahead would trim current records. */
+function getLatestServerTime({ checkIns }: LeaseRecords): Date {
+  return new Date(
+    checkIns.reduce((time, { inAt }) => Math.max(time, Date.parse(inAt)), 0),
+  );
+}
+
+/** Drops history that a snapshot would omit, so the cache does not grow with use. */
+export function trimToWorkingSet(records: LeaseRecords): LeaseRecords {
   const [lease] = records.leases;
   if (!lease) return records;
-  const checkInCutoff = subDays(now, CHECK_IN_HISTORY_DAY_COUNT).toISOString();
+  const now = getLatestServerTime(records);
+  const checkInCutoff = subHours(
+    now,
+    CHECK_IN_HISTORY_DAY_COUNT * 24,
+  ).toISOString();
   const monday = getWeekStart(getLocalDate(now, lease.timeZone));
   const seasonStartsAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
 
