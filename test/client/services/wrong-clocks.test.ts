@@ -1,0 +1,84 @@
+import { randomUUID } from "node:crypto";
+
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+
+import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
+import { setUpTestServer } from "../../fixtures/test-server";
+import {
+  createLeaseWithPhone,
+  getOwnCheckIn,
+  queueCheckIn,
+  sendCheckIn,
+} from "./phone-actions";
+
+const server = setUpTestServer();
+
+test.each([-9000, -3, 3, 9000])(
+  "a check-in queued on a clock that is %d hours off gets its true time",
+  async (hourCount) => {
+    const { phone, stand } = await createLeaseWithPhone(server);
+    phone.network.setOffline(true);
+    phone.clock.advanceBy(hourCount * millisecondsInHour);
+    server.setNow("2027-11-03T20:00:00.000Z");
+    await queueCheckIn(phone, stand);
+
+    server.setNow("2027-11-03T22:00:00.000Z");
+    phone.network.setOffline(false);
+    await waitUntilQueueIsEmpty(phone);
+
+    expect(getOwnCheckIn(phone)?.checkIn.inAt).toBe("2027-11-03T20:00:00.000Z");
+  },
+);
+
+test("the later of two check-ins stays open when the clock moves back between them", async () => {
+  const { phone, stand } = await createLeaseWithPhone(server);
+  phone.network.setOffline(true);
+  await queueCheckIn(phone, stand);
+  phone.clock.advanceBy(-3 * millisecondsInHour);
+  const id = await queueCheckIn(phone, stand);
+
+  phone.network.setOffline(false);
+  await waitUntilQueueIsEmpty(phone);
+
+  expect(getOwnCheckIn(phone)?.checkIn.id).toBe(id);
+});
+
+test("on a slow clock, a pending check-in replaces the one from the user's other phone", async () => {
+  const { phone, member, stand } = await createLeaseWithPhone(server);
+  await sendCheckIn(member, stand);
+  await phone.getUserServices().syncNow();
+  phone.network.setOffline(true);
+  phone.clock.advanceBy(-3 * millisecondsInHour);
+
+  const id = await queueCheckIn(phone, stand);
+
+  expect(getOwnCheckIn(phone)).toMatchObject({
+    checkIn: { id },
+    isPending: true,
+  });
+});
+
+test("a clock that is a year ahead drops no current reservation from the cache", async () => {
+  const { phone, lease, stand, manager } = await createLeaseWithPhone(server);
+  const reservation = {
+    id: randomUUID(),
+    standId: stand.id,
+    date: "2027-11-04",
+    slot: "am",
+  };
+  await sendAcceptedMutation(
+    manager,
+    lease.id,
+    "reservation.create",
+    reservation,
+  );
+  phone.clock.advanceBy(365 * millisecondsInDay);
+  await phone.getUserServices().syncNow();
+
+  await phone.restartApp();
+
+  expect(phone.getView(lease.id)?.records.reservations).toMatchObject([
+    reservation,
+  ]);
+});
