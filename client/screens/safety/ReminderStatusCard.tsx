@@ -3,7 +3,8 @@ import { Linking } from "react-native";
 import { addSeconds } from "date-fns/addSeconds";
 import { useStore } from "zustand";
 
-import { Button } from "@/components/Button";
+import { Banner } from "@/components/Banner";
+import { Button, type Action } from "@/components/Button";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { useAdapters, useUserServices } from "@/hooks/use-services";

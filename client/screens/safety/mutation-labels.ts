@@ -1,3 +1,4 @@
+import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import type { MutationType } from "@shared/mutations/mutation";
 
 /** What users call each kind of change. */
@@ -104,7 +105,7 @@ export const CHOICE_LABELS: Partial<Record<string, Record<string, string>>> = {
   reviewStatus: { approved: "Approved", upheld: "Upheld" },
   role: { manager: "Manager", member: "Member", guest: "Guest" },
   sex: { m: "Male", f: "Female" },
-  slot: { am: "Morning", pm: "Evening", all: "All day" },
+  slot: SLOT_LABELS,
   species: {
     whitetail: "Whitetail",
     mule: "Mule deer",
