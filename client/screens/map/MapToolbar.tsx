@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { SPACE } from "@/constants/theme";
+import { useCanManage } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 
 export interface MapToolbarProps {
   onOpenList: () => void;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
 import { RowCard } from "@/components/RowCard";
-import { useCanManage } from "@/screens/tasks/use-permissions";
+import { useCanManage } from "@/hooks/use-lease";
 
 export function NoStandsCard(): ReactElement {
   const canManage = useCanManage();

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from "react";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { useBottomInset } from "@/hooks/use-content-inset";
-import { useIsManager } from "@/hooks/use-lease";
+import { useCanManage, useIsManager } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 import type { Coordinate } from "@shared/records/base";
 import type { Property } from "@shared/records/lease";
 import type { Stand, StandType } from "@shared/records/stand";

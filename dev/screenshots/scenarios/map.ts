@@ -102,9 +102,9 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await setOffline(true);
       await openMap(page);
-      await page.mouse.move(200, 300);
+      await page.mouse.move(330, 250);
       await page.mouse.down();
-      await page.mouse.move(120, 400, { steps: 8 });
+      await page.mouse.move(280, 330, { steps: 8 });
       await page.mouse.up();
       await pressButton(page, "Zoom in");
     },

@@ -14,16 +14,14 @@ export function CheckInButton({ stand }: { stand: Stand }): ReactElement {
   return ownCheckIn?.stand.id === stand.id ? (
     <Button
       variant="blaze"
-      size="large"
-      icon="log-out-outline"
+      size="hero"
       label="Check out"
       onPress={() => checkOut(ownCheckIn)}
     />
   ) : (
     <Button
       variant="blaze"
-      size="large"
-      icon="log-in-outline"
+      size="hero"
       label="Check in here"
       onPress={() => checkIn(stand)}
     />

@@ -89,7 +89,7 @@ function clusterPins(
   return clusters;
 }
 
-/** Gives a name to each cluster, in order, whose name would cover no pin and no earlier name. */
+/** Names each cluster, in order, whose name would overlap no pin and no earlier name. An overdue pin is always named. */
 function assignNames(clusters: PinCluster[]): PinCluster[] {
   const obstacles = clusters.map(({ point }) => offsetFrame(PIN_BODY, point));
   return clusters.map((cluster) => {
@@ -99,8 +99,10 @@ function assignNames(clusters: PinCluster[]): PinCluster[] {
       { ...NAME_FRAME, x: -width / 2, width },
       cluster.point,
     );
-    if (obstacles.some((obstacle) => hasOverlap(obstacle, bounds)))
-      return cluster;
+    const isObstructed = obstacles.some((obstacle) =>
+      hasOverlap(obstacle, bounds),
+    );
+    if (isObstructed && cluster.top.state !== "overdue") return cluster;
     obstacles.push(bounds);
     return { ...cluster, hasName: true };
   });

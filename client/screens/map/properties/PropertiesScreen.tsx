@@ -10,12 +10,16 @@ import { Columns } from "@/components/Columns";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SPACE } from "@/constants/theme";
-import { useIsPending, useLease, useRecords } from "@/hooks/use-lease";
+import {
+  useCanManage,
+  useIsPending,
+  useLease,
+  useRecords,
+} from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { useNow } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { useCanManage } from "@/screens/tasks/use-permissions";
 import {
   canAddProperty,
   PROPERTY_LIMIT_MESSAGE,
