@@ -57,7 +57,7 @@ function buildCheckOutReminders(
   return [
     {
       ...content,
-      id: buildReminderId(checkIn, "back-by"),
+      id: buildReminderId(checkIn, `back-by/${checkIn.expectedOutAt}`),
       at: new Date(checkIn.expectedOutAt),
     },
     ...reminders,
@@ -102,7 +102,7 @@ function buildWatchReminder(
   if (!hunter || !dueAt) return [];
   return [
     {
-      id: buildReminderId(checkIn, "watch"),
+      id: buildReminderId(checkIn, `watch/${dueAt.toISOString()}`),
       title: `Check on ${hunter.displayName}`,
       body: `This phone hasn't seen a check-out from ${stand.name}.`,
       at: computeOverdueAt(dueAt),

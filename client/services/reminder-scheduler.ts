@@ -41,6 +41,7 @@ export function startReminderScheduler(
     hasSchedulingFailed: false,
   }));
   const presentedIds = new Set<string>();
+  const plannedIds = new Set(getPlan().map(({ id }) => id));
   let scheduledPlanJson = "";
   let hasPrompted = false;
 
@@ -81,6 +82,18 @@ export function startReminderScheduler(
     for (const { id } of dueReminders) presentedIds.add(id);
   }
 
+  /** A watched hunter's Back by time can arrive after they are overdue, which is too late to schedule. */
+  async function presentLateWatchReminders(
+    plan: Reminder[],
+    earliestTrigger: Date,
+  ): Promise<void> {
+    for (const reminder of plan.filter(({ id }) => !plannedIds.has(id))) {
+      if (!reminder.checkOutTarget && reminder.at < earliestTrigger)
+        await notifications.scheduleNotification({ ...reminder, at: null });
+      plannedIds.add(reminder.id);
+    }
+  }
+
   /** Prompts at most once per launch, when the first reminder is needed. */
   async function resolvePermission(
     plan: Reminder[],
@@ -106,6 +119,7 @@ export function startReminderScheduler(
       if (reminder.at >= earliestTrigger)
         await notifications.scheduleNotification(reminder);
     }
+    await presentLateWatchReminders(plan, earliestTrigger);
     if (lifecycle.isForeground())
       await presentDueReminder(plan, earliestTrigger);
   }

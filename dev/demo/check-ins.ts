@@ -15,6 +15,7 @@ type PastCheckIn = [
   standName: DemoStandName,
   inTime: string,
   outTime: string,
+  closedByLogin?: DemoLogin,
 ];
 
 /** Oldest first, because one phone's check-ins apply in the order sent. */
@@ -35,7 +36,7 @@ const PAST_CHECK_INS: PastCheckIn[] = [
   [-4, "ray", "Oat Patch", "15:40", "18:11"],
   [-3, "member", "Pipeline Tower", "06:15", "10:45"],
   [-2, "manager", "Mesquite Flat", "15:20", "18:09"],
-  [-1, "dale", "Live Oak", "06:10", "09:55"],
+  [-1, "dale", "Live Oak", "06:10", "13:20", "manager"],
   [-1, "owner", "Oat Patch", "15:05", "18:16"],
 ];
 
@@ -56,14 +57,21 @@ export async function seedCheckIns(demo: Demo): Promise<void> {
     return id;
   }
 
-  for (const [dayOffset, login, standName, inTime, outTime] of PAST_CHECK_INS) {
+  for (const [
+    dayOffset,
+    login,
+    standName,
+    inTime,
+    outTime,
+    closedByLogin = login,
+  ] of PAST_CHECK_INS) {
     const id = await createCheckIn(
       login,
       standName,
       getDemoInstant(dayOffset, inTime),
     );
     await demo.sendMutation(
-      demo.users[login],
+      demo.users[closedByLogin],
       "checkIn.close",
       { id },
       getDemoInstant(dayOffset, outTime),

@@ -27,9 +27,9 @@ export function CheckInPanel({
       <CheckedOutCard onCheckIn={onChooseStand} />
       {ownCheckIn && (
         <Banner
-          tone={ownCheckIn.isPending ? "warning" : "info"}
+          tone="info"
           title={`You're checked in on ${ownCheckIn.lease.name}`}
-          message={`${ownCheckIn.stand.name}${ownCheckIn.isPending ? " · Pending" : ""}`}
+          message={ownCheckIn.stand.name}
           action={{ label: "Check out", onPress: () => checkOut(ownCheckIn) }}
         />
       )}

@@ -9,9 +9,10 @@ import { StandTile } from "@/components/StandTile";
 import { useNow } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import type { OwnCheckIn } from "@/stores/own-check-in";
-import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
+import { computeDueAt } from "@shared/rules/due-time";
 
 import { PendingBanner } from "./PendingBanner";
+import { isOverdueAt } from "./presence";
 import { useCheckOut } from "./use-check-out";
 import { useElapsedLabel, useTimeFormatter } from "./use-time-labels";
 
@@ -46,7 +47,7 @@ export function CheckedInCard({
           “{checkIn.note}”
         </AppText>
       ) : null}
-      {dueAt && computeOverdueAt(dueAt) <= now && (
+      {isOverdueAt(dueAt, now) && (
         <Banner
           isOnBrand
           tone="danger"

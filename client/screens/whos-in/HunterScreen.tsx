@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { GroupLabel } from "@/components/GroupLabel";
 import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
@@ -65,25 +64,18 @@ export function HunterScreen({
       <ScrollContent>
         <HunterSummary {...hunter} />
         <ContactCard membership={membership} />
-        {isOtherHunterIn && <WatchCard {...hunter} />}
-        <GroupLabel
-          title={
-            checkIn.outAt === null ? "Checked in at" : "Last checked in at"
-          }
-        />
-        <RowCard
-          title={stand.name}
-          subtitle={STAND_TYPE_STYLES[stand.type].label}
-          leading={<StandTile type={stand.type} />}
-          hasChevron
-          onPress={() =>
-            navigation.navigate("StandDetail", { standId: stand.id })
-          }
-        />
         <CoordinatesCard
           name={`${membership.displayName} at ${stand.name}`}
           coordinate={stand}
         />
+        <RowCard
+          title="Show on the map"
+          subtitle={`${stand.name} · ${STAND_TYPE_STYLES[stand.type].label}`}
+          leading={<StandTile type={stand.type} />}
+          hasChevron
+          onPress={() => navigation.navigate("Map", { standId: stand.id })}
+        />
+        {isOtherHunterIn && <WatchCard {...hunter} />}
         {isOtherHunterIn && isManager && <ManagerCheckOutButton {...hunter} />}
       </ScrollContent>
     </LeaseScreenLayout>

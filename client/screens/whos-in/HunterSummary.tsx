@@ -9,9 +9,13 @@ import { StandTile } from "@/components/StandTile";
 import { useIsPending, useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { formatDuration } from "@/lib/time-format";
-import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
+import { computeDueAt } from "@shared/rules/due-time";
 
-import { describeCheckInLocation, type CheckInDetails } from "./presence";
+import {
+  describeCheckInLocation,
+  isOverdueAt,
+  type CheckInDetails,
+} from "./presence";
 import { useCloserName } from "./use-closer-name";
 import { useStaleSinceLabel } from "./use-freshness";
 import { useElapsedLabel, useTimeFormatter } from "./use-time-labels";
@@ -60,7 +64,7 @@ export function HunterSummary({
       subtitle={outAt ? stand.name : describeCheckInLocation(stand)}
       leading={<StandTile type={stand.type} size="large" isInverse />}
     >
-      {dueAt && computeOverdueAt(dueAt) <= now && (
+      {dueAt && isOverdueAt(dueAt, now) && (
         <Banner
           isOnBrand
           tone="danger"

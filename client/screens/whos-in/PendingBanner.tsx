@@ -22,10 +22,7 @@ export function PendingBanner(): ReactElement | null {
   const showToast = useToast();
   const view = useLeaseView((leaseView) => leaseView);
   const { unsentMutations } = useSyncQueue();
-  const pendingCheckIn = findPendingCheckIn(
-    view,
-    unsentMutations.map(({ clientId }) => clientId),
-  );
+  const pendingCheckIn = findPendingCheckIn(view, unsentMutations);
 
   function composeTextMessage(subject: PendingCheckIn): void {
     const body = buildCheckInTextMessage(view, subject, clock.getNow());

@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useOwnMembership } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
 
@@ -20,7 +21,8 @@ interface PresenceListProps {
 export function PresenceList({ header }: PresenceListProps): ReactElement {
   const navigation = useStackNavigation();
   const contentInsetStyle = useContentInsetStyle();
-  const { inWoods, atCamp } = groupPresences(usePresences());
+  const { userId } = useOwnMembership();
+  const { inWoods, atCamp } = groupPresences(usePresences(), userId);
   const woodsSection = { key: "woods", title: "In the woods", data: inWoods };
   const campSection = { key: "camp", title: "At camp", data: atCamp };
 

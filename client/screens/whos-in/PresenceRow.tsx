@@ -31,8 +31,7 @@ export const PresenceRow = memo(function PresenceRow({
   const hasBadge = isOverdue || isPending;
   const details = [
     describeCheckInLocation(stand),
-    hasBadge && elapsedLabel,
-    checkIn.note,
+    checkIn.note || (hasBadge && elapsedLabel),
   ];
 
   function handlePress(): void {

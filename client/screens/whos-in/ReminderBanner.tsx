@@ -25,7 +25,7 @@ export function ReminderBanner(): ReactElement | null {
         tone="warning"
         icon="notifications-off"
         title="Check-out reminders are off"
-        message="This phone won't remind you after dark."
+        message="Nothing will ring after dark."
         action={{
           label: "Turn on",
           onPress: () => navigation.navigate("Reminders"),

@@ -56,7 +56,7 @@ export function WatchCard({
     <Card>
       <SwitchRow
         label={`Remind me to check on ${getFirstName(membership.displayName)}`}
-        hint={`${formatTime(overdueAt)}, unless this phone sees a check-out first.`}
+        hint={`Rings if no check-out has reached this phone by ${formatTime(overdueAt)}.`}
         error={
           isBlocked ? "Notifications are off, so this won't ring." : undefined
         }

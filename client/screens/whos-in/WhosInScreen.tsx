@@ -9,7 +9,7 @@ import { SyncBanners } from "@/screens/safety/SyncBanners";
 import type { Stand } from "@shared/records/stand";
 
 import { CheckInPanel } from "./CheckInPanel";
-import { PendingCheckOutBanners } from "./PendingCheckOutBanners";
+import { OtherPendingBanners } from "./OtherPendingBanners";
 import { PresenceList } from "./PresenceList";
 import { ReminderBanner } from "./ReminderBanner";
 import { StandChooser } from "./StandChooser";
@@ -46,7 +46,7 @@ export function WhosInScreen(): ReactElement {
             <NoticeBanner />
             <CheckInPanel onChooseStand={() => setIsChooserOpen(true)} />
             <ReminderBanner />
-            <PendingCheckOutBanners />
+            <OtherPendingBanners />
             <SyncBanners />
           </View>
         }

@@ -3,6 +3,7 @@ import type { LeaseView } from "@/stores/lease-view-store";
 import { findOpenCheckIn } from "@/stores/own-check-in";
 import { getLocalDate } from "@shared/lib/local-time";
 import { findRecord } from "@shared/lib/record-lookup";
+import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 import type { CheckIn } from "@shared/records/check-in";
 import type { Stand } from "@shared/records/stand";
 import { computeDueAt } from "@shared/rules/due-time";
@@ -20,7 +21,7 @@ export interface PendingCheckIn {
 /** Returns the user's latest check-in if the server has yet to receive it, its check-out or a change to it. */
 export function findPendingCheckIn(
   view: LeaseView,
-  unsentClientIds: string[],
+  unsentMutations: LeaseMutation[],
 ): PendingCheckIn | null {
   const { records, membership, pendingIds } = view;
   const pendingCheckIns = records.checkIns
@@ -32,8 +33,8 @@ export function findPendingCheckIn(
   const stand = findRecord(records.stands, checkIn?.standId);
   if (!checkIn || !stand || !pendingIds.has(checkIn.id)) return null;
 
-  const confirmedCheckIn = pendingCheckIns.find(
-    ({ clientId }) => !unsentClientIds.includes(clientId),
+  const confirmedCheckIn = pendingCheckIns.find(({ clientId }) =>
+    unsentMutations.every((mutation) => mutation.clientId !== clientId),
   );
   return {
     checkIn,

@@ -38,22 +38,26 @@ export function listOpenCheckIns(
     });
 }
 
-export function isOverdueAt(dueAt: Instant | null, now: Date): boolean {
+export function isOverdueAt(dueAt: Instant | Date | null, now: Date): boolean {
   return dueAt !== null && computeOverdueAt(new Date(dueAt)) <= now;
 }
 
-/** Splits `presences` by where they are listed. Overdue hunters come first; otherwise the order is kept. */
-export function groupPresences(presences: Presence[]): {
-  inWoods: Presence[];
-  atCamp: Presence[];
-} {
+/** Splits `presences` by where they are listed: overdue hunters first, then the user, then the rest in their given order. */
+export function groupPresences(
+  presences: Presence[],
+  ownUserId: string,
+): { inWoods: Presence[]; atCamp: Presence[] } {
+  function getRank({ isOverdue, checkIn }: Presence): number {
+    if (isOverdue) return 0;
+    return checkIn.userId === ownUserId ? 1 : 2;
+  }
+
+  const sortedPresences = [...presences].sort(
+    (first, second) => getRank(first) - getRank(second),
+  );
   return {
-    inWoods: presences
-      .filter(({ stand }) => stand.type !== "camp")
-      .sort(
-        (first, second) => Number(second.isOverdue) - Number(first.isOverdue),
-      ),
-    atCamp: presences.filter(({ stand }) => stand.type === "camp"),
+    inWoods: sortedPresences.filter(({ stand }) => stand.type !== "camp"),
+    atCamp: sortedPresences.filter(({ stand }) => stand.type === "camp"),
   };
 }
 

@@ -57,12 +57,12 @@ export function listStandClaims(
   ];
 }
 
-/** Returns null for a stand that members share as a matter of course, such as a gate or a camp. */
+/** Returns null for a gate or a camp, which any number of members share. */
 function getStandAvailability(
   stand: Stand,
   claims: StandClaim[],
 ): StandAvailability | null {
-  if (!isHuntingStandType(stand.type) && !stand.reservable) return null;
+  if (stand.type === "gate" || stand.type === "camp") return null;
   const standClaims = claims.filter(({ standId }) => standId === stand.id);
   return {
     occupantNames: standClaims
@@ -86,9 +86,11 @@ export function getStandStatus(
       label: describeOccupants(occupantNames.map(getFirstName)),
       tone: "blaze",
     };
-  return holderName
-    ? { label: `Held by ${getFirstName(holderName)}`, tone: "neutral" }
-    : { label: "Open", tone: "success" };
+  if (holderName)
+    return { label: `Held by ${getFirstName(holderName)}`, tone: "neutral" };
+  return isHuntingStandType(stand.type) || stand.reservable
+    ? { label: "Open", tone: "success" }
+    : null;
 }
 
 /** Returns the question to ask before checking in at `stand`, or null when the stand is free. */

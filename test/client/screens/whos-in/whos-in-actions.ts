@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+import { act } from "@testing-library/react-native";
+
+import type { MutationPayload } from "@shared/mutations/mutation";
+import type { Stand } from "@shared/records/stand";
+
+import type { RenderedApp } from "../../../fixtures/render-app";
+import {
+  getSnapshot,
+  sendAcceptedMutation,
+  type TestUser,
+} from "../../../fixtures/test-api";
+import type { TestLease } from "../../../fixtures/test-lease";
+import type { TestServer } from "../../../fixtures/test-server";
+import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
+
+/** Tests start at 9:00 AM Central time on this date. Dark time is 7:47 PM. */
+export const today = "2027-11-03";
+
+export function getTodayInstant(time: string) {
+  return new Date(`${today}T${time}-05:00`).toISOString();
+}
+
+export async function setTime(
+  server: TestServer,
+  app: RenderedApp,
+  time: string,
+) {
+  server.setNow(getTodayInstant(time));
+  await act(async () => app.phone.clock.fireDueTimers());
+}
+
+export async function addCheckIn(
+  user: TestUser,
+  stand: Stand,
+  fields: Partial<MutationPayload<"checkIn.create">> = {},
+) {
+  const id = randomUUID();
+  await sendAcceptedMutation(user, stand.leaseId, "checkIn.create", {
+    id,
+    standId: stand.id,
+    ...fields,
+  });
+  return id;
+}
+
+/** Waits until the server's open check-ins match `expected`. */
+export function expectOpenCheckIns(
+  { lease, manager }: TestLease,
+  expected: object[],
+) {
+  return waitForAssertion(async () => {
+    const { checkIns } = (await getSnapshot(manager, lease.id)).records;
+    expect(checkIns.filter(({ outAt }) => outAt === null)).toMatchObject(
+      expected,
+    );
+  });
+}

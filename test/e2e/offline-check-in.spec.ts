@@ -1,0 +1,33 @@
+import { expect, test } from "./fixtures";
+
+test("an offline check-in survives a restart and reaches a second phone", async ({
+  openPhone,
+}) => {
+  const hunter = await openPhone("member");
+  const camp = await openPhone("owner");
+  const ownRow = hunter.page.getByRole("button", { name: /^You Sendero/ });
+  const campRow = camp.page.getByRole("button", {
+    name: /^Wade Sutton Sendero/,
+  });
+  await expect(camp.page.getByText("Live", { exact: true })).toBeVisible();
+  await hunter.setOffline(true);
+
+  await hunter.page
+    .getByRole("button", { name: "Check in", exact: true })
+    .click();
+  await hunter.page.getByRole("button", { name: /^Sendero/ }).click();
+  await expect(
+    hunter.page
+      .getByRole("alert")
+      .filter({ hasText: "Camp can't see you yet." }),
+  ).toBeVisible();
+  await hunter.page.reload();
+
+  await expect(ownRow).toContainText("Pending");
+  await expect(campRow).toBeHidden();
+
+  await hunter.setOffline(false);
+
+  await expect(campRow).toBeVisible({ timeout: 10_000 });
+  await expect(ownRow).not.toContainText("Pending");
+});
