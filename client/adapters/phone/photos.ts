@@ -28,6 +28,8 @@ export const phonePhotos: Photos = {
     const compressedFile = new File(await compressPhoto(sourceUri));
     getPhotoDirectory().create({ idempotent: true });
     await compressedFile.move(getPhotoFile(fileName));
+    // The camera and the picker leave a full-size copy, with its GPS data, in the app's cache.
+    if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
   },
   listFileNames() {
     const directory = getPhotoDirectory();
