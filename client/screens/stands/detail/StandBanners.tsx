@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { useIsLive, useIsPending } from "@/hooks/use-lease";
+import { useCanManage, useIsLive, useIsPending } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
-import { useCanManage } from "@/screens/map/use-can-manage";
 import type { Stand } from "@shared/records/stand";
 
 export function StandBanners({ stand }: { stand: Stand }): ReactElement {
