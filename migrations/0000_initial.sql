@@ -137,6 +137,7 @@ CREATE TABLE "leases" (
 	"season_dues_cents" integer,
 	"version" integer DEFAULT 0 NOT NULL,
 	"latest_version" integer DEFAULT 0 NOT NULL,
+	"working_set_version" integer DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
@@ -332,6 +333,7 @@ CREATE INDEX "harvests_lease_id_version_index" ON "harvests" USING btree ("lease
 CREATE INDEX "harvests_lease_id_date_created_at_id_index" ON "harvests" USING btree ("lease_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "harvests_lease_id_user_id_date_index" ON "harvests" USING btree ("lease_id","user_id","date");--> statement-breakpoint
 CREATE INDEX "harvests_flagged_index" ON "harvests" USING btree ("lease_id") WHERE "harvests"."review_status" = 'flagged';--> statement-breakpoint
+CREATE INDEX "harvests_lease_id_media_id_index" ON "harvests" USING btree ("lease_id","media_id") WHERE "harvests"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "properties_lease_id_version_index" ON "properties" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "invites_lease_id_version_index" ON "invites" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_lease_id_version_index" ON "memberships" USING btree ("lease_id","version");--> statement-breakpoint
@@ -340,6 +342,7 @@ CREATE INDEX "messages_lease_id_version_index" ON "messages" USING btree ("lease
 CREATE INDEX "messages_lease_id_received_at_sent_at_id_index" ON "messages" USING btree ("lease_id","received_at","sent_at","id");--> statement-breakpoint
 CREATE INDEX "messages_lease_id_channel_received_at_sent_at_id_index" ON "messages" USING btree ("lease_id","channel","received_at","sent_at","id");--> statement-breakpoint
 CREATE INDEX "messages_reported_index" ON "messages" USING btree ("lease_id") WHERE "messages"."reporter_ids" <> '{}';--> statement-breakpoint
+CREATE INDEX "messages_lease_id_media_id_index" ON "messages" USING btree ("lease_id","media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "reservations_lease_id_version_index" ON "reservations" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_morning_unique" ON "reservations" USING btree ("lease_id","stand_id","date") WHERE "reservations"."status" = 'active' and "reservations"."slot" <> 'pm';--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_evening_unique" ON "reservations" USING btree ("lease_id","stand_id","date") WHERE "reservations"."status" = 'active' and "reservations"."slot" <> 'am';--> statement-breakpoint
@@ -349,4 +352,5 @@ CREATE INDEX "stands_lease_id_version_index" ON "stands" USING btree ("lease_id"
 CREATE INDEX "tasks_lease_id_version_index" ON "tasks" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "tasks_lease_id_completed_at_index" ON "tasks" USING btree ("lease_id","completed_at");--> statement-breakpoint
 CREATE INDEX "tasks_history_index" ON "tasks" USING btree ("lease_id",coalesce("completed_at", "created_at"),"id");--> statement-breakpoint
+CREATE INDEX "tasks_lease_id_media_id_index" ON "tasks" USING btree ("lease_id","media_id") WHERE "tasks"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "work_weekends_lease_id_version_index" ON "work_weekends" USING btree ("lease_id","version");

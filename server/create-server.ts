@@ -9,6 +9,7 @@ import type { ServerContext } from "./context";
 import { createApp } from "./create-app";
 import { connectDatabase, migrateDatabase } from "./db/database";
 import { drainConnections } from "./lib/drain-connections";
+import { startPhotoCleanup } from "./media/photo-cleanup";
 import { LeaseHub } from "./realtime/lease-hub";
 import { attachSocketServer } from "./realtime/socket-server";
 
@@ -58,10 +59,12 @@ export async function createServer({
     createApp(context, trustProxyHopCount),
   );
   const socketServer = attachSocketServer(httpServer, context);
+  const stopPhotoCleanup = startPhotoCleanup(context);
 
   return {
     httpServer,
     async close() {
+      stopPhotoCleanup();
       await drainConnections(httpServer, socketServer);
       await hub.close();
       await database.$client.end();

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -62,5 +62,6 @@ export const harvests = pgTable(
     index("harvests_flagged_index")
       .on(table.leaseId)
       .where(sql`${table.reviewStatus} = 'flagged'`),
+    index().on(table.leaseId, table.mediaId).where(isNotNull(table.mediaId)),
   ],
 );

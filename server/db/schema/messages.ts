@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import type { Channel } from "@shared/records/message";
@@ -35,5 +35,6 @@ export const messages = pgTable(
     index("messages_reported_index")
       .on(table.leaseId)
       .where(sql`${table.reporterIds} <> '{}'`),
+    index().on(table.leaseId, table.mediaId).where(isNotNull(table.mediaId)),
   ],
 );

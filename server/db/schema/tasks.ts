@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -55,5 +55,6 @@ export const tasks = pgTable(
       sql`coalesce(${table.completedAt}, ${table.createdAt})`,
       table.id,
     ),
+    index().on(table.leaseId, table.mediaId).where(isNotNull(table.mediaId)),
   ],
 );

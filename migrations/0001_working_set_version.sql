@@ -1,1 +1,0 @@
-ALTER TABLE "leases" ADD COLUMN "working_set_version" integer DEFAULT 0 NOT NULL;
