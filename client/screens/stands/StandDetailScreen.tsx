@@ -30,7 +30,6 @@ function StandSections({ stand }: { stand: Stand }): ReactElement {
   const presences = usePresences().filter(
     (presence) => presence.stand.id === stand.id,
   );
-  const isOccupied = presences.length > 0;
 
   function handleShowOnMap(): void {
     navigation.navigate("Map", { standId: stand.id }, { pop: true });
@@ -39,8 +38,13 @@ function StandSections({ stand }: { stand: Stand }): ReactElement {
   return (
     <ScrollContent>
       <StandBanners stand={stand} />
-      <StandHero stand={stand} isOccupied={isOccupied} />
-      {isOccupied && (
+      <StandHero
+        stand={stand}
+        occupantNames={presences.map(
+          ({ membership }) => membership.displayName,
+        )}
+      />
+      {presences.length > 0 && (
         <SectionHeader
           title={stand.type === "camp" ? "At camp" : "Here now"}
           trailing={<FreshnessBadge />}

@@ -54,10 +54,9 @@ export function InspectionCard({ stand }: { stand: Stand }): ReactElement {
     >
       {canManage && stand.attributes.inspectedOn !== today && (
         <Button
-          label="Checked today"
-          icon="checkmark"
+          label="Mark checked today"
           size="small"
-          variant="secondary"
+          variant="outline"
           style={styles.button}
           onPress={() =>
             submitMutation(

@@ -11,6 +11,10 @@ import {
   formatInspectionWarning,
   formatShotWarning,
 } from "@/screens/stands/stand-summary";
+import {
+  describeOccupants,
+  getFirstName,
+} from "@/screens/whos-in/hunter-names";
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
 import { useCheckIn } from "@/screens/whos-in/use-check-in";
 import { useCheckOut } from "@/screens/whos-in/use-check-out";
@@ -21,10 +25,13 @@ import type { Stand } from "@shared/records/stand";
 
 interface StandHeroProps {
   stand: Stand;
-  isOccupied: boolean;
+  occupantNames: string[];
 }
 
-export function StandHero({ stand, isOccupied }: StandHeroProps): ReactElement {
+export function StandHero({
+  stand,
+  occupantNames,
+}: StandHeroProps): ReactElement {
   const properties = useRecords("properties");
   const checkIn = useCheckIn();
   const checkOut = useCheckOut();
@@ -44,7 +51,11 @@ export function StandHero({ stand, isOccupied }: StandHeroProps): ReactElement {
         .filter(Boolean)
         .join(" · ")}
       title={stand.name}
-      subtitle={isOccupied ? undefined : vacancyLabel}
+      subtitle={
+        occupantNames.length > 0
+          ? describeOccupants(occupantNames.map(getFirstName))
+          : vacancyLabel
+      }
       leading={<StandTile type={stand.type} size="large" isInverse />}
     >
       {shotWarning && <Banner isOnBrand tone="danger" title={shotWarning} />}

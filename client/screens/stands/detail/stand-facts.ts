@@ -63,7 +63,7 @@ export function listStandFacts(attributes: StandAttributes): StandFact[] {
     });
   if (capacityLbs && dailyFeedLbs)
     facts.push({
-      label: "Full lasts",
+      label: "A load lasts",
       value: formatCount(Math.floor(capacityLbs / dailyFeedLbs), "day"),
       icon: { material: "timer-sand" },
     });

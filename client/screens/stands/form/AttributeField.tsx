@@ -119,7 +119,7 @@ export function AttributeField({
           {...field}
           label="Daily feed"
           unit="lb"
-          hint="Used to work out the days of corn left."
+          hint="Gives days of corn left."
         />
       );
     case "feedTimes":

@@ -3,13 +3,9 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { FormContent } from "@/components/form/FormContent";
 import { SelectField } from "@/components/form/SelectField";
-import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
-import { SectionHeader } from "@/components/SectionHeader";
-import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useIsReadOnly, useRecords } from "@/hooks/use-lease";
-import { useToday } from "@/hooks/use-now";
 import { useToast } from "@/hooks/use-toast";
 import { formatCoordinates } from "@/lib/geo";
 import {
@@ -19,13 +15,8 @@ import {
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
 import type { StandType } from "@shared/records/stand";
-import {
-  canReserveStandType,
-  isHuntingStandType,
-  STAND_ATTRIBUTE_NAMES,
-} from "@shared/rules/stand-types";
+import { isHuntingStandType } from "@shared/rules/stand-types";
 
-import { AttributeField } from "./AttributeField";
 import { PositionFields } from "./PositionFields";
 import {
   buildNewStandValues,
@@ -34,6 +25,7 @@ import {
 } from "./stand-form-values";
 import { StandNameField } from "./StandNameField";
 import { StandTypeField } from "./StandTypeField";
+import { TypeFields } from "./TypeFields";
 import { useSaveStand } from "./use-save-stand";
 
 interface StandFormProps {
@@ -53,7 +45,6 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
   const properties = useSortedProperties();
   const selectedProperty = useSelectedProperty();
   const isReadOnly = useIsReadOnly();
-  const today = useToday();
   const showToast = useToast();
   const saveStand = useSaveStand(stand);
   const {
@@ -74,9 +65,15 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
 
   function handleChangeType(nextType: StandType): void {
     if (nextType === type) return;
-    const isChoiceRetained =
+    const areBothHuntingTypes =
       type !== null && isHuntingStandType(type) && isHuntingStandType(nextType);
-    if (!isChoiceRetained) setValue("reservable", isHuntingStandType(nextType));
+    if (!areBothHuntingTypes)
+      setValue(
+        "reservable",
+        nextType === stand?.type
+          ? stand.reservable
+          : isHuntingStandType(nextType),
+      );
     setValue("type", nextType, { shouldDirty: true });
     clearErrors(["type", "attributes"]);
   }
@@ -124,31 +121,7 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
         otherStands={otherStands}
         onCapture={handleCapture}
       />
-      {type && (
-        <>
-          <SectionHeader
-            title={`${STAND_TYPE_STYLES[type].label} details`}
-            subtitle="All optional. Add what hunters would ask about."
-          />
-          {STAND_ATTRIBUTE_NAMES[type].map((attributeName) => (
-            <AttributeField
-              key={attributeName}
-              control={control}
-              standType={type}
-              attributeName={attributeName}
-              today={today}
-            />
-          ))}
-          {canReserveStandType(type) && (
-            <SwitchField
-              control={control}
-              name="reservable"
-              label="Can be reserved"
-              hint="Members can book it for a morning, an evening or all day."
-            />
-          )}
-        </>
-      )}
+      {type && <TypeFields control={control} type={type} />}
       <TextField
         control={control}
         name="notes"

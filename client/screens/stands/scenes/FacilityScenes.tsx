@@ -43,7 +43,7 @@ function Buck({ x }: { x: number }): ReactElement {
 export function FeederScene(): ReactElement {
   return (
     <G>
-      <Path d="M-18-72-40 0M18-72 40 0" stroke={ink} strokeWidth={4} />
+      <Path d="M-18-72-40 0M18-72 40 0" stroke="currentColor" strokeWidth={4} />
       <Path d="M-16-58h32L5-46v8H-5v-8Z" fill={steel} />
       <Rect x={-20} y={-104} width={40} height={48} rx={4} fill={pine} />
       <Path d="M-21-104h42M-20-88h40M-20-72h40" stroke={ink} strokeWidth={3} />

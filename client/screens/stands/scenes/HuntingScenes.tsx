@@ -28,10 +28,14 @@ export function LadderScene(): ReactElement {
       <Path d="M-22-66h18M-22-30h18" stroke={blaze} strokeWidth={3} />
       <Path
         d="M12-58 26 2M25-58 39 2M14-48h13M17-38h13M19-28h13M21-18h13M24-8h13M-3-30h21"
-        stroke={ink}
+        stroke="currentColor"
         strokeWidth={2.5}
       />
-      <Path d="M-2-86v28h29M-2-80h27v22" stroke={ink} strokeWidth={3} />
+      <Path
+        d="M-2-86v28h29M-2-80h27v22"
+        stroke="currentColor"
+        strokeWidth={3}
+      />
       <Path d="M0-84v16h12" stroke={timber} strokeWidth={5} />
     </G>
   );
@@ -73,7 +77,7 @@ export function BoxScene({ entryType }: StandAttributes): ReactElement {
             ? "M36-36h10v9h9v9h9v9h9V0M40-34 73 0M36-56h10l27 27v20M46-56v20"
             : "M12-36V3M27-36V3M12-28h15M12-19h15M12-10h15M12-2h15"
         }
-        stroke={ink}
+        stroke="currentColor"
         strokeWidth={3}
       />
     </G>
@@ -90,7 +94,7 @@ export function TowerScene(): ReactElement {
       />
       <Path
         d="M7-68V3M18-68V3M7-59h11M7-50h11M7-41h11M7-32h11M7-23h11M7-14h11M7-5h11"
-        stroke={ink}
+        stroke="currentColor"
         strokeWidth={2}
       />
       <BlindHouse y={-69} scale={0.66} />

@@ -27,7 +27,7 @@ const { blaze, grass, leaf } = ILLUSTRATION_COLORS;
 const SCENE_WIDTH = 520;
 const SCENE_HEIGHT = 140;
 
-/** Each is drawn around the origin, which is the middle of the ground. */
+/** Each is drawn around the origin, which is the middle of the ground, with its steel frame in `currentColor`. */
 const SUBJECTS: Record<StandType, ComponentType<StandAttributes>> = {
   ladder: LadderScene,
   box: BoxScene,
@@ -44,12 +44,16 @@ export function StandScene({
   type,
   attributes,
 }: Pick<Stand, "type" | "attributes">): ReactElement {
-  const skyColor = usePalette().tones.info.surface;
+  const palette = usePalette();
   const Subject = SUBJECTS[type];
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: skyColor }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { backgroundColor: palette.tones.info.surface }]}
+    >
       <Svg
+        color={palette.secondaryText}
         width="100%"
         height={SCENE_HEIGHT}
         viewBox={`${-SCENE_WIDTH / 2} -124 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
