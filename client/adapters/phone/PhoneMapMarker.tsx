@@ -31,6 +31,7 @@ export const PhoneMapMarker = memo(function PhoneMapMarker({
       zIndex={zIndex}
       tracksViewChanges={isTracking}
       accessibilityLabel={label}
+      tappable={onPress !== undefined}
       onPress={onPress}
     >
       {/* Android sizes the bitmap from the first child, so that view must not be flattened. */}

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { SPACE } from "@/constants/theme";
 import { useCanManage } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
+
+const MIN_WIDTH_WITH_BOUNDARY_LABEL = 384;
 
 export interface MapToolbarProps {
   onOpenList: () => void;
@@ -18,6 +20,13 @@ export function MapToolbar({
 }: MapToolbarProps): ReactElement {
   const navigation = useStackNavigation();
   const canManage = useCanManage();
+  const { width, fontScale } = useWindowDimensions();
+  const boundaryProps = {
+    variant: "floating",
+    icon: { material: "vector-polygon" },
+    onPress: () => navigation.navigate("BoundaryEditor"),
+  } as const;
+
   return (
     <View style={styles.row}>
       {canManage && (
@@ -28,14 +37,19 @@ export function MapToolbar({
             icon="add"
             label="Add stand"
             onPress={() => navigation.navigate("StandForm", {})}
-            style={styles.addButton}
+            style={styles.button}
           />
-          <IconButton
-            variant="floating"
-            icon={{ material: "vector-polygon" }}
-            label="Draw boundary"
-            onPress={() => navigation.navigate("BoundaryEditor")}
-          />
+          {width / fontScale >= MIN_WIDTH_WITH_BOUNDARY_LABEL ? (
+            <Button
+              {...boundaryProps}
+              size="small"
+              label="Boundary"
+              aria-label="Draw boundary"
+              style={styles.button}
+            />
+          ) : (
+            <IconButton {...boundaryProps} label="Draw boundary" />
+          )}
         </>
       )}
       <View style={[styles.row, styles.trailing]}>
@@ -63,6 +77,6 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: "box-none",
   },
-  addButton: { gap: SPACE.xs, paddingLeft: SPACE.md },
+  button: { gap: SPACE.xs, paddingLeft: SPACE.md },
   trailing: { marginLeft: "auto" },
 });

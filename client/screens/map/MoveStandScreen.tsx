@@ -23,13 +23,25 @@ import type { Stand } from "@shared/records/stand";
 import { EditorPanel } from "./EditorPanel";
 import { LeaseMap } from "./LeaseMap";
 import { MapNotice } from "./MapNotice";
-import { buildReferenceMarkers } from "./pins/pin-markers";
+import type { PinStatus } from "./pins/pin-status";
+import { usePinMarkers } from "./pins/use-pin-markers";
 import { usePinStatuses } from "./pins/use-pin-statuses";
 import { useMapController } from "./use-map-controller";
 
 interface PositionEditorProps {
   stand: Stand;
   property: Property;
+}
+
+/** Returns the stand at `position`, and a second pin that marks its saved position. */
+function splitMovedStatus(
+  status: PinStatus,
+  position: Coordinate,
+): PinStatus[] {
+  return [
+    { ...status, stand: { ...status.stand, ...position } },
+    { ...status, stand: { ...status.stand, id: "origin", name: "Was here" } },
+  ];
 }
 
 function PositionEditor({
@@ -46,12 +58,14 @@ function PositionEditor({
   const [captureCount, setCaptureCount] = useState(0);
   const leaveScreen = useDiscardGuard(position !== null);
 
-  const { viewport } = controller;
-  const movedStatuses = statuses.map((status) =>
-    status.stand.id === stand.id
-      ? { ...status, stand: { ...stand, ...position } }
+  const movedStatuses = statuses.flatMap((status) =>
+    position && status.stand.id === stand.id
+      ? splitMovedStatus(status, position)
       : status,
   );
+  const markers = usePinMarkers(movedStatuses, controller.viewport, {
+    selectedId: stand.id,
+  });
 
   function handleMapPress(coordinate: Coordinate): void {
     setIsCapturing(false);
@@ -86,11 +100,7 @@ function PositionEditor({
       <LeaseMap
         controller={controller}
         boundary={property.boundary}
-        markers={
-          viewport
-            ? buildReferenceMarkers(movedStatuses, viewport, stand.id)
-            : []
-        }
+        markers={markers}
         onPress={handleMapPress}
         onLongPress={handleMapPress}
         header={

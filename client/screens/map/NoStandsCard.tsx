@@ -16,7 +16,7 @@ export function NoStandsCard(): ReactElement {
       }
       subtitle={
         canManage
-          ? "Hold a spot on the map, or tap Add stand to use your location or coordinates."
+          ? "Tap Add stand to use your location or paste coordinates. Or hold a spot on the map."
           : "They'll show here once a manager adds them."
       }
     />

@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { useBottomInset } from "@/hooks/use-content-inset";
 import { useCanManage, useIsManager } from "@/hooks/use-lease";
+import { useToast } from "@/hooks/use-toast";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Coordinate } from "@shared/records/base";
 import type { Property } from "@shared/records/lease";
@@ -12,12 +13,15 @@ import { PinCard } from "./card/PinCard";
 import { LeaseMap } from "./LeaseMap";
 import { MapHeader } from "./MapHeader";
 import { MapOptionsSheet } from "./MapOptionsSheet";
-import { layOutPins, type PinCluster } from "./pins/pin-layout";
-import { buildPinMarkers } from "./pins/pin-markers";
+import type { PinCluster } from "./pins/pin-layout";
 import { isPinVisible, type PinStatus } from "./pins/pin-status";
+import { usePinMarkers } from "./pins/use-pin-markers";
 import { usePinStatuses } from "./pins/use-pin-statuses";
 import { StandListSheet } from "./StandListSheet";
 import { useMapController } from "./use-map-controller";
+
+/** Below this zoom a fingertip covers more than a quarter of a mile. */
+const MIN_PRECISE_ZOOM = 12;
 
 type Sheet =
   { type: "list" | "options" } | { type: "cluster"; standIds: string[] };
@@ -42,6 +46,7 @@ export function PropertyMap({
   const navigation = useStackNavigation();
   const isManager = useIsManager();
   const canManage = useCanManage();
+  const showToast = useToast();
   const bottomInset = useBottomInset();
   const statuses = usePinStatuses(property.id);
   const requestedStand = findStand(statuses, focusRequest?.standId);
@@ -75,6 +80,11 @@ export function PropertyMap({
     if (!canManage) return;
     void impactAsync(ImpactFeedbackStyle.Medium);
     navigation.navigate("StandForm", { position });
+    if (controller.viewport && controller.viewport.zoom < MIN_PRECISE_ZOOM)
+      showToast({
+        tone: "warning",
+        message: "The map was zoomed far out. Check the coordinates.",
+      });
   }
 
   if (focusRequest !== handledRequest) {
@@ -82,25 +92,19 @@ export function PropertyMap({
     if (requestedStand) showStand(requestedStand);
   }
 
-  const { viewport } = controller;
   const selectedStand = findStand(statuses, selectedId);
-  const visibleStatuses = statuses.filter(
-    (status) =>
-      isPinVisible(status, filterTypes) || status.stand.id === selectedId,
-  );
-  const clusters = viewport
-    ? layOutPins(visibleStatuses, viewport, selectedId)
-    : [];
+  const markers = usePinMarkers(statuses, controller.viewport, {
+    filterTypes,
+    selectedId,
+    onPress: handlePinPress,
+  });
 
   return (
     <>
       <LeaseMap
         controller={controller}
         boundary={property.boundary}
-        markers={buildPinMarkers(clusters, {
-          selectedId,
-          onPress: handlePinPress,
-        })}
+        markers={markers}
         onPress={() => setSelectedId(undefined)}
         onLongPress={handleLongPress}
         header={

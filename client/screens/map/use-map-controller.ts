@@ -12,9 +12,9 @@ import { getStateCamera } from "./state-camera";
 import { useSatelliteView, type SatelliteView } from "./use-satellite-view";
 
 /** Close enough to tell neighboring stands apart. */
-const FOCUS_ZOOM = 16.5;
+const FOCUS_ZOOM = 16;
 /** Clears the controls along the top and bottom, and a pin's height above its coordinate. */
-const FIT_PADDING = { top: 112, bottom: 72, horizontal: 28 };
+const FIT_PADDING = { top: 112, bottom: 80, horizontal: 28 };
 /** Clears a pin and its name. */
 const PIN_PADDING = { top: 68, bottom: 36, horizontal: 64 };
 

@@ -150,7 +150,7 @@ export const scenarios: Scenario[] = [
     async open(page) {
       await openMap(page);
       await pressButton(page, "Draw boundary");
-      await pressMap(page, 300, 70);
+      await pressMap(page, 290, 100);
       await page.getByText("The boundary crosses itself").waitFor();
     },
   },

@@ -10,7 +10,7 @@ import { findBoundaryError, MIN_VERTEX_COUNT } from "@shared/rules/boundary";
 
 import { LeaseMap } from "../LeaseMap";
 import { MapNotice } from "../MapNotice";
-import { buildReferenceMarkers } from "../pins/pin-markers";
+import { usePinMarkers } from "../pins/use-pin-markers";
 import { usePinStatuses } from "../pins/use-pin-statuses";
 import { useMapController } from "../use-map-controller";
 import { useSelectedProperty } from "../use-selected-property";
@@ -47,13 +47,11 @@ export function BoundaryEditorScreen(): ReactElement {
   // Every drawing starts with too few vertices, so that error waits for a save.
   const isErrorVisible =
     vertices.length >= MIN_VERTEX_COUNT || vertices === submittedVertices;
-  const markers = viewport
-    ? [
-        ...buildReferenceMarkers(statuses, viewport),
-        ...buildVertexMarkers(draft, viewport, (index) =>
-          dispatch({ type: "pressVertex", index }),
-        ),
-      ]
+  const pinMarkers = usePinMarkers(statuses, viewport);
+  const vertexMarkers = viewport
+    ? buildVertexMarkers(draft, viewport, (index) =>
+        dispatch({ type: "pressVertex", index }),
+      )
     : [];
 
   function handleMapPress(coordinate: Coordinate): void {
@@ -95,7 +93,7 @@ export function BoundaryEditorScreen(): ReactElement {
       <LeaseMap
         controller={controller}
         boundary={vertices}
-        markers={markers}
+        markers={[...pinMarkers, ...vertexMarkers]}
         onPress={handleMapPress}
         onLongPress={handleMapPress}
         header={

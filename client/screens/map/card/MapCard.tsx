@@ -11,12 +11,15 @@ const ATTRIBUTION_HEIGHT = 36;
 interface MapCardProps {
   /** Receives the height of the map that is covered, measured from its bottom edge. */
   onCoveredHeightChange: (height: number) => void;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
-/** A card over the bottom of the map. It scrolls when large text makes it taller than the map. */
+/** A card over the bottom of the map. It scrolls when it is taller than the map. */
 export function MapCard({
   onCoveredHeightChange,
+  footer,
   children,
 }: MapCardProps): ReactElement {
   const palette = usePalette();
@@ -35,6 +38,7 @@ export function MapCard({
         >
           {children}
         </ScrollView>
+        <View style={styles.footer}>{footer}</View>
       </View>
     </View>
   );
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.xl,
     boxShadow: BOX_SHADOWS.floating,
   },
-  content: { gap: SPACE.sm, padding: SPACE.lg },
+  content: { gap: SPACE.sm, padding: SPACE.lg, paddingBottom: SPACE.xs },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.sm },
 });

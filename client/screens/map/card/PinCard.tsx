@@ -63,7 +63,14 @@ export function PinCard({
   useAndroidBackButton(onClose);
 
   return (
-    <MapCard onCoveredHeightChange={onCoveredHeightChange}>
+    <MapCard
+      onCoveredHeightChange={onCoveredHeightChange}
+      footer={
+        <Columns>
+          <CheckInButton stand={stand} />
+        </Columns>
+      }
+    >
       <View style={styles.header}>
         <PressableScale
           aria-label={`Open ${stand.name}: ${formatStandSummary(stand)}`}
@@ -87,6 +94,7 @@ export function PinCard({
         </PressableScale>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
+      <PendingBanner />
       {stand.isArchived && (
         <MetadataRow icon="archive-outline">Archived</MetadataRow>
       )}
@@ -106,12 +114,6 @@ export function PinCard({
           No signal · as of {staleSinceLabel}
         </MetadataRow>
       )}
-      <PendingBanner />
-      <View style={styles.actions}>
-        <Columns>
-          <CheckInButton stand={stand} />
-        </Columns>
-      </View>
     </MapCard>
   );
 }
@@ -122,5 +124,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   title: { flexDirection: "row", alignItems: "center", gap: 2 },
   name: { flexShrink: 1 },
-  actions: { marginTop: SPACE.xs },
 });

@@ -29,7 +29,6 @@ export function PinLegend(): ReactElement {
               state={state}
               occupantText={initials}
               coveredCount={0}
-              isSelected={false}
             />
           </View>
           <AppText variant="captionStrong" tone="onBrand">

@@ -27,7 +27,8 @@ export interface StandPinProps {
   /** The number of other stands under this pin. */
   coveredCount: number;
   /** A selected pin swaps its fill and glyph colors. */
-  isSelected: boolean;
+  isSelected?: boolean;
+  isDimmed?: boolean;
 }
 
 /** The pin on both maps. It fills `PIN_FRAME`, and its text does not scale because that frame is fixed. */
@@ -37,10 +38,11 @@ export const StandPin = memo(function StandPin({
   occupantText,
   coveredCount,
   isSelected,
+  isDimmed,
 }: StandPinProps): ReactElement {
   const { pinPath, color, glyph, glyphCenterY } = STAND_TYPE_STYLES[type];
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isDimmed && styles.dimmed]}>
       <View style={styles.pin}>
         <Svg width={width} height={height}>
           <Path
@@ -100,6 +102,7 @@ export const StandPin = memo(function StandPin({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: "flex-end" },
+  dimmed: { opacity: 0.55 },
   pin: { width, height },
   glyph: {
     position: "absolute",

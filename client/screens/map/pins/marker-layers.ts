@@ -2,6 +2,7 @@
 export const MARKER_LAYERS = {
   name: 1,
   pin: 2,
+  overdueName: 9,
   position: 10,
   vertex: 11,
   selection: 12,

@@ -1,6 +1,7 @@
 import type { MapViewport, Point, Rectangle } from "@/adapters/map";
 import { PIN_GEOMETRY } from "@/constants/stand-types";
-import { STAND_TYPES } from "@shared/records/stand";
+import type { StandType } from "@shared/records/stand";
+import { isHuntingStandType } from "@shared/rules/stand-types";
 
 import { projectToView } from "../projection";
 import { PIN_STATES, type PinStatus } from "./pin-status";
@@ -14,6 +15,8 @@ export const PIN_FRAME: Rectangle = {
 };
 /** The part of a pin that must stay uncovered for it to be recognized and tapped. */
 const PIN_BODY: Rectangle = { x: -21, y: -52, width: 42, height: 44 };
+/** With more stands than this most pins carry a count, which needs the whole frame. */
+const MAX_COUNT_WITH_TIGHT_SPACING = 50;
 
 const MIN_ZOOM_WITH_NAMES = 13;
 const MAX_NAME_WIDTH = 150;
@@ -62,11 +65,16 @@ export function isNearViewport(
   );
 }
 
+/** Users orient themselves by camps and gates, so those are covered last. */
+function getTypePriority(type: StandType): number {
+  if (type === "camp" || type === "gate") return 2;
+  return isHuntingStandType(type) ? 1 : 0;
+}
+
 function comparePriority(first: PinStatus, second: PinStatus): number {
   return (
     PIN_STATES.indexOf(second.state) - PIN_STATES.indexOf(first.state) ||
-    STAND_TYPES.indexOf(first.stand.type) -
-      STAND_TYPES.indexOf(second.stand.type) ||
+    getTypePriority(second.stand.type) - getTypePriority(first.stand.type) ||
     (first.stand.id < second.stand.id ? -1 : 1)
   );
 }
@@ -75,13 +83,15 @@ function clusterPins(
   statuses: PinStatus[],
   viewport: MapViewport,
 ): PinCluster[] {
+  const spacing =
+    statuses.length > MAX_COUNT_WITH_TIGHT_SPACING ? PIN_FRAME : PIN_BODY;
   const clusters: PinCluster[] = [];
   for (const status of [...statuses].sort(comparePriority)) {
     const point = projectToView(status.stand, viewport);
     const coveringCluster = clusters.find(
       (cluster) =>
-        Math.abs(cluster.point.x - point.x) < PIN_BODY.width &&
-        Math.abs(cluster.point.y - point.y) < PIN_BODY.height,
+        Math.abs(cluster.point.x - point.x) < spacing.width &&
+        Math.abs(cluster.point.y - point.y) < spacing.height,
     );
     if (coveringCluster) coveringCluster.covered.push(status);
     else clusters.push({ top: status, covered: [], point, hasName: false });

@@ -81,8 +81,8 @@ test("the selected stand has its own pin at an identical position", () => {
   });
 });
 
-test("250 stands in view draw at most 40 pins", () => {
-  expect(layOutPins(gridStatuses, viewport).length).toBeLessThanOrEqual(40);
+test("250 stands in view draw at most 25 pins", () => {
+  expect(layOutPins(gridStatuses, viewport).length).toBeLessThanOrEqual(25);
 });
 
 test("each of 250 stands in view belongs to exactly one pin", () => {

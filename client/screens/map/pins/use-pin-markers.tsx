@@ -1,5 +1,6 @@
 import type { MapMarker, MapViewport } from "@/adapters/map";
 import { getInitials } from "@/lib/initials";
+import type { StandType } from "@shared/records/stand";
 
 import { MARKER_LAYERS } from "./marker-layers";
 import {
@@ -13,8 +14,9 @@ import { PinName } from "./PinName";
 import { StandPin, type StandPinProps } from "./StandPin";
 
 interface PinMarkerOptions {
+  filterTypes?: StandType[];
   selectedId?: string;
-  /** Without it the pins are decorative. */
+  /** Without it the pins are dimmed and have no badges, which would look like boundary handles. */
   onPress?: (cluster: PinCluster) => void;
 }
 
@@ -37,18 +39,20 @@ function buildPinMarker(
   { selectedId, onPress }: PinMarkerOptions,
 ): MapMarker {
   const { stand, state } = cluster.top;
+  const isSelected = stand.id === selectedId;
   const pinProps: StandPinProps = {
     type: stand.type,
-    state,
+    state: onPress ? state : "free",
     occupantText: formatOccupantText(cluster),
-    coveredCount: cluster.covered.length,
-    isSelected: stand.id === selectedId,
+    coveredCount: onPress ? cluster.covered.length : 0,
+    isSelected,
+    isDimmed: !onPress && !isSelected,
   };
   return {
     key: ["pin", stand.id, ...Object.values(pinProps)].join(":"),
     coordinate: stand,
     frame: PIN_FRAME,
-    zIndex: pinProps.isSelected
+    zIndex: isSelected
       ? MARKER_LAYERS.selection
       : MARKER_LAYERS.pin + PIN_STATES.indexOf(state),
     content: <StandPin {...pinProps} />,
@@ -57,37 +61,35 @@ function buildPinMarker(
   };
 }
 
-function buildNameMarker({ top: { stand } }: PinCluster): MapMarker {
+function buildNameMarker({ top: { stand, state } }: PinCluster): MapMarker {
   return {
     key: ["name", stand.id, stand.name].join(":"),
     coordinate: stand,
     frame: NAME_FRAME,
-    zIndex: MARKER_LAYERS.name,
+    zIndex:
+      state === "overdue" ? MARKER_LAYERS.overdueName : MARKER_LAYERS.name,
     content: <PinName name={stand.name} />,
   };
 }
 
 /** A name is a separate marker, so that it does not widen its pin's touch target over a neighbor's. */
-export function buildPinMarkers(
-  clusters: PinCluster[],
-  options: PinMarkerOptions,
+export function usePinMarkers(
+  statuses: PinStatus[],
+  viewport: MapViewport | null,
+  { filterTypes, selectedId, onPress }: PinMarkerOptions = {},
 ): MapMarker[] {
+  // The hook calls no other hook, so the React Compiler would skip it and each GPS fix would lay out every pin.
+  "use memo";
+  if (!viewport) return [];
+  const visibleStatuses = statuses.filter(
+    (status) =>
+      isPinVisible(status, filterTypes) || status.stand.id === selectedId,
+  );
+  const clusters = layOutPins(visibleStatuses, viewport, selectedId);
   return [
-    ...clusters.map((cluster) => buildPinMarker(cluster, options)),
+    ...clusters.map((cluster) =>
+      buildPinMarker(cluster, { selectedId, onPress }),
+    ),
     ...clusters.filter((cluster) => cluster.hasName).map(buildNameMarker),
   ];
-}
-
-/** Returns pins that only give the user their bearings while they edit the map. */
-export function buildReferenceMarkers(
-  statuses: PinStatus[],
-  viewport: MapViewport,
-  selectedId?: string,
-): MapMarker[] {
-  const visibleStatuses = statuses.filter(
-    (status) => isPinVisible(status) || status.stand.id === selectedId,
-  );
-  return buildPinMarkers(layOutPins(visibleStatuses, viewport, selectedId), {
-    selectedId,
-  });
 }
