@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { GroupLabel } from "@/components/GroupLabel";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
@@ -28,7 +27,6 @@ function ContactRow({
     <ListRow
       title={name}
       subtitle={phoneNumber || "No phone number"}
-      leading={<Avatar name={name} />}
       trailing={
         phoneNumber ? (
           <PhoneButtons

@@ -4,7 +4,7 @@ import type { Scenario } from "../scenario";
 
 async function openEmergency(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Emergency" }).click();
-  await page.getByRole("button", { name: "Call 911" }).waitFor();
+  await page.getByRole("button", { name: "Call 911", exact: true }).waitFor();
 }
 
 async function openLeaseMenuRow(page: Page, name: RegExp): Promise<void> {
