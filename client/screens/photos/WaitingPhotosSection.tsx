@@ -66,11 +66,16 @@ function WaitingPhotoRow({ photo }: { photo: LocalPhoto }): ReactElement {
 export function WaitingPhotosSection(): ReactElement | null {
   const photos = useWaitingPhotos();
   if (photos.length === 0) return null;
+  const hasWaitingPhoto = photos.some(({ status }) => status !== "refused");
   return (
     <>
       <SectionHeader
         title="Photos"
-        subtitle="They send on their own when you have signal. Check-ins always go first."
+        subtitle={
+          hasWaitingPhoto
+            ? "They send on their own when you have signal. Check-ins always go first."
+            : undefined
+        }
       />
       <RowGroup>
         {photos.map((photo) => (
