@@ -98,7 +98,7 @@ export const MAP_COLORS = {
 
 export const PHOTO_COLORS = {
   background: "#000000",
-  overlay: "rgba(15, 23, 42, 0.8)",
+  overlay: "rgba(38, 38, 38, 0.85)",
 } as const;
 
 export const ILLUSTRATION_COLORS = {
