@@ -12,7 +12,7 @@ import {
 } from "@server/services/resource-pages";
 import { getChanges } from "@server/sync/changes";
 
-const RESOURCE_NAMES_BY_PATH: Record<string, ResourceName> = {
+export const RESOURCE_NAMES_BY_PATH: Record<string, ResourceName> = {
   memberships: "memberships",
   invites: "invites",
   properties: "properties",
