@@ -11,11 +11,12 @@ import type { EnqueueResult } from "@/services/mutation-queue";
 /**
  * Guards the unsaved changes of `form` and returns its submit handler, which runs `enqueue` and
  * then either shows the refusal in the form or leaves the screen with `successMessage`.
+ * A null result, for a declined confirmation, keeps the form open.
  */
 export function useMutationSubmit<TValues extends FieldValues, TOutput>(
   { control, handleSubmit, setError }: UseFormReturn<TValues, unknown, TOutput>,
   successMessage: string,
-  enqueue: (values: TOutput) => Promise<EnqueueResult>,
+  enqueue: (values: TOutput) => Promise<EnqueueResult | null>,
 ): () => Promise<void> {
   const showToast = useToast();
   const { isDirty } = useFormState({ control });
@@ -23,6 +24,7 @@ export function useMutationSubmit<TValues extends FieldValues, TOutput>(
 
   return handleSubmit(async (values) => {
     const result = await enqueue(values);
+    if (!result) return;
     if (result.status === "rejected") {
       setError("root", { message: result.reason });
       return;

@@ -37,9 +37,9 @@ const DEMO_TASKS: DemoTask[] = [
     repeatDays: 21,
     assignee: "travis",
     completions: [
-      [-58, "travis", "feeder", 550],
+      [-58, "travis", "feeder", 400],
       [-37, "dale", "feeder", 250],
-      [-16, "travis", "feeder", 300],
+      [-16, "travis", "feeder", 250],
     ],
   },
   {

@@ -47,7 +47,7 @@ export function CornLevel({
       {!isCompact && (
         <AppText variant="small" tone="secondary">
           About {formatNumber(remainingLbs)} of {formatPounds(fullLbs)}, going
-          by the fills and the feed rate
+          by the feed rate
         </AppText>
       )}
     </View>

@@ -34,7 +34,7 @@ export function FeederSection({ stand }: { stand: Stand }): ReactElement {
         ) : (
           <AppText tone="secondary">
             {stand.attributes.dailyFeedLbs
-              ? "Days of corn left show here after the first fill."
+              ? "Days of corn left show here after this season's first fill."
               : "Days of corn left show here once a manager sets this feeder's daily feed."}
           </AppText>
         )}

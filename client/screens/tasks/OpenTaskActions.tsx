@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useColorScheme } from "react-native";
 
 import { Button } from "@/components/Button";
 import { MetadataRow } from "@/components/MetadataRow";
@@ -14,6 +15,8 @@ export function OpenTaskActions({ task }: { task: Task }): ReactElement | null {
   const membership = useOwnMembership();
   const isReadOnly = useIsReadOnly();
   const submitMutation = useSubmitMutation();
+  // The light scheme's primary color matches the card's gradient.
+  const completeVariant = useColorScheme() === "dark" ? "primary" : "floating";
   const { id, assigneeId } = task;
 
   if (isReadOnly) return null;
@@ -28,7 +31,7 @@ export function OpenTaskActions({ task }: { task: Task }): ReactElement | null {
       <Button
         label="Complete"
         icon="camera"
-        variant="floating"
+        variant={completeVariant}
         size="large"
         onPress={() => navigation.navigate("CompleteTask", { taskId: id })}
       />

@@ -19,8 +19,9 @@ async function openCompletionForm(page: Page): Promise<void> {
 
 async function fillCompletionForm(page: Page): Promise<void> {
   await openCompletionForm(page);
-  for (const name of ["Take photo", "Shutter", "Use photo", "4 bags"])
+  for (const name of ["Take photo", "Shutter", "Use photo"])
     await pressButton(page, name);
+  await page.getByRole("radio", { name: "4 bags" }).click();
 }
 
 export const scenarios: Scenario[] = [
@@ -81,16 +82,16 @@ export const scenarios: Scenario[] = [
     name: "photo-viewer",
     login: "member",
     async open(page) {
-      await openTasks(page, "Done");
-      await pressButton(page, "Photo of Trim the shooting lanes");
+      await fillCompletionForm(page);
+      await pressButton(page, "View photo");
     },
   },
   {
     name: "correction",
     login: "owner",
     async open(page) {
-      await openTasks(page, "Done");
-      await pressButton(page, /^Fill the north feeder/);
+      await fillCompletionForm(page);
+      await pressButton(page, "Mark done");
       await pressButton(page, "Correct");
     },
   },

@@ -92,6 +92,31 @@ test("a guest gets no way to take on a task", async () => {
   expect(app.queryByRole("button", { name: /Complete|Claim task/ })).toBeNull();
 });
 
+test("an expired lease offers a manager no action on a task", async () => {
+  await addTask(testLease);
+  server.setNow("2027-12-15T15:00:00.000Z");
+  const app = await openTasks("manager");
+
+  await app.pressButton(/Fill the feeder/);
+
+  await app.findByText("Assigned to");
+  expect(
+    app.queryByRole("button", { name: /Complete|Claim task|Edit|Delete/ }),
+  ).toBeNull();
+});
+
+test("a manager's edit moves the due date", async () => {
+  await addTask(testLease, { dueDate: "2027-11-01" });
+  const app = await openTasks("manager");
+
+  await app.pressButton(/Fill the feeder/);
+  await app.pressButton("Edit");
+  await app.pickDate("Due date", "2027-11-02");
+  await app.pressButton("Save task");
+
+  expect(await app.findByText("Due tomorrow")).toBeOnTheScreen();
+});
+
 test("a manager's correction of the pounds changes the season total", async () => {
   await addDoneTask(testLease, { cornLbs: 1000 });
   const app = await openTasks("manager");
