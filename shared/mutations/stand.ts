@@ -34,7 +34,7 @@ import {
 } from "./outcome";
 import { cancelUpcomingReservations } from "./reservation";
 
-const MAX_STAND_COUNT = 1000;
+export const MAX_STAND_COUNT = 1000;
 
 export const createStandSchema = coordinateSchema.extend({
   id: idSchema,

@@ -119,7 +119,7 @@ export function AttributeField({
           {...field}
           label="Daily feed"
           unit="lb"
-          hint="Gives days of corn left."
+          hint="Total of all feed times."
         />
       );
     case "feedTimes":

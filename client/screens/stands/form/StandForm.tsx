@@ -4,9 +4,8 @@ import { useForm, useWatch } from "react-hook-form";
 import { FormContent } from "@/components/form/FormContent";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
-import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useIsReadOnly, useRecords } from "@/hooks/use-lease";
-import { useToast } from "@/hooks/use-toast";
+import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { formatCoordinates } from "@/lib/geo";
 import {
   useSelectedProperty,
@@ -45,23 +44,20 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
   const properties = useSortedProperties();
   const selectedProperty = useSelectedProperty();
   const isReadOnly = useIsReadOnly();
-  const showToast = useToast();
   const saveStand = useSaveStand(stand);
-  const {
-    control,
-    handleSubmit,
-    setValue,
-    setError,
-    clearErrors,
-    formState: { isDirty },
-  } = useForm({
+  const form = useForm({
     resolver: resolveStandForm,
     defaultValues: stand
       ? buildStandValues(stand)
       : buildNewStandValues(selectedProperty.id, position),
   });
+  const { control, setValue, clearErrors } = form;
   const type = useWatch({ control, name: "type" });
-  const leaveScreen = useDiscardGuard(isDirty);
+  const handleSave = useMutationSubmit(
+    form,
+    stand ? "Stand saved" : "Stand added",
+    saveStand,
+  );
 
   function handleChangeType(nextType: StandType): void {
     if (nextType === type) return;
@@ -85,16 +81,6 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
     });
     clearErrors("position");
   }
-
-  const handleSave = handleSubmit(async (values) => {
-    const result = await saveStand(values);
-    if (result.status === "cancelled") return;
-    if (result.status === "rejected")
-      return setError("root", { message: result.reason });
-    if (result.status === "queued")
-      showToast({ message: `${values.name} ${stand ? "saved" : "added"}` });
-    leaveScreen();
-  });
 
   return (
     <FormContent

@@ -8,12 +8,10 @@ import type { Stand } from "@shared/records/stand";
 
 import { buildStandChanges, type StandFormOutput } from "./stand-form-values";
 
-type SaveResult = EnqueueResult | { status: "unchanged" | "cancelled" };
-
-/** Returns a function that updates `stand`, or creates one if it is undefined, after any question that the values raise. */
+/** Returns a function that updates `stand`, or creates one if it is undefined. It resolves to null when the user declines a confirmation. */
 export function useSaveStand(
   stand: Stand | undefined,
-): (values: StandFormOutput) => Promise<SaveResult> {
+): (values: StandFormOutput) => Promise<EnqueueResult | null> {
   const { createId } = useAdapters();
   const confirm = useConfirm();
   const enqueueMutation = useEnqueueMutation();
@@ -34,8 +32,7 @@ export function useSaveStand(
   return async (values) => {
     const { position, ...fields } = values;
     if (!stand) {
-      if (!(await confirmPosition(fields, position)))
-        return { status: "cancelled" };
+      if (!(await confirmPosition(fields, position))) return null;
       return enqueueMutation("stand.create", {
         id: createId(),
         ...fields,
@@ -44,15 +41,14 @@ export function useSaveStand(
     }
 
     const changes = buildStandChanges(stand, values);
-    if (Object.keys(changes).length === 0) return { status: "unchanged" };
     const isMoved = "lat" in changes || "propertyId" in changes;
     if (
       isMoved &&
       !(await confirmPosition({ ...fields, id: stand.id }, position))
     )
-      return { status: "cancelled" };
+      return null;
     if (changes.reservable === false && !(await confirmCancellations()))
-      return { status: "cancelled" };
+      return null;
     return enqueueMutation("stand.update", { id: stand.id, ...changes });
   };
 }

@@ -52,7 +52,7 @@ function emitFix(app: RenderedApp, accuracyMeters: number) {
 }
 
 async function getSavedStand(app: RenderedApp) {
-  await app.findByText(/^Windmill (added|saved)$/);
+  await app.findByText(/^Stand (added|saved)$/);
   await waitUntilQueueIsEmpty(app.phone);
   const { records } = await getSnapshot(testLease.member, testLease.lease.id);
   return records.stands.find(({ name }) => name === "Windmill");
