@@ -33,23 +33,31 @@ export function createRetryingJob(
   let lastAttempt = Promise.resolve();
   let isAttemptQueued = false;
   let failureCount = 0;
-  let cancelRetry: CancelTimer | undefined;
-  signal.addEventListener("abort", () => cancelRetry?.());
+  let cancelTimer: CancelTimer | undefined;
+
+  function cancelRetry(): void {
+    cancelTimer?.();
+    signal.removeEventListener("abort", cancelRetry);
+  }
+
+  function scheduleRetry(): void {
+    cancelTimer = clock.startTimer(
+      () => void runNow(),
+      computeRetryDelayMs(failureCount, getMaxDelayMs()),
+    );
+    signal.addEventListener("abort", cancelRetry);
+    failureCount += 1;
+  }
 
   async function runQueuedAttempt(): Promise<void> {
     isAttemptQueued = false;
-    cancelRetry?.();
+    cancelRetry();
     if (signal.aborted) return;
     try {
       await runAttempt();
       failureCount = 0;
     } catch {
-      if (signal.aborted) return;
-      cancelRetry = clock.startTimer(
-        () => void runNow(),
-        computeRetryDelayMs(failureCount, getMaxDelayMs()),
-      );
-      failureCount += 1;
+      if (!signal.aborted) scheduleRetry();
     }
   }
 
