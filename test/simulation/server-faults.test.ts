@@ -18,6 +18,9 @@ const MAX_QUEUE_LENGTH = 20;
 /** Covers a heartbeat interval, since a heartbeat repairs a commit that was never broadcast. */
 const RECOVERY_TIMEOUT_MS = 30_000;
 
+// Each test compiles and starts the server, and one does so twice.
+jest.setTimeout(120_000);
+
 // Provides the database and the fixtures. The phones talk only to the child process.
 const server = setUpTestServer();
 let serverProcess: ChildProcess | undefined;

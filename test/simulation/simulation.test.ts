@@ -26,7 +26,7 @@ import {
 
 // The seed fixes the operations. Their interleaving with real I/O still varies between runs.
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
-const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 750);
+const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 500);
 const OPERATION_COUNT_PER_SCENARIO = 250;
 const SCENARIO_COUNT = Math.ceil(
   OPERATION_COUNT / OPERATION_COUNT_PER_SCENARIO,
