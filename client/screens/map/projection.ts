@@ -10,7 +10,7 @@ import {
 } from "@/adapters/map";
 import type { Coordinate } from "@shared/records/base";
 
-export interface MapPadding {
+interface MapPadding {
   top: number;
   bottom: number;
   horizontal: number;

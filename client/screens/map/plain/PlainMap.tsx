@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue, withTiming } from "react-native-reanimated";
@@ -34,11 +34,13 @@ export function PlainMap({
   const camera = useSharedValue(convertToWorldCamera(viewport));
   // Null once the touch has moved the map, so that its release is not a press.
   const pressPoint = useSharedValue<Point | null>(null);
+  // The map opens at this camera, so animating to it would redraw every marker for no movement.
+  const [initialRequest] = useState(requestedCamera);
 
   useEffect(() => {
-    if (requestedCamera)
+    if (requestedCamera && requestedCamera !== initialRequest)
       camera.set(withTiming(convertToWorldCamera(requestedCamera)));
-  }, [camera, requestedCamera]);
+  }, [camera, initialRequest, requestedCamera]);
 
   function reportCamera(worldCamera: WorldCamera): void {
     onCameraChange(convertToMapCamera(worldCamera));

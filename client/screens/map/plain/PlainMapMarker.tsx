@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -16,7 +16,7 @@ interface PlainMapMarkerProps {
   size: Size;
 }
 
-export function PlainMapMarker({
+export const PlainMapMarker = memo(function PlainMapMarker({
   marker: { coordinate, frame, zIndex, content, label, onPress },
   camera,
   size,
@@ -51,7 +51,7 @@ export function PlainMapMarker({
       )}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { position: "absolute" },
