@@ -17,11 +17,13 @@ import {
   type Reservation,
 } from "@shared/records/reservation";
 import {
+  canMemberReserve,
   countWeeklyHunts,
   findOverlappingReservations,
   hasCheckedInForReservation,
+  isStandReservable,
 } from "@shared/rules/reservations";
-import { isManager, isSelfOrManager } from "@shared/rules/roles";
+import { isManager } from "@shared/rules/roles";
 
 import {
   acceptMutation,
@@ -122,13 +124,13 @@ function canDisplaceReservation(
   incoming: Reservation,
   existing: Reservation,
   checkIns: CheckIn[],
-  timeZone: string,
+  { lease, receivedAt }: MutationContext,
 ): boolean {
   return (
     incoming.isCreatedOffline &&
     existing.isCreatedOffline &&
     incoming.createdAt < existing.createdAt &&
-    !hasCheckedInForReservation(checkIns, existing, timeZone)
+    !hasCheckedInForReservation(checkIns, existing, lease.timeZone, receivedAt)
   );
 }
 
@@ -142,14 +144,14 @@ export function createReservation(
   context: MutationContext,
 ): MutationOutcome {
   const { lease, actor } = context;
-  if (actor.role === "guest" && !lease.canGuestsReserve)
+  if (!canMemberReserve(actor, lease))
     return rejectMutation(
       "forbidden",
       "Guests can't reserve stands on this lease.",
     );
   const stand = findRecord(stands, payload.standId);
   if (!stand) return rejectMissingRecord("stand");
-  if (!stand.reservable || stand.isArchived)
+  if (!isStandReservable(stand))
     return rejectMutation(
       "stand_not_reservable",
       `${stand.name} can't be reserved.`,
@@ -177,7 +179,7 @@ export function createReservation(
   ).filter((other) => other.standId === stand.id);
   if (
     !conflicts.every((conflict) =>
-      canDisplaceReservation(reservation, conflict, checkIns, lease.timeZone),
+      canDisplaceReservation(reservation, conflict, checkIns, context),
     )
   ) {
     return rejectMutation("stand_taken", STAND_TAKEN_MESSAGE);
@@ -190,29 +192,45 @@ export function createReservation(
   });
 }
 
+/** Returns the reason that `actor` cannot cancel `reservation`, or null if they can. */
+export function validateCancellation(
+  reservation: Reservation,
+  checkIns: CheckIn[],
+  {
+    lease,
+    actor,
+    receivedAt,
+  }: Pick<MutationContext, "lease" | "actor" | "receivedAt">,
+): Rejection | null {
+  if (isManager(actor)) return null;
+  if (reservation.userId !== actor.userId)
+    return rejectNonManager("cancel someone else's reservation");
+  if (reservation.date < getLocalDate(receivedAt, lease.timeZone))
+    return rejectNonManager("cancel a reservation for a past day");
+  if (
+    hasCheckedInForReservation(
+      checkIns,
+      reservation,
+      lease.timeZone,
+      receivedAt,
+    )
+  )
+    return rejectNonManager("cancel a reservation that you've checked in for");
+  return null;
+}
+
 export function cancelReservation(
   { reservations, checkIns }: Pick<LeaseRecords, "reservations" | "checkIns">,
   { id }: RecordReference,
-  { lease, actor, receivedAt }: MutationContext,
+  context: MutationContext,
 ): MutationOutcome {
   const reservation = findRecord(reservations, id);
   if (!reservation) return rejectMissingRecord("reservation");
-  if (!isSelfOrManager(actor, reservation.userId))
-    return rejectNonManager("cancel someone else's reservation");
   if (reservation.status === "cancelled") return acceptMutation();
-  if (
-    !isManager(actor) &&
-    reservation.date < getLocalDate(receivedAt, lease.timeZone)
-  ) {
-    return rejectNonManager("cancel a reservation for a past day");
-  }
-  if (
-    !isManager(actor) &&
-    hasCheckedInForReservation(checkIns, reservation, lease.timeZone)
-  ) {
-    return rejectNonManager("cancel a reservation that you've checked in for");
-  }
-  const reason = reservation.userId === actor.userId ? "holder" : "manager";
+  const rejection = validateCancellation(reservation, checkIns, context);
+  if (rejection) return rejection;
+  const reason =
+    reservation.userId === context.actor.userId ? "holder" : "manager";
   return acceptMutation({
     reservations: [buildCancelledReservation(reservation, reason)],
   });

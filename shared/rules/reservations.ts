@@ -3,14 +3,28 @@ import {
   getInstant,
   getWeekStart,
 } from "@shared/lib/local-time";
-import type { LocalDate } from "@shared/records/base";
+import type { Instant, LocalDate } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
+import type { Lease } from "@shared/records/lease";
+import type { Membership } from "@shared/records/membership";
 import type { Reservation } from "@shared/records/reservation";
+import type { Stand } from "@shared/records/stand";
 
 /** The lease-local time at which the morning slot ends and the evening slot starts. */
 export const SLOT_BOUNDARY_TIME = "12:00";
 
 type DateSlot = Pick<Reservation, "date" | "slot">;
+
+export function canMemberReserve(
+  { role }: Membership,
+  { canGuestsReserve }: Lease,
+): boolean {
+  return role !== "guest" || canGuestsReserve;
+}
+
+export function isStandReservable({ reservable, isArchived }: Stand): boolean {
+  return reservable && !isArchived;
+}
 
 /** Returns the active reservations, on any stand, that overlap `date` and `slot`. */
 export function findOverlappingReservations(
@@ -44,11 +58,12 @@ export function countWeeklyHunts(
   ).length;
 }
 
-/** True if the holder checked in to the stand on the reservation's date and was there during its slot. */
+/** True if the holder checked in to the stand on the reservation's date and was there during its slot. An open check-in counts until `now`. */
 export function hasCheckedInForReservation(
   checkIns: CheckIn[],
   reservation: Reservation,
   timeZone: string,
+  now: Instant,
 ): boolean {
   const { date, slot, standId, userId } = reservation;
   const dayStart = getInstant(date, "00:00", timeZone);
@@ -64,6 +79,6 @@ export function hasCheckedInForReservation(
       checkIn.standId === standId &&
       checkIn.inAt >= dayStart &&
       checkIn.inAt < slotEnd &&
-      (checkIn.outAt === null || checkIn.outAt >= slotStart),
+      (checkIn.outAt ?? now) >= slotStart,
   );
 }
