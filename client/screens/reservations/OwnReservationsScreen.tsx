@@ -1,0 +1,120 @@
+import { memo, useState, type ReactElement } from "react";
+import { SectionList } from "react-native";
+
+import { EmptyState } from "@/components/EmptyState";
+import { GroupLabel } from "@/components/GroupLabel";
+import { RowCard } from "@/components/RowCard";
+import { StandTile } from "@/components/StandTile";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useLease, useOwnMembership, useRecord } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { getWeekStart } from "@shared/lib/local-time";
+import type { LocalDate } from "@shared/records/base";
+import type { Reservation } from "@shared/records/reservation";
+import { countWeeklyHunts } from "@shared/rules/reservations";
+
+import { PendingBadge } from "./PendingBadge";
+import {
+  formatHuntCount,
+  formatHuntTime,
+  formatWeek,
+} from "./reservation-labels";
+import { ReservationSheet } from "./ReservationSheet";
+import { listUpcomingReservations } from "./upcoming-reservations";
+import { useOwnReservations } from "./use-reservations";
+
+interface WeekSection {
+  /** The week's Monday. */
+  key: LocalDate;
+  data: Reservation[];
+}
+
+function groupByWeek(reservations: Reservation[]): WeekSection[] {
+  const sections = new Map<LocalDate, WeekSection>();
+  for (const reservation of reservations) {
+    const monday = getWeekStart(reservation.date);
+    const section = sections.get(monday) ?? { key: monday, data: [] };
+    section.data.push(reservation);
+    sections.set(monday, section);
+  }
+  return [...sections.values()];
+}
+
+interface ReservationRowProps {
+  reservation: Reservation;
+  today: LocalDate;
+  onOpen: (reservationId: string) => void;
+}
+
+const ReservationRow = memo(function ReservationRow({
+  reservation,
+  today,
+  onOpen,
+}: ReservationRowProps): ReactElement | null {
+  const stand = useRecord("stands", reservation.standId);
+  if (!stand) return null;
+  return (
+    <RowCard
+      title={stand.name}
+      subtitle={formatHuntTime(reservation, today)}
+      leading={<StandTile type={stand.type} />}
+      trailing={<PendingBadge reservationId={reservation.id} />}
+      hasChevron
+      onPress={() => onOpen(reservation.id)}
+    />
+  );
+});
+
+export function OwnReservationsScreen({
+  navigation,
+}: ScreenProps<"OwnReservations">): ReactElement {
+  const contentInsetStyle = useContentInsetStyle();
+  const { weeklyHuntLimit } = useLease();
+  const { userId } = useOwnMembership();
+  const today = useToday();
+  const reservations = useOwnReservations();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  function formatSectionTitle(monday: LocalDate): string {
+    const huntCount = countWeeklyHunts(reservations, userId, monday);
+    return `${formatWeek(monday, today)} · ${formatHuntCount(huntCount, weeklyHuntLimit)}`;
+  }
+
+  return (
+    <LeaseScreenLayout title="My reservations">
+      <SectionList<Reservation, WeekSection>
+        sections={groupByWeek(
+          listUpcomingReservations(reservations, { date: today, slot: "am" }),
+        )}
+        renderItem={({ item }) => (
+          <ReservationRow
+            reservation={item}
+            today={today}
+            onOpen={setSelectedId}
+          />
+        )}
+        renderSectionHeader={({ section }) => (
+          <GroupLabel title={formatSectionTitle(section.key)} />
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={contentInsetStyle}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="calendar"
+            title="No hunts coming up"
+            message="The stands that you reserve show up here."
+            action={{ label: "See open stands", onPress: navigation.goBack }}
+          />
+        }
+      />
+      {selectedId && (
+        <ReservationSheet
+          reservationId={selectedId}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </LeaseScreenLayout>
+  );
+}

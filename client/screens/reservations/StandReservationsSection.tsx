@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Button } from "@/components/Button";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { SectionHeader } from "@/components/SectionHeader";
+import { useMembership, useOwnMembership } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { useStackNavigation } from "@/navigation/stack";
+import type { LocalDate } from "@shared/records/base";
+import type { Reservation } from "@shared/records/reservation";
+
+import { PendingBadge } from "./PendingBadge";
+import { formatHuntTime } from "./reservation-labels";
+import { ReservationSheet } from "./ReservationSheet";
+import { listUpcomingReservations } from "./upcoming-reservations";
+import { useCanReserve, useStandReservations } from "./use-reservations";
+
+const MAX_ROW_COUNT = 3;
+
+interface HolderRowProps {
+  reservation: Reservation;
+  today: LocalDate;
+  onPress: () => void;
+}
+
+function HolderRow({
+  reservation,
+  today,
+  onPress,
+}: HolderRowProps): ReactElement {
+  const isOwn = useOwnMembership().userId === reservation.userId;
+  const name =
+    useMembership(reservation.userId)?.displayName ?? "Former member";
+
+  return (
+    <ListRow
+      title={formatHuntTime(reservation, today)}
+      subtitle={`Reserved by ${isOwn ? "you" : name}`}
+      leading={<Avatar name={name} size="small" />}
+      trailing={<PendingBadge reservationId={reservation.id} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+export function StandReservationsSection({
+  standId,
+}: {
+  standId: string;
+}): ReactElement {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const canReserve = useCanReserve();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const reservations = listUpcomingReservations(useStandReservations(standId), {
+    date: today,
+    slot: "am",
+  });
+  const hiddenCount = reservations.length - MAX_ROW_COUNT;
+
+  function openGrid(): void {
+    navigation.navigate("Reservations", { standId });
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title="Reservations"
+        subtitle={
+          reservations[0]?.date === today ? undefined : "Open all day today"
+        }
+        trailing={
+          canReserve && (
+            <Button
+              label="Reserve"
+              icon="calendar"
+              size="small"
+              onPress={openGrid}
+            />
+          )
+        }
+      />
+      {reservations.length > 0 && (
+        <RowGroup>
+          {reservations.slice(0, MAX_ROW_COUNT).map((reservation) => (
+            <HolderRow
+              key={reservation.id}
+              reservation={reservation}
+              today={today}
+              onPress={() => setSelectedId(reservation.id)}
+            />
+          ))}
+          {hiddenCount > 0 && (
+            <ListRow
+              title={`See ${hiddenCount} more`}
+              titleTone="primary"
+              hasChevron
+              onPress={openGrid}
+            />
+          )}
+        </RowGroup>
+      )}
+      {selectedId && (
+        <ReservationSheet
+          reservationId={selectedId}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </>
+  );
+}
