@@ -52,7 +52,7 @@ export function CheckedInCard({
           isOnBrand
           tone="danger"
           title="You're overdue"
-          message="Check out, or set a later Back by time so nobody comes looking."
+          message="Check out, or set a later time."
         />
       )}
       <PendingBanner />

@@ -4,9 +4,11 @@ import { Button } from "@/components/Button";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { MetadataRow } from "@/components/MetadataRow";
+import { SplitRow } from "@/components/SplitRow";
 import { StandTile } from "@/components/StandTile";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { formatClockTime } from "@/lib/time-format";
+import { ReserveLink } from "@/screens/reservations/ReserveLink";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Slot } from "@shared/records/reservation";
 import { computeSunset } from "@shared/rules/due-time";
@@ -70,14 +72,16 @@ export function CheckedOutCard({
         size="hero"
         onPress={onCheckIn}
       />
-      {sunset && (
-        <MetadataRow
-          icon={{ material: "weather-sunset" }}
-          tone="onBrandSecondary"
-        >
-          Sunset {formatClockTime(sunset, timeZone)}
-        </MetadataRow>
-      )}
+      <SplitRow trailing={<ReserveLink />}>
+        {sunset && (
+          <MetadataRow
+            icon={{ material: "weather-sunset" }}
+            tone="onBrandSecondary"
+          >
+            Sunset {formatClockTime(sunset, timeZone)}
+          </MetadataRow>
+        )}
+      </SplitRow>
     </HeroCard>
   );
 }

@@ -7,6 +7,7 @@ import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
+import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 
 import { FreshnessBadge } from "./FreshnessBadge";
 import { groupPresences } from "./presence";
@@ -48,6 +49,7 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
       ListHeaderComponent={header}
       ListFooterComponent={
         <RowGroup>
+          <ReservationsMenuRow />
           <MenuRow
             icon="reader"
             title="Sign-in log"

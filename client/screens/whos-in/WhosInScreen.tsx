@@ -5,6 +5,7 @@ import { SPACE } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-services";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
+import { CancellationBanners } from "@/screens/reservations/CancellationBanners";
 import { SyncBanners } from "@/screens/safety/SyncBanners";
 import type { Stand } from "@shared/records/stand";
 
@@ -47,6 +48,7 @@ export function WhosInScreen(): ReactElement {
             <CheckInPanel onChooseStand={() => setIsChooserOpen(true)} />
             <ReminderBanner />
             <OtherPendingBanners />
+            <CancellationBanners />
             <SyncBanners />
           </View>
         }
