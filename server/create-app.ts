@@ -1,5 +1,4 @@
 import express, { type Express } from "express";
-import helmet from "helmet";
 
 import { MAX_SYNC_BODY_BYTES } from "@shared/api/sync";
 
@@ -8,6 +7,7 @@ import { ApiError } from "./lib/api-error";
 import { limitRequestsPerAddress } from "./middleware/address-limit";
 import { createErrorHandler } from "./middleware/error-handler";
 import { requireSession } from "./middleware/require-session";
+import { setSecurityHeaders } from "./middleware/security-headers";
 import { createAuthRouter } from "./routes/auth";
 import { createHealthRouter } from "./routes/health";
 import { createLeasesRouter } from "./routes/leases";
@@ -23,7 +23,7 @@ export function createApp(
   app.set("trust proxy", trustProxyHopCount);
   app.disable("etag");
 
-  app.use(helmet());
+  app.use(setSecurityHeaders);
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store");
     next();

@@ -147,3 +147,12 @@ test("responses forbid caching", async () => {
 
   expect(headers["cache-control"]).toBe("no-store");
 });
+
+test("a browser neither sniffs a response nor runs anything in it", async () => {
+  const { headers } = await sendRequest(testLease.member, "GET", "/leases");
+
+  expect(headers).toMatchObject({
+    "content-security-policy": "default-src 'none';frame-ancestors 'none'",
+    "x-content-type-options": "nosniff",
+  });
+});
