@@ -1,0 +1,250 @@
+import { randomUUID } from "node:crypto";
+
+import fc from "fast-check";
+
+import { RESOURCE_NAMES_BY_PATH } from "@server/routes/records";
+
+import {
+  sendAcceptedMutation,
+  sendRequest,
+  type TestUser,
+} from "../fixtures/test-api";
+import { createJpeg } from "../fixtures/test-images";
+import { createTestLease, type TestLease } from "../fixtures/test-lease";
+import { setUpTestServer } from "../fixtures/test-server";
+import { openLeaseSocket } from "../fixtures/test-socket";
+import {
+  createVariantArbitrary,
+  EDGE_CASE_VALUES,
+  FUZZ_PARAMETERS,
+  listEdgeCaseVariants,
+} from "./malformed-input";
+import { buildCheckIn } from "./server-actions";
+
+const server = setUpTestServer();
+const id = randomUUID();
+const now = new Date().toISOString();
+
+const PAGE_FILTERS: Record<string, object> = {
+  "check-ins": { standId: id },
+  tasks: { completedBefore: now },
+  messages: { channel: "camp" },
+  harvests: { from: "2027-08-01", to: "2028-07-31" },
+};
+
+/** Valid input for each route. A field goes in the path if the route names it, and otherwise in the query or body. */
+const INPUT_BUILDERS: Record<string, (testLease: TestLease) => object> = {
+  "GET /health": () => ({}),
+  "POST /auth/sign-up": ({ manager: { displayName, password } }) => ({
+    displayName,
+    email: "new@example.com",
+    password,
+  }),
+  "POST /auth/sign-in": ({ manager: { email, password } }) => ({
+    email,
+    password,
+  }),
+  "POST /auth/sign-out": () => ({}),
+  "POST /sync": ({ stand }) => ({
+    sentAt: now,
+    deviceId: id,
+    mutations: [{ ...buildCheckIn(stand), createdAt: now }],
+  }),
+  "GET /leases": () => ({}),
+  "POST /leases": () => ({
+    id,
+    name: "Post Oak",
+    state: "TX",
+    timeZone: "America/Chicago",
+  }),
+  "POST /leases/join": () => ({ code: "ABCD2345" }),
+  "POST /leases/:leaseId/invites": () => ({ role: "guest" }),
+  "DELETE /leases/:leaseId/invites/:inviteId": () => ({ inviteId: id }),
+  "GET /leases/:leaseId/changes": ({ lease }) => ({
+    leaseId: lease.id,
+    sinceVersion: 1,
+  }),
+  ...Object.fromEntries(
+    Object.keys(RESOURCE_NAMES_BY_PATH).map((resource) => [
+      `GET /leases/:leaseId/${resource}`,
+      () => ({ cursor: id, ...PAGE_FILTERS[resource] }),
+    ]),
+  ),
+  "POST /media": ({ lease }) => ({ leaseId: lease.id, mediaId: id }),
+  "GET /media/:leaseId/:collection/:recordId/:mediaId": ({ lease }) => ({
+    leaseId: lease.id,
+    collection: "messages",
+    recordId: id,
+    mediaId: id,
+    size: "full",
+  }),
+};
+const ROUTES = Object.keys(INPUT_BUILDERS);
+
+function encodeUrlValue(value: unknown) {
+  const text =
+    typeof value === "string" ? value : String(JSON.stringify(value));
+  return encodeURIComponent(text.slice(0, 1000).toWellFormed());
+}
+
+/** `leaseId` in the path defaults to the test lease. */
+function sendInput(
+  { lease, manager }: TestLease,
+  route: string,
+  input: object,
+) {
+  const [method, pattern] = route.split(" ") as [string, string];
+  const fields: Record<string, unknown> = { leaseId: lease.id, ...input };
+  const path = pattern.replace(/:(\w+)/g, (_, name) =>
+    encodeUrlValue(fields[name]),
+  );
+  if (method !== "GET") return sendRequest(manager, method, path, input);
+  const query = Object.entries(input).map(
+    ([name, value]) => `${name}=${encodeUrlValue(value)}`,
+  );
+  return sendRequest(manager, method, `${path}?${query.join("&")}`);
+}
+
+function expectNoServerError<Input>(
+  arbitrary: fc.Arbitrary<Input>,
+  sendValue: (input: Input) => Promise<{ status: number }>,
+  examples: Input[] = [],
+) {
+  return fc.assert(
+    fc.asyncProperty(arbitrary, async (input) => {
+      expect((await sendValue(input)).status).toBeLessThan(500);
+    }),
+    {
+      ...FUZZ_PARAMETERS,
+      examples: examples.map((example): [Input] => [example]),
+      numRuns: FUZZ_PARAMETERS.numRuns + examples.length,
+    },
+  );
+}
+
+test("INPUT_BUILDERS has a row for every route", () => {
+  expect(ROUTES.toSorted()).toEqual(server.routes.toSorted());
+});
+
+test.each(ROUTES)(
+  "no field value makes %s answer with a 5xx",
+  async (route) => {
+    const testLease = await createTestLease(server);
+    const validInput = INPUT_BUILDERS[route]!(testLease);
+
+    await expectNoServerError<object>(
+      createVariantArbitrary(validInput),
+      (input) => sendInput(testLease, route, input),
+      listEdgeCaseVariants(validInput),
+    );
+  },
+);
+
+test.each(["/sync", "/media"])(
+  "no body or encoding makes POST %s answer with a 5xx",
+  async (path) => {
+    const { manager } = await createTestLease(server);
+    const requestArbitrary = fc.record({
+      body: fc.oneof(
+        fc.uint8Array().map((bytes) => Buffer.from(bytes)),
+        fc.json().map((json) => Buffer.from(json.slice(0, -1))),
+        fc
+          .constantFrom(
+            "",
+            "null",
+            "[]",
+            "{",
+            '{"sentAt":1e999}',
+            "--x\r\n\r\n",
+            "[".repeat(100_000) + "]".repeat(100_000),
+          )
+          .map((text) => Buffer.from(text)),
+      ),
+      headers: fc.record({
+        "Content-Type": fc.constantFrom(
+          "application/json",
+          "application/json; charset=utf-16",
+          "application/json; charset=x",
+          "application/json; =",
+          "multipart/form-data",
+          "multipart/form-data; boundary=x",
+          ";",
+        ),
+        "Content-Encoding": fc.constantFrom(
+          "identity",
+          "identity",
+          "gzip",
+          "br",
+          "x",
+        ),
+      }),
+    });
+
+    await expectNoServerError(requestArbitrary, ({ body, headers }) =>
+      sendRequest(manager, "POST", path, body, headers),
+    );
+  },
+);
+
+test("no path or query string causes a 5xx", async () => {
+  const { lease, manager } = await createTestLease(server);
+  const suffixes = [
+    "%",
+    "%ED%A0%80",
+    "%C0%AF",
+    "?cursor=%",
+    "?cursor=a&cursor=b",
+    "?cursor[a]=b",
+  ];
+  const examples = suffixes.flatMap((suffix) => [
+    `/${suffix}/messages`,
+    `/${lease.id}/messages${suffix}`,
+  ]);
+
+  await expectNoServerError(
+    fc.webPath(),
+    (path) => sendRequest(manager, "GET", `/leases${path}`),
+    examples,
+  );
+});
+
+test("no bearer token causes a 5xx", async () => {
+  await expectNoServerError(fc.string(), (token) =>
+    sendRequest({ url: server.url, token }, "GET", "/leases"),
+  );
+});
+
+test("no damaged JPEG causes a 5xx", async () => {
+  const { lease, manager } = await createTestLease(server);
+  const jpeg = await createJpeg();
+  const fileArbitrary = fc.oneof(
+    fc.nat(jpeg.length).map((length) => jpeg.subarray(0, length)),
+    fc
+      .tuple(fc.nat(jpeg.length - 1), fc.nat(255))
+      .map(([index, byte]) => jpeg.with(index, byte)),
+  );
+
+  await expectNoServerError(fileArbitrary, async (file) => {
+    const mediaId = randomUUID();
+    await sendAcceptedMutation(manager, lease.id, "message.create", {
+      id: randomUUID(),
+      channel: "camp",
+      text: "",
+      mediaId,
+    });
+    const form = new FormData();
+    form.append("leaseId", lease.id);
+    form.append("mediaId", mediaId);
+    form.append("file", new Blob([new Uint8Array(file)]));
+    return sendRequest(manager, "POST", "/media", form);
+  });
+});
+
+test("a socket with a malformed lease id is refused with a 404", async () => {
+  const { manager } = await createTestLease(server);
+
+  for (const leaseId of EDGE_CASE_VALUES.map(encodeUrlValue))
+    await expect(openLeaseSocket(manager, leaseId)).rejects.toThrow(
+      "Unexpected server response: 404",
+    );
+});
