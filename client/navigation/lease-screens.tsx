@@ -1,4 +1,4 @@
-import { accountScreens } from "@/screens/account/routes";
+import { accountScreens, leaseDeletionScreens } from "@/screens/account/routes";
 import { chatBrowseScreens, chatFullScreens } from "@/screens/chat/routes";
 import {
   documentBrowseScreens,
@@ -12,10 +12,7 @@ import {
 import { leaseHomeScreens } from "@/screens/lease-home/routes";
 import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
 import { memberScreens } from "@/screens/members/routes";
-import {
-  reservationBrowseScreens,
-  reservationFullScreens,
-} from "@/screens/reservations/routes";
+import { reservationBrowseScreens } from "@/screens/reservations/routes";
 import { safetyScreens } from "@/screens/safety/routes";
 import {
   settingsBrowseScreens,
@@ -62,7 +59,6 @@ export const fullScreens = (
     {standFullScreens}
     {taskFullScreens}
     {documentFullScreens}
-    {reservationFullScreens}
     {settingsFullScreens}
     {chatFullScreens}
     {workWeekendFullScreens}
@@ -70,5 +66,6 @@ export const fullScreens = (
     {duesFullScreens}
     {subscriptionFullScreens}
     {accountScreens}
+    {leaseDeletionScreens}
   </>
 );

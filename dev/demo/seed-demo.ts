@@ -4,6 +4,7 @@ import type { Demo } from "./demo";
 import { createDemoApi } from "./demo-api";
 import { seedDocuments } from "./documents";
 import { seedLeases } from "./leases";
+import { seedReservations } from "./reservations";
 import { seedStands } from "./stands";
 import { seedTasks } from "./tasks";
 
@@ -23,6 +24,7 @@ export async function isDemoSeeded(apiUrl: string): Promise<boolean> {
 export async function seedDemo(apiUrl: string): Promise<Demo> {
   const demo = await seedLeases(createDemoApi(apiUrl));
   await seedStands(demo);
+  await seedReservations(demo);
   await seedCheckIns(demo);
   await seedTasks(demo);
   await seedDocuments(demo);

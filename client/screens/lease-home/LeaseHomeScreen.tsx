@@ -15,10 +15,12 @@ import {
 } from "@/hooks/use-lease";
 import { useServices } from "@/hooks/use-services";
 import type { ScreenProps } from "@/navigation/stack";
+import { DeleteLeaseMenuRow } from "@/screens/account/DeleteLeaseMenuRow";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { DocumentsMenuRow } from "@/screens/documents/DocumentsMenuRow";
 import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
+import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 
 export function LeaseHomeScreen({
@@ -46,6 +48,7 @@ export function LeaseHomeScreen({
 
         <GroupLabel title="Hunting" />
         <RowGroup>
+          <ReservationsMenuRow />
           <MenuRow
             icon="clipboard"
             title="Sign-in log"
@@ -111,6 +114,7 @@ export function LeaseHomeScreen({
             onPress={() => updateAccount({ activeLeaseId: null })}
           />
         </RowGroup>
+        <DeleteLeaseMenuRow />
       </ScrollContent>
     </LeaseScreenLayout>
   );

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { useIsLive } from "@/hooks/use-lease";
+import { useIsLive, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
+import { formatReservation } from "@/screens/reservations/reservation-labels";
 import { isCheckInMutation } from "@/stores/queue-store";
 import { formatCount } from "@shared/lib/number-format";
+import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 
 import { MUTATION_LABELS } from "./mutation-labels";
 import { useSyncQueue } from "./use-sync-queue";
@@ -16,11 +19,20 @@ const MAX_REJECTION_BANNER_COUNT = 2;
 export function SyncBanners(): ReactElement {
   const navigation = useStackNavigation();
   const isLive = useIsLive();
+  const stands = useRecords("stands");
+  const today = useToday();
   const { unsentMutations, rejections, refusedPhotoCount, dismissRejection } =
     useSyncQueue();
   const unsentCount = unsentMutations.filter(
     (mutation) => !isCheckInMutation(mutation),
   ).length;
+
+  function describeRejection({ type, payload }: LeaseMutation): string {
+    const summary = `${MUTATION_LABELS[type]} didn't go through.`;
+    return type === "reservation.create"
+      ? `${formatReservation(payload, stands, today)}. ${summary}`
+      : summary;
+  }
 
   function openSyncScreen(): void {
     navigation.navigate("Sync");
@@ -40,7 +52,7 @@ export function SyncBanners(): ReactElement {
             key={mutation.clientId}
             tone="danger"
             title={reason}
-            message={`${MUTATION_LABELS[mutation.type]} didn't go through.`}
+            message={describeRejection(mutation)}
             action={{ label: "Details", onPress: openSyncScreen }}
             onDismiss={() => dismissRejection(mutation.clientId)}
           />

@@ -8,6 +8,7 @@ import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { GateCodeSection } from "@/screens/documents/GateCodeSection";
+import { StandReservationsSection } from "@/screens/reservations/StandReservationsSection";
 import { CameraSection } from "@/screens/tasks/CameraSection";
 import { FeederSection } from "@/screens/tasks/FeederSection";
 import { StandTasksSection } from "@/screens/tasks/StandTasksSection";
@@ -15,6 +16,7 @@ import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
 import { PresenceRow } from "@/screens/whos-in/PresenceRow";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
+import { isStandReservable } from "@shared/rules/reservations";
 import { isHuntingStandType } from "@shared/rules/stand-types";
 
 import { CoordinatesCard } from "./CoordinatesCard";
@@ -57,6 +59,9 @@ function StandSections({ stand }: { stand: Stand }): ReactElement {
       {stand.type === "gate" && <GateCodeSection stand={stand} />}
       {stand.type === "feeder" && <FeederSection stand={stand} />}
       {stand.type === "camera" && <CameraSection stand={stand} />}
+      {isStandReservable(stand) && (
+        <StandReservationsSection standId={stand.id} />
+      )}
       <TypeSection stand={stand} />
       {isHuntingStandType(stand.type) && (
         <LastHuntedSection standId={stand.id} />
