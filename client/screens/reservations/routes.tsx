@@ -15,4 +15,3 @@ export const reservationBrowseScreens = (
     <Stack.Screen name="OwnReservations" component={OwnReservationsScreen} />
   </>
 );
-export const reservationFullScreens = <></>;
