@@ -3,6 +3,7 @@ import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useIsFocused } from "@react-navigation/native";
 
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
@@ -12,6 +13,7 @@ import { StandTile } from "@/components/StandTile";
 import { SPACE } from "@/constants/theme";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
+import { useCanReserve } from "@/screens/reservations/use-reservations";
 import { DistanceRow } from "@/screens/stands/DistanceRow";
 import {
   formatInspectionWarning,
@@ -22,6 +24,7 @@ import { PendingBanner } from "@/screens/whos-in/PendingBanner";
 import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
+import { isStandReservable } from "@shared/rules/reservations";
 
 import { CheckInButton } from "./CheckInButton";
 import { MapCard } from "./MapCard";
@@ -60,14 +63,24 @@ export function PinCard({
   );
   const inspectionWarning = formatInspectionWarning(stand, useToday());
   const staleSinceLabel = useStaleSinceLabel();
+  const canReserve = useCanReserve();
   useAndroidBackButton(onClose);
 
   return (
     <MapCard
       onCoveredHeightChange={onCoveredHeightChange}
       footer={
-        <Columns>
+        <Columns minColumnWidth={112}>
           <CheckInButton stand={stand} />
+          {canReserve && isStandReservable(stand) && (
+            <Button
+              label="Reserve"
+              size="hero"
+              onPress={() =>
+                navigation.navigate("Reservations", { standId: stand.id })
+              }
+            />
+          )}
         </Columns>
       }
     >

@@ -7,6 +7,7 @@ import { getFirstName } from "@/screens/whos-in/hunter-names";
 import { findMembership } from "@shared/lib/record-lookup";
 import { SLOTS, type Reservation } from "@shared/records/reservation";
 import type { Stand } from "@shared/records/stand";
+import { isStandReservable } from "@shared/rules/reservations";
 
 import { useTodayReservations } from "../use-today-reservations";
 
@@ -29,7 +30,7 @@ export function TodayReservationsRow({
     return `${SLOT_LABELS[slot]}: ${userId === ownUserId ? "You" : getFirstName(displayName)}`;
   }
 
-  if (!stand.reservable || stand.isArchived) return null;
+  if (!isStandReservable(stand)) return null;
   return (
     <MetadataRow icon="calendar-outline">
       {reservations.map(describeReservation).join(" · ") ||

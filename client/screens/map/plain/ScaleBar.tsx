@@ -21,7 +21,7 @@ export function ScaleBar({ camera, bottomInset }: ScaleBarProps): ReactElement {
       accessible
       role="img"
       aria-label={`Scale: ${label}. North is up.`}
-      style={[styles.container, { bottom: bottomInset + SPACE.sm }]}
+      style={[styles.container, { bottom: bottomInset + SPACE.xs }]}
     >
       <AppText
         variant="captionStrong"
@@ -36,7 +36,15 @@ export function ScaleBar({ camera, bottomInset }: ScaleBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: SPACE.lg, pointerEvents: "none" },
+  container: {
+    position: "absolute",
+    left: SPACE.md,
+    padding: SPACE.xs,
+    paddingTop: 0,
+    borderRadius: SPACE.xs,
+    backgroundColor: MAP_COLORS.background,
+    pointerEvents: "none",
+  },
   bar: {
     height: 6,
     borderWidth: 2,
