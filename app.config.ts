@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 
 const APPLICATION_ID = "com.standboard.app";
 const BRAND_COLOR = "#166534";
@@ -105,18 +106,36 @@ export function createBaseConfig(rootDirectory: string): ExpoConfig {
   };
 }
 
-function readApiUrl(): string {
-  const apiUrl = process.env.API_URL ?? "";
+function readHttpsUrl(name: string, description: string): string {
+  const url = process.env[name] ?? "";
   // Release builds refuse cleartext traffic on both platforms.
-  if (!apiUrl.startsWith("https://") || !URL.canParse(apiUrl)) {
+  if (!url.startsWith("https://") || !URL.canParse(url)) {
     throw new Error(
-      `API_URL must be the server's https:// address, received "${apiUrl}". For development, use "npm run dev".`,
+      `${name} must be the https:// address of ${description}, received "${url}". For development, use "npm run dev".`,
     );
   }
-  return apiUrl.replace(/\/$/, "");
+  return url;
+}
+
+/** expo-dev-client adds these keys to every build, to find Metro on the local network. */
+function removeLocalNetworkPermission(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plistConfig) => {
+    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+    delete plistConfig.modResults.NSBonjourServices;
+    return plistConfig;
+  });
 }
 
 export default function createReleaseConfig(): ExpoConfig {
   const config = createBaseConfig(".");
-  return { ...config, extra: { ...config.extra, apiUrl: readApiUrl() } };
+  const apiUrl = readHttpsUrl("API_URL", "the server").replace(/\/$/, "");
+  // Both stores reject a subscription screen without these links.
+  const legalUrls = {
+    terms: readHttpsUrl("TERMS_URL", "the terms of use"),
+    privacy: readHttpsUrl("PRIVACY_URL", "the privacy policy"),
+  };
+  return removeLocalNetworkPermission({
+    ...config,
+    extra: { ...config.extra, apiUrl, legalUrls },
+  });
 }

@@ -6,6 +6,8 @@ import { registerApp } from "@/register-app";
 import { createServices } from "@/services/create-services";
 
 import { DEV_API_PORT } from "./api-port";
+import { createFakeBilling } from "./billing/fake-billing";
+import { DEV_LEGAL_URLS } from "./billing/legal-urls";
 
 function getDevApiUrl(): string {
   const metroHost = Constants.expoConfig?.hostUri;
@@ -16,6 +18,13 @@ function getDevApiUrl(): string {
   return `http://${new URL(`http://${metroHost}`).hostname}:${DEV_API_PORT}`;
 }
 
-const services = createServices(createPhoneAdapters(getDevApiUrl()));
+const adapters = createPhoneAdapters({
+  apiUrl: getDevApiUrl(),
+  legalUrls: DEV_LEGAL_URLS,
+});
+const services = createServices({
+  ...adapters,
+  billing: createFakeBilling(adapters.storage, adapters.clock),
+});
 registerBackgroundSync(services);
 registerApp(services);

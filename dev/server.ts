@@ -4,6 +4,8 @@ import { pino } from "pino";
 
 import { createServer } from "@server/create-server";
 
+import { fakeVerifiers } from "./billing/fake-verifiers";
+import { consoleMailer } from "./console-mailer";
 import { listenOnPort } from "./listen";
 
 interface DevServerOptions {
@@ -39,7 +41,7 @@ function acceptTokenSubprotocol(httpServer: Server): void {
   });
 }
 
-/** Starts the production server with the additions that a browser needs. */
+/** Starts the production server with stand-ins for outside services, and the additions that a browser needs. */
 export async function startDevServer({
   databaseUrl,
   mediaDirectory,
@@ -49,6 +51,8 @@ export async function startDevServer({
   const { httpServer, close } = await createServer({
     databaseUrl,
     mediaDirectory,
+    receiptVerifiers: fakeVerifiers,
+    mailer: consoleMailer,
     logger: pino({ level: "warn" }),
   });
   allowCrossOriginRequests(httpServer);

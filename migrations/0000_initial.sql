@@ -4,6 +4,12 @@ CREATE TABLE "failed_attempts" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -15,7 +21,7 @@ CREATE TABLE "sessions" (
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
-	"password_hash" text NOT NULL,
+	"password_hash" text,
 	"display_name" text NOT NULL,
 	"phone" text,
 	"emergency_contact_name" text,
@@ -84,6 +90,19 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_pkey" PRIMARY KEY("lease_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"lease_id" uuid NOT NULL,
+	"payer_id" uuid,
+	"plan" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"next_verification_at" timestamp with time zone,
+	CONSTRAINT "entitlements_pkey" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "harvest_rules" (
 	"id" uuid NOT NULL,
 	"lease_id" uuid NOT NULL,
@@ -127,6 +146,7 @@ CREATE TABLE "leases" (
 	"plan" text NOT NULL,
 	"trial_ends_at" timestamp with time zone NOT NULL,
 	"plan_expires_at" timestamp with time zone,
+	"plan_renews_at" timestamp with time zone,
 	"booking_window_days" integer NOT NULL,
 	"weekly_hunt_limit" integer,
 	"can_guests_reserve" boolean NOT NULL,
@@ -281,6 +301,7 @@ CREATE TABLE "work_weekends" (
 	CONSTRAINT "work_weekends_pkey" PRIMARY KEY("lease_id","id")
 );
 --> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_stand_fk" FOREIGN KEY ("lease_id","stand_id") REFERENCES "public"."stands"("lease_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +313,8 @@ ALTER TABLE "dues" ADD CONSTRAINT "dues_lease_id_leases_id_fk" FOREIGN KEY ("lea
 ALTER TABLE "dues" ADD CONSTRAINT "dues_user_fk" FOREIGN KEY ("lease_id","user_id") REFERENCES "public"."memberships"("lease_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_fk" FOREIGN KEY ("lease_id","user_id") REFERENCES "public"."memberships"("lease_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvest_rules" ADD CONSTRAINT "harvest_rules_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_lease_id_leases_id_fk" FOREIGN KEY ("lease_id") REFERENCES "public"."leases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_stand_fk" FOREIGN KEY ("lease_id","stand_id") REFERENCES "public"."stands"("lease_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -328,6 +351,8 @@ CREATE UNIQUE INDEX "dues_season_user_unique" ON "dues" USING btree ("lease_id",
 CREATE INDEX "payments_lease_id_version_index" ON "payments" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "payments_lease_id_date_created_at_id_index" ON "payments" USING btree ("lease_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_lease_id_user_id_index" ON "payments" USING btree ("lease_id","user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_lease_id_index" ON "entitlements" USING btree ("lease_id");--> statement-breakpoint
+CREATE INDEX "entitlements_next_verification_at_index" ON "entitlements" USING btree ("next_verification_at");--> statement-breakpoint
 CREATE INDEX "harvest_rules_lease_id_version_index" ON "harvest_rules" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "harvests_lease_id_version_index" ON "harvests" USING btree ("lease_id","version");--> statement-breakpoint
 CREATE INDEX "harvests_lease_id_date_created_at_id_index" ON "harvests" USING btree ("lease_id","date","created_at","id");--> statement-breakpoint

@@ -1,6 +1,8 @@
 import type { Logger } from "pino";
 
+import type { ReceiptVerifiers } from "./billing/receipt-verifier";
 import type { Database } from "./db/database";
+import type { Mailer } from "./mail/mailer";
 import type { LeaseHub } from "./realtime/lease-hub";
 
 /** The dependencies of routes and services. */
@@ -9,5 +11,8 @@ export interface ServerContext {
   hub: LeaseHub;
   logger: Logger;
   mediaDirectory: string;
+  receiptVerifiers: ReceiptVerifiers;
+  /** Without one, password resets are refused. */
+  mailer?: Mailer;
   getNow: () => Date;
 }

@@ -8,11 +8,14 @@ import { limitRequestsPerAddress } from "./middleware/address-limit";
 import { createErrorHandler } from "./middleware/error-handler";
 import { requireSession } from "./middleware/require-session";
 import { setSecurityHeaders } from "./middleware/security-headers";
+import { createAccountRouter } from "./routes/account";
 import { createAuthRouter } from "./routes/auth";
 import { createHealthRouter } from "./routes/health";
+import { createLeaseDeletionRouter } from "./routes/lease-deletion";
 import { createLeasesRouter } from "./routes/leases";
 import { createMediaRouter } from "./routes/media";
 import { createRecordsRouter } from "./routes/records";
+import { createSubscriptionRouter } from "./routes/subscription";
 import { createSyncRouter } from "./routes/sync";
 
 export function createApp(
@@ -37,6 +40,9 @@ export function createApp(
   app.use(requireSession(context));
   app.use(createSyncRouter(context));
   app.use(createLeasesRouter(context));
+  app.use(createLeaseDeletionRouter(context));
+  app.use(createAccountRouter(context));
+  app.use(createSubscriptionRouter(context));
   app.use(createRecordsRouter(context));
   app.use(createMediaRouter(context));
 

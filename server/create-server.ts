@@ -5,10 +5,16 @@ import type { Logger } from "pino";
 
 import { HEARTBEAT_INTERVAL_MS } from "@shared/api/sync";
 
+import type { ReceiptVerifiers } from "./billing/receipt-verifier";
+import {
+  ENTITLEMENT_POLL_INTERVAL_MS,
+  startVerificationSchedule,
+} from "./billing/verification-schedule";
 import type { ServerContext } from "./context";
 import { createApp } from "./create-app";
 import { connectDatabase, migrateDatabase } from "./db/database";
 import { drainConnections } from "./lib/drain-connections";
+import type { Mailer } from "./mail/mailer";
 import { startPhotoCleanup } from "./media/photo-cleanup";
 import { LeaseHub } from "./realtime/lease-hub";
 import { attachSocketServer } from "./realtime/socket-server";
@@ -20,10 +26,14 @@ export interface ServerOptions {
   databaseUrl: string;
   mediaDirectory: string;
   logger: Logger;
+  /** Purchases from a store with no verifier are refused. */
+  receiptVerifiers?: ReceiptVerifiers;
+  mailer?: Mailer;
   getNow?: () => Date;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustProxyHopCount?: number;
   heartbeatIntervalMs?: number;
+  entitlementPollIntervalMs?: number;
 }
 
 export interface ApiServer {
@@ -37,9 +47,12 @@ export async function createServer({
   databaseUrl,
   mediaDirectory,
   logger,
+  receiptVerifiers = {},
+  mailer,
   getNow = () => new Date(),
   trustProxyHopCount = 0,
   heartbeatIntervalMs = HEARTBEAT_INTERVAL_MS,
+  entitlementPollIntervalMs = ENTITLEMENT_POLL_INTERVAL_MS,
 }: ServerOptions): Promise<ApiServer> {
   await migrateDatabase(databaseUrl, MIGRATIONS_DIRECTORY);
   const database = connectDatabase(databaseUrl, logger);
@@ -51,6 +64,8 @@ export async function createServer({
     hub,
     logger,
     mediaDirectory,
+    receiptVerifiers,
+    mailer,
     getNow,
   };
   // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
@@ -60,12 +75,19 @@ export async function createServer({
   );
   const socketServer = attachSocketServer(httpServer, context);
   const stopPhotoCleanup = startPhotoCleanup(context);
+  const stopVerificationSchedule = startVerificationSchedule(
+    context,
+    entitlementPollIntervalMs,
+  );
 
   return {
     httpServer,
     async close() {
       stopPhotoCleanup();
-      await drainConnections(httpServer, socketServer);
+      await Promise.all([
+        stopVerificationSchedule(),
+        drainConnections(httpServer, socketServer),
+      ]);
       await hub.close();
       await database.$client.end();
     },

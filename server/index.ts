@@ -3,11 +3,18 @@ import { mkdir } from "node:fs/promises";
 
 import { pino } from "pino";
 
+import { parseBillingEnvironment } from "./billing/billing-environment";
+import { createVerifiers } from "./billing/create-verifiers";
 import { createServer } from "./create-server";
 import { parseEnvironment } from "./environment";
+import { createSmtpMailer } from "./mail/mailer";
 
 async function runServer(): Promise<void> {
   const environment = parseEnvironment(process.env);
+  const { SMTP_URL, MAIL_FROM } = environment;
+  const receiptVerifiers = createVerifiers(
+    parseBillingEnvironment(process.env),
+  );
   const logger = pino();
   await mkdir(environment.MEDIA_DIRECTORY, { recursive: true });
 
@@ -15,6 +22,9 @@ async function runServer(): Promise<void> {
     databaseUrl: environment.DATABASE_URL,
     mediaDirectory: environment.MEDIA_DIRECTORY,
     trustProxyHopCount: environment.TRUST_PROXY_HOP_COUNT,
+    receiptVerifiers,
+    mailer:
+      SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
     logger,
   });
   // The listeners stay installed, because npm forwards a second copy of the terminal's SIGINT.
@@ -22,7 +32,10 @@ async function runServer(): Promise<void> {
     process.on("SIGTERM", resolve).on("SIGINT", resolve),
   );
   await once(httpServer.listen(environment.PORT), "listening");
-  logger.info({ address: httpServer.address() }, "Listening");
+  logger.info(
+    { address: httpServer.address(), stores: Object.keys(receiptVerifiers) },
+    "Listening",
+  );
 
   logger.info({ signal: await shutdownSignal }, "Shutting down");
   await close();

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { CreateAxiosDefaults } from "axios";
 
+import type { Billing } from "./billing";
 import type { Clock } from "./clock";
 import type { DatePickerProps } from "./date-picker";
 import type { Lifecycle } from "./lifecycle";
@@ -12,9 +13,16 @@ import type { Sharing } from "./sharing";
 import type { OpenSocket } from "./socket";
 import type { KeyValueStorage, TokenStorage } from "./storage";
 
-/** Everything that the app takes from its device. An entry point hands these to `createServices`. */
-export interface Adapters {
+export type LegalUrls = Record<"terms" | "privacy", string>;
+
+/** The addresses that differ between builds. */
+export interface BuildSettings {
   apiUrl: string;
+  legalUrls: LegalUrls;
+}
+
+/** Everything that the app takes from its device. An entry point hands these to `createServices`. */
+export interface Adapters extends BuildSettings {
   httpAdapter: CreateAxiosDefaults["adapter"];
   openSocket: OpenSocket;
   storage: KeyValueStorage;
@@ -28,6 +36,7 @@ export interface Adapters {
   location: LocationProvider;
   photos: Photos;
   sharing: Sharing;
+  billing: Billing;
   DatePicker: ComponentType<DatePickerProps>;
   /** Null where there is no imagery, so the plain map is used. */
   SatelliteMap: ComponentType<SatelliteMapProps> | null;

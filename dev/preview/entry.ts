@@ -6,6 +6,8 @@ import { registerApp } from "@/register-app";
 import { createServices } from "@/services/create-services";
 
 import { DEV_API_PORT } from "../api-port";
+import { createFakeBilling } from "../billing/fake-billing";
+import { DEV_LEGAL_URLS } from "../billing/legal-urls";
 import { previewLifecycle } from "./lifecycle";
 import { previewLocation } from "./location";
 import { createPreviewNotifications } from "./notifications";
@@ -22,6 +24,7 @@ const apiPort =
 registerApp(
   createServices({
     apiUrl: `http://${window.location.hostname}:${apiPort}`,
+    legalUrls: DEV_LEGAL_URLS,
     httpAdapter: "xhr",
     openSocket: openPreviewSocket,
     storage: AsyncStorage,
@@ -34,6 +37,7 @@ registerApp(
     location: previewLocation,
     photos: previewPhotos,
     sharing: previewSharing,
+    billing: createFakeBilling(AsyncStorage, systemClock),
     DatePicker: PreviewDatePicker,
     SatelliteMap: null,
   }),

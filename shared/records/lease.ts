@@ -15,8 +15,10 @@ export interface Lease {
   /** "expired" is never stored: `getEffectivePlan` derives it when the lease is read. */
   plan: Plan;
   trialEndsAt: Instant;
-  /** End of the paid period, or null if the lease has never subscribed. */
+  /** End of paid access, or null if the lease has never subscribed. */
   planExpiresAt: Instant | null;
+  /** When the store next charges, or null if the subscription will not renew by itself. */
+  planRenewsAt: Instant | null;
   bookingWindowDays: number;
   weeklyHuntLimit: number | null;
   canGuestsReserve: boolean;

@@ -32,10 +32,18 @@ test.each([
   ["PORT", ""],
   ["PORT", "65536"],
   ["TRUST_PROXY_HOP_COUNT", "true"],
+  ["SMTP_URL", "https://mail.example.com"],
+  ["MAIL_FROM", "camp"],
 ])('refuses %s="%s"', (name, value) => {
   expect(() => parseEnvironment({ ...VARIABLES, [name]: value })).toThrow(
     `${name} must be`,
   );
+});
+
+test("requires MAIL_FROM with SMTP_URL", () => {
+  expect(() =>
+    parseEnvironment({ ...VARIABLES, SMTP_URL: "smtps://mail.example.com" }),
+  ).toThrow("MAIL_FROM must be set");
 });
 
 test.each([

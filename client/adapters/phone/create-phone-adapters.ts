@@ -2,9 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { getCalendars } from "expo-localization";
 
-import type { Adapters } from "@/adapters/adapters";
+import type { Adapters, BuildSettings } from "@/adapters/adapters";
 import { systemClock } from "@/adapters/clock";
 
+import { phoneBilling } from "./billing";
 import { createPhoneLifecycle } from "./lifecycle";
 import { phoneLocation } from "./location";
 import { createPhoneNotifications } from "./notifications";
@@ -16,9 +17,9 @@ import { openPhoneSocket } from "./socket";
 import { phoneTokenStorage } from "./token-storage";
 
 /** Must be called once, at an entry point's module scope, because it configures native modules. */
-export function createPhoneAdapters(apiUrl: string): Adapters {
+export function createPhoneAdapters(settings: BuildSettings): Adapters {
   return {
-    apiUrl,
+    ...settings,
     // Expo's fetch throws on the `{ uri, name, type }` parts of an upload.
     httpAdapter: "xhr",
     openSocket: openPhoneSocket,
@@ -32,6 +33,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     location: phoneLocation,
     photos: phonePhotos,
     sharing: phoneSharing,
+    billing: phoneBilling,
     DatePicker: PhoneDatePicker,
     SatelliteMap: getPhoneSatelliteMap(),
   };

@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useNavigationState, useRoute } from "@react-navigation/native";
 
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useLeaseView } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
+import { PlanBanner } from "@/screens/subscription/PlanBanner";
 
 interface LeaseScreenLayoutProps {
   title: string;
   children: ReactNode;
 }
 
-/** The frame of every screen inside a lease: its name, the back button and the Emergency button. */
+/** The frame of every screen inside a lease: its name, the back button, the Emergency button and the plan banner. */
 export function LeaseScreenLayout({
   title,
   children,
@@ -33,7 +35,12 @@ export function LeaseScreenLayout({
         onPress: () => navigation.navigate("Emergency"),
       }}
     >
-      {children}
+      <PlanBanner />
+      <View style={styles.body}>{children}</View>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

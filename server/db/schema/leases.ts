@@ -30,6 +30,7 @@ export const leases = pgTable("leases", {
   plan: text().$type<Plan>().notNull(),
   trialEndsAt: instant().notNull(),
   planExpiresAt: instant(),
+  planRenewsAt: instant(),
   bookingWindowDays: integer().notNull(),
   weeklyHuntLimit: integer(),
   canGuestsReserve: boolean().notNull(),

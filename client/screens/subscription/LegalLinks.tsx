@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Linking, StyleSheet, View } from "react-native";
+
+import { TextLink } from "@/components/TextLink";
+import { SPACE } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
+
+export function LegalLinks(): ReactElement {
+  const { legalUrls } = useAdapters();
+  const showToast = useToast();
+
+  function openUrl(url: string): void {
+    Linking.openURL(url).catch(() =>
+      showToast({ message: `Couldn't open ${url}.`, tone: "danger" }),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <TextLink label="Terms of Use" onPress={() => openUrl(legalUrls.terms)} />
+      <TextLink
+        label="Privacy Policy"
+        onPress={() => openUrl(legalUrls.privacy)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACE.xxl,
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { ScrollContent } from "@/components/ScrollContent";
+import {
+  useIsLive,
+  useIsManager,
+  useLease,
+  useRecords,
+} from "@/hooks/use-lease";
+import { useNow } from "@/hooks/use-now";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { listActiveMemberships } from "@/screens/members/roster";
+import { getEffectivePlan } from "@shared/rules/plans";
+import { isManager } from "@shared/rules/roles";
+
+import { LegalLinks } from "./LegalLinks";
+import { PayerBanner } from "./PayerBanner";
+import { PlanPicker } from "./PlanPicker";
+import { PlanStatusCard } from "./PlanStatusCard";
+
+export function SubscriptionScreen(): ReactElement {
+  const plan = getEffectivePlan(useLease(), useNow().toISOString());
+  const memberships = listActiveMemberships(useRecords("memberships"));
+  const canSubscribe = useIsManager();
+  const isLive = useIsLive();
+  const managerNames = memberships
+    .filter(isManager)
+    .map(({ displayName }) => displayName);
+
+  return (
+    <LeaseScreenLayout title="Subscription">
+      <ScrollContent>
+        <PlanStatusCard plan={plan} memberCount={memberships.length} />
+        {canSubscribe ? (
+          <>
+            {!isLive && (
+              <Banner
+                tone="warning"
+                icon="cloud-offline"
+                title="No signal"
+                message="Subscribing or restoring needs a connection."
+              />
+            )}
+            <PayerBanner />
+            <PlanPicker plan={plan} memberCount={memberships.length} />
+            <LegalLinks />
+          </>
+        ) : (
+          <Banner
+            tone="info"
+            title="Managers look after the plan"
+            message={`Ask ${managerNames.join(" or ")}. Members never pay for the app.`}
+          />
+        )}
+      </ScrollContent>
+    </LeaseScreenLayout>
+  );
+}
