@@ -19,10 +19,7 @@ import {
   settingsFullScreens,
 } from "@/screens/settings/routes";
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
-import {
-  subscriptionBrowseScreens,
-  subscriptionFullScreens,
-} from "@/screens/subscription/routes";
+import { subscriptionFullScreens } from "@/screens/subscription/routes";
 import { taskBrowseScreens, taskFullScreens } from "@/screens/tasks/routes";
 import { whosInFullScreens, whosInScreens } from "@/screens/whos-in/routes";
 import {
@@ -38,7 +35,6 @@ export const browseScreens = (
     {standBrowseScreens}
     {leaseHomeScreens}
     {memberScreens}
-    {subscriptionBrowseScreens}
     {duesBrowseScreens}
     {harvestBrowseScreens}
     {workWeekendBrowseScreens}

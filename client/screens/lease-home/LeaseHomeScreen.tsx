@@ -22,6 +22,7 @@ import { DocumentsMenuRow } from "@/screens/documents/DocumentsMenuRow";
 import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
+import { SubscriptionMenuRow } from "@/screens/subscription/SubscriptionMenuRow";
 
 export function LeaseHomeScreen({
   navigation,
@@ -81,6 +82,7 @@ export function LeaseHomeScreen({
                 onPress={() => navigation.navigate("Invites")}
               />
               <PropertiesMenuRow />
+              <SubscriptionMenuRow />
             </RowGroup>
           </>
         )}
