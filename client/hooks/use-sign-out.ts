@@ -3,25 +3,40 @@ import { findOwnCheckIn } from "@/stores/own-check-in";
 import { isPhotoUnsent } from "@/stores/photo-store";
 import { listUnsentMutations } from "@/stores/queue-store";
 import { formatCount } from "@shared/lib/number-format";
+import type { MutationType } from "@shared/mutations/mutation";
 
 import { useConfirm } from "./use-confirm";
-import { useServices, useUserServices } from "./use-services";
+import { useServices, useSession } from "./use-services";
+
+function buildCheckInWarning(
+  standName: string | undefined,
+  unsentTypes: MutationType[],
+): string | null {
+  if (standName && unsentTypes.includes("checkIn.create"))
+    return `Camp hasn't seen your check-in at ${standName}, and your reminders will stop.`;
+  if (standName)
+    return `You're still checked in at ${standName}, and your reminders will stop.`;
+  if (unsentTypes.includes("checkIn.close"))
+    return "Camp hasn't seen your check-out and may come looking for you.";
+  return null;
+}
 
 function buildSignOutWarning({
   leaseViewStore,
   photoStore,
   queueStore,
 }: UserServices): string {
-  const ownCheckIn = findOwnCheckIn(leaseViewStore.getState());
-  const unsentCount = listUnsentMutations(queueStore.getState()).length;
+  const unsentMutations = listUnsentMutations(queueStore.getState());
+  const unsentCount = unsentMutations.length;
   const unsentPhotoCount = photoStore
     .getState()
     .filter((photo) => isPhotoUnsent(photo, queueStore.getState())).length;
+  const checkInWarning = buildCheckInWarning(
+    findOwnCheckIn(leaseViewStore.getState())?.stand.name,
+    unsentMutations.map(({ type }) => type),
+  );
   const sentences: string[] = [];
-  if (ownCheckIn)
-    sentences.push(
-      `You're still checked in at ${ownCheckIn.stand.name}, and your reminders will stop.`,
-    );
+  if (checkInWarning) sentences.push(checkInWarning);
   if (unsentCount > 0)
     sentences.push(
       `${formatCount(unsentCount, "unsent change")} will be lost.`,
@@ -37,10 +52,11 @@ function buildSignOutWarning({
 /** Returns a function that asks first and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { endSession } = useServices();
-  const userServices = useUserServices();
+  const userServices = useSession((session) => session.userServices);
   const confirm = useConfirm();
 
   return async () => {
+    if (!userServices) return;
     const message = buildSignOutWarning(userServices);
     if (
       await confirm({

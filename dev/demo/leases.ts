@@ -8,6 +8,7 @@ import { DEMO_ACCOUNTS, type DemoAccount } from "./accounts";
 import { DEMO_TIME_ZONE } from "./dates";
 import type { Demo } from "./demo";
 import type { DemoApi, DemoUser } from "./demo-api";
+import { seedProfiles } from "./profiles";
 
 async function createLease(
   api: DemoApi,
@@ -61,7 +62,7 @@ async function createInvite(
 export async function seedLeases(api: DemoApi): Promise<Demo> {
   const { lease, owner } = await createLease(api, DEMO_ACCOUNTS.owner);
   const emptyLease = await createLease(api, DEMO_ACCOUNTS.emptyLeaseManager);
-  return {
+  const demo: Demo = {
     ...api,
     lease,
     users: {
@@ -77,4 +78,6 @@ export async function seedLeases(api: DemoApi): Promise<Demo> {
     },
     getStandId: (name) => deriveUuid(name, lease.id),
   };
+  await seedProfiles(demo);
+  return demo;
 }

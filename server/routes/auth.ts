@@ -1,13 +1,17 @@
-import { eq } from "drizzle-orm";
 import { Router } from "express";
 
 import type { ServerContext } from "@server/context";
-import { sessions } from "@server/db/schema/accounts";
 import { parseInput } from "@server/lib/parse-input";
 import { requireSession } from "@server/middleware/require-session";
 import { signInUser, signUpUser } from "@server/services/auth";
-import { revokeSessions } from "@server/services/sessions";
-import { signInRequestSchema, signUpRequestSchema } from "@shared/api/auth";
+import { resetPassword, sendResetCode } from "@server/services/password-reset";
+import { revokeSession } from "@server/services/sessions";
+import {
+  resetCodeRequestSchema,
+  resetPasswordRequestSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+} from "@shared/api/auth";
 
 export function createAuthRouter(context: ServerContext): Router {
   const router = Router();
@@ -26,13 +30,21 @@ export function createAuthRouter(context: ServerContext): Router {
     "/auth/sign-out",
     requireSession(context),
     async (_request, response) => {
-      await revokeSessions(
-        context,
-        eq(sessions.id, response.locals.session.id),
-      );
+      await revokeSession(context, response.locals.session.id);
       response.status(204).end();
     },
   );
+
+  router.post("/auth/reset-code", async (request, response) => {
+    const { email } = parseInput(resetCodeRequestSchema, request.body);
+    await sendResetCode(context, email);
+    response.status(204).end();
+  });
+
+  router.post("/auth/reset-password", async (request, response) => {
+    const fields = parseInput(resetPasswordRequestSchema, request.body);
+    response.json(await resetPassword(context, fields));
+  });
 
   return router;
 }

@@ -1,7 +1,4 @@
-import {
-  hash as hashPassword,
-  verify as verifyPassword,
-} from "@node-rs/argon2";
+import { hash as hashPassword } from "@node-rs/argon2";
 import { eq } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
@@ -15,6 +12,7 @@ import type {
 import type { User } from "@shared/records/membership";
 
 import { limitFailedAttempts } from "./failed-attempts";
+import { verifySecret } from "./passwords";
 import { createSession } from "./sessions";
 import { USER_COLUMNS } from "./users";
 
@@ -50,13 +48,8 @@ async function findUserByCredentials(
     .select({ user: USER_COLUMNS, passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
-  if (!account) {
-    // An unknown e-mail address takes as long to refuse as a wrong password.
-    await hashPassword(password);
-    return undefined;
-  }
-  return (await verifyPassword(account.passwordHash, password))
-    ? account.user
+  return (await verifySecret(account?.passwordHash, password))
+    ? account?.user
     : undefined;
 }
 

@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
 
 import { millisecondsInDay } from "date-fns/constants";
-import { eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
+import type { Executor } from "@server/db/database";
 import { sessions } from "@server/db/schema/accounts";
 import { defineStatement } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
@@ -73,14 +74,36 @@ export async function authenticateSession(
   return { id: session.id, userId: session.userId };
 }
 
-/** Deletes the sessions that match `condition` and closes their sockets on every instance. */
-export async function revokeSessions(
-  { database, hub }: ServerContext,
-  condition: SQL,
-): Promise<void> {
-  const revokedSessions = await database
+/** Returns the ids of the deleted sessions, to pass to `publishRevocations` after the commit. */
+export async function deleteUserSessions(
+  transaction: Executor,
+  userId: string,
+  retainedSessionId?: string,
+): Promise<string[]> {
+  const rows = await transaction
     .delete(sessions)
-    .where(condition)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined,
+      ),
+    )
     .returning({ id: sessions.id });
-  for (const { id } of revokedSessions) await hub.publishRevocation(id);
+  return rows.map(({ id }) => id);
+}
+
+/** Closes the sessions' sockets on every instance. */
+export async function publishRevocations(
+  { hub }: ServerContext,
+  sessionIds: string[],
+): Promise<void> {
+  await Promise.all(sessionIds.map((id) => hub.publishRevocation(id)));
+}
+
+export async function revokeSession(
+  { database, hub }: ServerContext,
+  sessionId: string,
+): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.id, sessionId));
+  await hub.publishRevocation(sessionId);
 }

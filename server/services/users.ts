@@ -1,8 +1,9 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 
 import type { Executor } from "@server/db/database";
 import { users } from "@server/db/schema/accounts";
-import type { User } from "@shared/records/membership";
+import { FORMER_MEMBER_NAME } from "@shared/api/account";
+import type { Profile, User } from "@shared/records/membership";
 
 import { createUnauthenticatedError } from "./sessions";
 
@@ -16,7 +17,22 @@ export const USER_COLUMNS = {
   createdAt: users.createdAt,
 };
 
-/** Returns the user of a session. */
+export const ERASED_PROFILE: Profile = {
+  displayName: FORMER_MEMBER_NAME,
+  phone: null,
+  emergencyContactName: null,
+  emergencyContactPhone: null,
+};
+
+/** Matches the user's row unless the account is deleted. */
+export function matchActiveUser(userId: string): SQL | undefined {
+  return and(eq(users.id, userId), isNotNull(users.passwordHash));
+}
+
+/**
+ * Returns the user of a session. The row lock makes a profile change or an account deletion wait
+ * for a transaction that is copying the profile into a membership.
+ */
 export async function getUser(
   executor: Executor,
   userId: string,
@@ -24,7 +40,8 @@ export async function getUser(
   const [user] = await executor
     .select(USER_COLUMNS)
     .from(users)
-    .where(eq(users.id, userId));
+    .where(matchActiveUser(userId))
+    .for("share");
   if (!user) throw createUnauthenticatedError();
   return user;
 }

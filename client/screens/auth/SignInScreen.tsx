@@ -1,28 +1,37 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/form/TextField";
+import { TextLink } from "@/components/TextLink";
+import { SPACE } from "@/constants/theme";
 import { useServices, useSession } from "@/hooks/use-services";
+import { useSignOut } from "@/hooks/use-sign-out";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { signInRequestSchema } from "@shared/api/auth";
 
-import { EMAIL_INPUT_OPTIONS } from "./input-options";
+import {
+  CURRENT_PASSWORD_INPUT_OPTIONS,
+  EMAIL_INPUT_OPTIONS,
+} from "./input-options";
 import { WelcomeLayout } from "./WelcomeLayout";
 
 export function SignInScreen({
   navigation,
 }: ScreenProps<"SignIn">): ReactElement {
   const { requestSession } = useServices();
+  const signOut = useSignOut();
   const expiredUser = useSession((session) =>
     session.token ? undefined : session.account?.user,
   );
   const form = useForm({
     resolver: zodResolver(signInRequestSchema),
-    defaultValues: { email: expiredUser?.email ?? "", password: "" },
+    // Not `defaultValues`, so that signing out clears the address.
+    values: { email: expiredUser?.email ?? "", password: "" },
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const handleSubmit = createRequestSubmitHandler(form, (values) =>
@@ -45,6 +54,7 @@ export function SignInScreen({
           tone="warning"
           title="Sign in again"
           message="Anything you haven't sent is safe on this phone. Camp gets it once you sign in."
+          action={{ label: "Sign out instead", onPress: signOut }}
         />
       )}
       <TextField
@@ -56,11 +66,10 @@ export function SignInScreen({
         onSubmitEditing={() => form.setFocus("password")}
       />
       <TextField
+        {...CURRENT_PASSWORD_INPUT_OPTIONS}
         control={form.control}
         name="password"
         label="Password"
-        isPassword
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={handleSubmit}
       />
@@ -71,6 +80,19 @@ export function SignInScreen({
         isBusy={isSubmitting}
         onPress={handleSubmit}
       />
+      <TextLink
+        label="Forgot your password?"
+        style={styles.link}
+        onPress={() =>
+          navigation.navigate("ForgotPassword", {
+            email: form.getValues("email"),
+          })
+        }
+      />
     </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -SPACE.sm },
+});

@@ -8,9 +8,13 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useServices } from "@/hooks/use-services";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
+import { LegalLinks } from "@/screens/subscription/LegalLinks";
 import { signUpRequestSchema } from "@shared/api/auth";
 
-import { EMAIL_INPUT_OPTIONS } from "./input-options";
+import {
+  EMAIL_INPUT_OPTIONS,
+  NEW_PASSWORD_INPUT_OPTIONS,
+} from "./input-options";
 
 export function SignUpScreen({
   navigation,
@@ -50,19 +54,19 @@ export function SignUpScreen({
           control={form.control}
           name="email"
           label="E-mail"
+          hint="For signing in. Only lease managers see it."
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus("password")}
         />
         <TextField
+          {...NEW_PASSWORD_INPUT_OPTIONS}
           control={form.control}
           name="password"
           label="Password"
-          hint="At least 8 characters."
-          isPassword
-          autoComplete="new-password"
           returnKeyType="go"
           onSubmitEditing={handleSubmit}
         />
+        <LegalLinks />
       </FormContent>
     </ScreenLayout>
   );

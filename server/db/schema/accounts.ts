@@ -5,12 +5,21 @@ import { instant } from "../column-types";
 export const users = pgTable("users", {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
-  passwordHash: text().notNull(),
+  /** Null for a deleted account, whose row stays without personal details because records refer to it. */
+  passwordHash: text(),
   displayName: text().notNull(),
   phone: text(),
   emergencyContactName: text(),
   emergencyContactPhone: text(),
   createdAt: instant().notNull(),
+});
+
+export const passwordResets = pgTable("password_resets", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
 });
 
 export const sessions = pgTable(
