@@ -4,14 +4,13 @@ import { Banner } from "@/components/Banner";
 import { useRecords } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useToday } from "@/hooks/use-now";
-import { useStackNavigation } from "@/navigation/stack";
 import { STAND_TAKEN_MESSAGE } from "@shared/mutations/reservation";
 import type { Reservation } from "@shared/records/reservation";
 import { hasCancellationNotice } from "@shared/rules/working-set";
 
 import { formatReservation } from "./reservation-labels";
 import { compareReservations } from "./upcoming-reservations";
-import { useCanReserve, useOwnReservations } from "./use-reservations";
+import { useOwnReservations } from "./use-reservations";
 
 // Closing a stand can cancel many reservations. Each dismissal reveals the next.
 const MAX_BANNER_COUNT = 2;
@@ -24,12 +23,12 @@ function describeCancellation({ cancellationReason }: Reservation): {
     case "displaced":
       return {
         title: STAND_TAKEN_MESSAGE,
-        cause: "Someone with no signal booked it before you.",
+        cause: "Someone with no signal booked it first.",
       };
     case "stand_unavailable":
       return {
         title: "Reservation canceled.",
-        cause: "A manager closed this stand to reservations.",
+        cause: "A manager closed this stand.",
       };
     default:
       return {
@@ -44,25 +43,16 @@ function CancellationBanner({
 }: {
   reservation: Reservation;
 }): ReactElement {
-  const navigation = useStackNavigation();
   const stands = useRecords("stands");
   const today = useToday();
-  const canReserve = useCanReserve();
   const submitMutation = useSubmitMutation();
   const { title, cause } = describeCancellation(reservation);
-  const rebookAction = {
-    label: "Pick another stand",
-    onPress: () => navigation.navigate("Reservations"),
-  };
 
   return (
     <Banner
       tone="danger"
       title={title}
-      message={`${formatReservation(reservation, stands, today)}. ${cause}`}
-      action={
-        canReserve && reservation.date >= today ? rebookAction : undefined
-      }
+      message={`${formatReservation(reservation, stands, today)}\n${cause}`}
       onDismiss={() =>
         submitMutation("reservation.dismissCancellation", {
           id: reservation.id,

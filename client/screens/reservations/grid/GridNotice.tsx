@@ -4,7 +4,6 @@ import { Banner } from "@/components/Banner";
 import { MetadataRow } from "@/components/MetadataRow";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useSyncQueue } from "@/screens/safety/use-sync-queue";
-import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
 import type { LocalDate } from "@shared/records/base";
 import { canMemberReserve } from "@shared/rules/reservations";
 
@@ -19,7 +18,6 @@ export function GridNotice({
   const lease = useLease();
   const membership = useOwnMembership();
   const stands = useRecords("stands");
-  const staleSinceLabel = useStaleSinceLabel();
   const { rejections, dismissRejection } = useSyncQueue();
   const rejection = rejections.findLast(
     ({ mutation }) =>
@@ -34,12 +32,6 @@ export function GridNotice({
         message={formatReservation(rejection.mutation.payload, stands, today)}
         onDismiss={() => dismissRejection(rejection.mutation.clientId)}
       />
-    );
-  if (staleSinceLabel)
-    return (
-      <MetadataRow icon="cloud-offline-outline" tone="warning">
-        No signal · as of {staleSinceLabel}
-      </MetadataRow>
     );
   if (canMemberReserve(membership, lease)) return null;
   return (

@@ -9,6 +9,7 @@ import { PressableScale } from "@/components/PressableScale";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useLease } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
+import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
 import type { LocalDate } from "@shared/records/base";
 
 import { formatBookingWindow } from "../reservation-labels";
@@ -30,9 +31,13 @@ export function MonthButton({
 }: MonthButtonProps): ReactElement {
   const { DatePicker } = useAdapters();
   const { bookingWindowDays } = useLease();
+  const staleSinceLabel = useStaleSinceLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const month = format(parseISO(date), "MMMM");
-  const bookingWindow = formatBookingWindow(bookingWindowDays);
+  // A line of its own would move the slots under the user's finger whenever the signal drops.
+  const subtitle = staleSinceLabel
+    ? `No signal · as of ${staleSinceLabel}`
+    : formatBookingWindow(bookingWindowDays);
 
   function handleConfirm(selectedDate: LocalDate): void {
     setIsPickerOpen(false);
@@ -42,7 +47,7 @@ export function MonthButton({
   return (
     <>
       <PressableScale
-        aria-label={`Go to date, ${month}, ${bookingWindow}`}
+        aria-label={`Go to date, ${month}, ${subtitle}`}
         onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >
@@ -57,10 +62,10 @@ export function MonthButton({
         </View>
         <AppText
           variant="small"
-          tone="secondary"
+          tone={staleSinceLabel ? "warning" : "secondary"}
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
-          {bookingWindow}
+          {subtitle}
         </AppText>
       </PressableScale>
       {isPickerOpen && (

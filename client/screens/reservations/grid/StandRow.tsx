@@ -47,16 +47,18 @@ export const StandRow = memo(function StandRow({
   const navigation = useStackNavigation();
   const palette = usePalette();
   const reservations = useStandReservations(stand.id);
-  const backgroundColor = isHighlighted
-    ? palette.tones.success.surface
-    : palette.card;
+  const cardStyle = isHighlighted
+    ? {
+        backgroundColor: palette.tones.success.surface,
+        borderColor: palette.tones.success.accent,
+      }
+    : { backgroundColor: palette.card, borderColor: palette.border };
 
   return (
-    <View
-      style={[styles.row, { height: rowHeight - ROW_GAP, backgroundColor }]}
-    >
+    <View style={[styles.row, { height: rowHeight - ROW_GAP }]}>
+      <View style={[styles.card, cardStyle]} />
       <StickyColumn scrollX={scrollX}>
-        <View style={[styles.standCell, { backgroundColor }]}>
+        <View style={[styles.standCell, cardStyle]}>
           <PressableScale
             aria-label={`${stand.name}, ${STAND_TYPE_STYLES[stand.type].label}`}
             onPress={() =>
@@ -99,9 +101,12 @@ export const StandRow = memo(function StandRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginBottom: ROW_GAP },
+  card: { position: "absolute", inset: 0, borderWidth: 1 },
   standCell: {
     flex: 1,
     marginLeft: SPACE.lg,
+    borderWidth: 1,
+    borderRightWidth: 0,
     borderTopLeftRadius: RADII.md,
     borderBottomLeftRadius: RADII.md,
   },
@@ -112,5 +117,5 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
-  standName: { lineHeight: 17 },
+  standName: { maxWidth: "100%", lineHeight: 17 },
 });

@@ -1,0 +1,153 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { STAND_TYPES } from "@shared/records/stand";
+
+import { getDemoDate, getInstantFromNow } from "../../demo/dates";
+import type { Demo } from "../../demo/demo";
+import type { Scenario } from "../scenario";
+
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name }).click();
+}
+
+async function openGrid(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "Lease" }).click();
+  await pressButton(page, /^Reservations/);
+}
+
+async function addStands(demo: Demo, standCount: number): Promise<void> {
+  const { owner } = demo.users;
+  const [stand] = (await demo.fetchRecords(owner)).stands;
+  if (!stand) throw new Error(`Lease ${demo.lease.id} has no stand`);
+  const { propertyId, lat, lng } = stand;
+  for (let index = 0; index < standCount; index++)
+    await demo.sendMutation(owner, "stand.create", {
+      id: randomUUID(),
+      propertyId,
+      name: `Big Cottonwood Crossing ${index + 1}`,
+      type: STAND_TYPES[index % 4] ?? "ladder",
+      lat,
+      lng,
+    });
+}
+
+/** Displaces one of the member's reservations, and has a manager cancel another. */
+async function endMemberReservations(demo: Demo): Promise<void> {
+  const { member, owner } = demo.users;
+  const { reservations } = await demo.fetchRecords(member);
+  const reservation = reservations.find(({ userId }) => userId === member.id);
+  if (!reservation) throw new Error(`User ${member.email} has no reservation`);
+  await demo.sendMutation(owner, "reservation.cancel", { id: reservation.id });
+
+  const payload = {
+    standId: demo.getStandId("Sendero"),
+    date: getDemoDate(3),
+    slot: "pm",
+    isCreatedOffline: true,
+  } as const;
+  await demo.sendMutation(member, "reservation.create", {
+    ...payload,
+    id: randomUUID(),
+  });
+  await demo.sendMutation(
+    owner,
+    "reservation.create",
+    { ...payload, id: randomUUID() },
+    getInstantFromNow(-30),
+  );
+}
+
+export const scenarios: Scenario[] = [
+  { name: "grid", login: "member", open: openGrid },
+  { name: "guest", login: "guest", open: openGrid },
+  { name: "empty", login: "emptyLeaseManager", open: openGrid },
+  {
+    name: "window-end",
+    login: "member",
+    async open(page) {
+      await openGrid(page);
+      await page.getByLabel("Live Oak, Today, Evening, open").hover();
+      await page.mouse.wheel(924, 0);
+      await page
+        .getByText(/^Opens /)
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: "many-stands",
+    login: "member",
+    async open(page, { demo }) {
+      await addStands(demo, 12);
+      await openGrid(page);
+      await page.getByRole("searchbox").fill("blind");
+    },
+  },
+  {
+    name: "holder",
+    login: "owner",
+    async open(page) {
+      await openGrid(page);
+      await pressButton(page, /^Creek Bottom, Today, All day/);
+      await page.getByText("Cancel reservation").waitFor();
+    },
+  },
+  {
+    name: "own",
+    login: "member",
+    async open(page) {
+      await openGrid(page);
+      await pressButton(page, "My reservations");
+    },
+  },
+  {
+    name: "own-empty",
+    login: "guest",
+    async open(page, { demo }) {
+      await demo.sendMutation(demo.users.owner, "lease.update", {
+        canGuestsReserve: true,
+      });
+      await openGrid(page);
+      await pressButton(page, "My reservations");
+    },
+  },
+  {
+    name: "stand",
+    login: "member",
+    async open(page) {
+      await openGrid(page);
+      await pressButton(page, "Live Oak, Ladder stand");
+      await page.getByText("See 1 more").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "from-stand",
+    login: "member",
+    async open(page) {
+      await openGrid(page);
+      await pressButton(page, "Live Oak, Ladder stand");
+      await pressButton(page, /^Reserve$/);
+      await pressButton(page, "Next day");
+    },
+  },
+  {
+    name: "banners",
+    login: "member",
+    async open(page, { demo }) {
+      await endMemberReservations(demo);
+      await page.getByText("Stand already taken.").waitFor();
+    },
+  },
+  {
+    name: "pending",
+    login: "member",
+    async open(page, { setOffline }) {
+      await openGrid(page);
+      await setOffline(true);
+      await pressButton(page, "Live Oak, Today, Evening, open");
+      await page.getByLabel("Live Oak, Today, Evening, pending").waitFor();
+    },
+  },
+];
