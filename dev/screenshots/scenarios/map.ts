@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 
 import { STAND_TYPES } from "@shared/records/stand";
 
-import { getDemoDate, getInstantFromNow } from "../../demo/dates";
+import { getInstantFromNow } from "../../demo/dates";
 import type { Demo } from "../../demo/demo";
 import type { Scenario } from "../scenario";
 
@@ -22,7 +22,7 @@ async function pressMap(page: Page, x: number, y: number): Promise<void> {
     .click({ position: { x, y } });
 }
 
-async function addOverdueHunterAndReservation(demo: Demo): Promise<void> {
+async function addOverdueHunter(demo: Demo): Promise<void> {
   await demo.sendMutation(
     demo.users.guest,
     "checkIn.create",
@@ -33,12 +33,6 @@ async function addOverdueHunterAndReservation(demo: Demo): Promise<void> {
     },
     getInstantFromNow(-240),
   );
-  await demo.sendMutation(demo.users.manager, "reservation.create", {
-    id: randomUUID(),
-    standId: demo.getStandId("Windmill"),
-    date: getDemoDate(0),
-    slot: "pm",
-  });
 }
 
 /** Spreads the stands over the property on a sunflower spiral. */
@@ -63,7 +57,7 @@ export const scenarios: Scenario[] = [
     name: "pins",
     login: "owner",
     async open(page, { demo }) {
-      await addOverdueHunterAndReservation(demo);
+      await addOverdueHunter(demo);
       await openMap(page);
     },
   },
@@ -79,7 +73,7 @@ export const scenarios: Scenario[] = [
     name: "card-overdue",
     login: "member",
     async open(page, { demo }) {
-      await addOverdueHunterAndReservation(demo);
+      await addOverdueHunter(demo);
       await openMap(page);
       await pressButton(page, /^Mesquite Flat, .*overdue/);
     },
