@@ -5,9 +5,11 @@ test("an offline check-in survives a restart and reaches a second phone", async 
 }) => {
   const hunter = await openPhone("member");
   const camp = await openPhone("owner");
-  const ownRow = hunter.page.getByRole("button", { name: /^You Sendero/ });
+  const ownRow = hunter.page.getByRole("button", {
+    name: /^You Mesquite Flat/,
+  });
   const campRow = camp.page.getByRole("button", {
-    name: /^Wade Sutton Sendero/,
+    name: /^Wade Sutton Mesquite Flat/,
   });
   await expect(camp.page.getByText("Live", { exact: true })).toBeVisible();
   await hunter.setOffline(true);
@@ -15,7 +17,7 @@ test("an offline check-in survives a restart and reaches a second phone", async 
   await hunter.page
     .getByRole("button", { name: "Check in", exact: true })
     .click();
-  await hunter.page.getByRole("button", { name: /^Sendero/ }).click();
+  await hunter.page.getByRole("button", { name: /^Mesquite Flat/ }).click();
   await expect(
     hunter.page
       .getByRole("alert")

@@ -15,9 +15,9 @@ function waitForText(page: Page, text: string | RegExp): Promise<void> {
 }
 
 /** Also leaves the Back by screen, which a check-in opens at night. */
-async function checkInAtSendero(page: Page): Promise<void> {
+async function checkInAtFreeStand(page: Page): Promise<void> {
   await pressButton(page, "Check in");
-  await pressButton(page, /^Sendero/);
+  await pressButton(page, /^Mesquite Flat/);
   await page.getByRole("searchbox").waitFor({ state: "hidden" });
   if (await page.getByText("Out after dark?").isVisible())
     await pressButton(page, "Save");
@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
       await makeOverdue(demo, "dale");
       await waitForText(page, /^Overdue/);
       await setOffline(true);
-      await checkInAtSendero(page);
+      await checkInAtFreeStand(page);
     },
   },
   {
