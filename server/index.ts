@@ -9,6 +9,9 @@ import { createServer } from "./create-server";
 import { parseEnvironment } from "./environment";
 import { createSmtpMailer } from "./mail/mailer";
 
+/** After a restart every phone reconnects at once, which overflows Node's default of 511. */
+const CONNECTION_BACKLOG = 4096;
+
 async function runServer(): Promise<void> {
   const environment = parseEnvironment(process.env);
   const { SMTP_URL, MAIL_FROM } = environment;
@@ -31,7 +34,10 @@ async function runServer(): Promise<void> {
   const shutdownSignal = new Promise((resolve) =>
     process.on("SIGTERM", resolve).on("SIGINT", resolve),
   );
-  await once(httpServer.listen(environment.PORT), "listening");
+  await once(
+    httpServer.listen({ port: environment.PORT, backlog: CONNECTION_BACKLOG }),
+    "listening",
+  );
   logger.info(
     { address: httpServer.address(), stores: Object.keys(receiptVerifiers) },
     "Listening",

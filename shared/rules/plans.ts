@@ -3,6 +3,11 @@ import { millisecondsInDay } from "date-fns/constants";
 import type { Instant } from "@shared/records/base";
 import type { Lease, Plan } from "@shared/records/lease";
 
+export type LeasePlan = Pick<
+  Lease,
+  "plan" | "trialEndsAt" | "planExpiresAt" | "planRenewsAt"
+>;
+
 export const TRIAL_DAY_COUNT = 30;
 export const PLAN_EXPIRED_MESSAGE =
   "This lease's plan has ended, so it is read-only. Check-in and check-out still work.";
@@ -17,13 +22,13 @@ export function getMemberCap(plan: Plan): number {
 }
 
 /** A subscription that ends during the trial leaves the rest of the trial. */
-export function getEffectivePlan(lease: Lease, at: Instant): Plan {
+export function getEffectivePlan(lease: LeasePlan, at: Instant): Plan {
   if (lease.planExpiresAt !== null && at < lease.planExpiresAt)
     return lease.plan;
   return at < lease.trialEndsAt ? "trial" : "expired";
 }
 
-export function isLeaseExpired(lease: Lease, at: Instant): boolean {
+export function isLeaseExpired(lease: LeasePlan, at: Instant): boolean {
   return getEffectivePlan(lease, at) === "expired";
 }
 
@@ -31,14 +36,14 @@ export function isLeaseExpired(lease: Lease, at: Instant): boolean {
 export function getLeaseExpiresAt({
   planExpiresAt,
   trialEndsAt,
-}: Lease): Instant {
+}: LeasePlan): Instant {
   return planExpiresAt !== null && planExpiresAt > trialEndsAt
     ? planExpiresAt
     : trialEndsAt;
 }
 
 /** True during the last 7 days of a trial, or of a subscription that will not renew. */
-export function isLeaseExpiring(lease: Lease, at: Instant): boolean {
+export function isLeaseExpiring(lease: LeasePlan, at: Instant): boolean {
   if (lease.planRenewsAt || isLeaseExpired(lease, at)) return false;
   return (
     Date.parse(getLeaseExpiresAt(lease)) - Date.parse(at) <= EXPIRY_WARNING_MS
