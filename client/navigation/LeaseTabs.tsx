@@ -6,6 +6,7 @@ import {
 
 import { FloatingTabBar } from "@/components/FloatingTabBar";
 import { Icon } from "@/components/Icon";
+import { useChatBadgeCount } from "@/screens/chat/use-unread";
 import { useDueTaskCount } from "@/screens/tasks/use-due-task-count";
 import { useOverdueCount } from "@/screens/whos-in/use-presences";
 
@@ -31,7 +32,7 @@ function TabStack({
 
 function buildTabOptions(
   title: string,
-  glyph: "people" | "map" | "hammer" | "grid",
+  glyph: "people" | "map" | "hammer" | "chatbubbles" | "grid",
   badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
@@ -50,6 +51,7 @@ function buildTabOptions(
 export function LeaseTabs(): ReactElement {
   const overdueCount = useOverdueCount();
   const dueTaskCount = useDueTaskCount();
+  const chatBadgeCount = useChatBadgeCount();
   return (
     <Tab.Navigator
       screenOptions={STACK_OPTIONS}
@@ -69,6 +71,12 @@ export function LeaseTabs(): ReactElement {
         options={buildTabOptions("Tasks", "hammer", dueTaskCount)}
       >
         {() => <TabStack firstScreen="Tasks" />}
+      </Tab.Screen>
+      <Tab.Screen
+        name="ChatTab"
+        options={buildTabOptions("Chat", "chatbubbles", chatBadgeCount)}
+      >
+        {() => <TabStack firstScreen="Chat" />}
       </Tab.Screen>
       <Tab.Screen name="LeaseTab" options={buildTabOptions("Lease", "grid")}>
         {() => <TabStack firstScreen="LeaseHome" />}

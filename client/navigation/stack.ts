@@ -28,7 +28,7 @@ import type { WhosInRoutes } from "@/screens/whos-in/routes";
 import type { WorkWeekendRoutes } from "@/screens/work-weekends/routes";
 
 export type TabRoutes = Record<
-  "WhosInTab" | "MapTab" | "TasksTab" | "LeaseTab",
+  "WhosInTab" | "MapTab" | "TasksTab" | "ChatTab" | "LeaseTab",
   undefined
 >;
 

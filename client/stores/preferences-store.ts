@@ -5,6 +5,8 @@ import type { Channel } from "@shared/records/message";
 export interface LeasePreferences {
   /** `receivedAt` of the newest message read in each channel. */
   lastReadAt?: Partial<Record<Channel, Instant>>;
+  /** The unsent text in each channel's composer. */
+  draftTexts?: Partial<Record<Channel, string>>;
   /** Other hunters' check-ins that this phone notifies about when they become overdue. */
   watchedCheckInIds?: string[];
   selectedPropertyId?: string;

@@ -7,8 +7,8 @@ import {
 } from "@shared/lib/field-schemas";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
-import { CHANNELS, type Message } from "@shared/records/message";
-import { isManager, isSelfOrManager } from "@shared/rules/roles";
+import { CHANNELS, type Channel, type Message } from "@shared/records/message";
+import { isManager, isSelfOrManager, type Viewer } from "@shared/rules/roles";
 
 import {
   acceptMutation,
@@ -33,12 +33,16 @@ export const createMessageSchema = z
     "Write a message or add a photo.",
   );
 
+export function canPostToChannel(author: Viewer, channel: Channel): boolean {
+  return channel === "camp" || isManager(author);
+}
+
 export function createMessage(
   { messages }: MessageRecords,
   payload: z.output<typeof createMessageSchema>,
   { lease, actor, createdAt, receivedAt }: MutationContext,
 ): MutationOutcome {
-  if (payload.channel === "announce" && !isManager(actor))
+  if (!canPostToChannel(actor, payload.channel))
     return rejectNonManager("post an announcement");
   if (findRecord(messages, payload.id)) return rejectDuplicateId();
   const message: Message = {

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { IconButton } from "@/components/IconButton";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { SPACE } from "@/constants/theme";
+import { useIsLive, useOwnMembership } from "@/hooks/use-lease";
+import type { ScreenProps } from "@/navigation/stack";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
+import { formatCount } from "@shared/lib/number-format";
+import type { Channel } from "@shared/records/message";
+
+import { ChannelFooter } from "./ChannelFooter";
+import { MessageList } from "./MessageList";
+import {
+  useMarkChannelRead,
+  useReportCount,
+  useUnreadCount,
+} from "./use-unread";
+
+export function ChatScreen({ navigation }: ScreenProps<"Chat">): ReactElement {
+  const [channel, setChannel] = useState<Channel>("camp");
+  const { blockedUserIds } = useOwnMembership();
+  const isLive = useIsLive();
+  const unreadCampCount = useUnreadCount("camp");
+  const unreadAnnouncementCount = useUnreadCount("announce");
+  const reportCount = useReportCount();
+  useMarkChannelRead(channel);
+
+  return (
+    <LeaseScreenLayout title="Chat">
+      <View style={styles.header}>
+        <View style={styles.toolbar}>
+          <View style={styles.channels}>
+            <SegmentedControl
+              options={[
+                { value: "camp", label: "Camp", badgeCount: unreadCampCount },
+                {
+                  value: "announce",
+                  label: "Announcements",
+                  badgeCount: unreadAnnouncementCount,
+                },
+              ]}
+              value={channel}
+              onChange={setChannel}
+            />
+          </View>
+          {blockedUserIds.length > 0 && (
+            <IconButton
+              icon="ban"
+              label="Blocked people"
+              onPress={() => navigation.navigate("BlockedAuthors")}
+            />
+          )}
+        </View>
+        {reportCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="flag"
+            title={formatCount(reportCount, "report")}
+            action={{
+              label: "Review",
+              onPress: () => navigation.navigate("ReportedMessages"),
+            }}
+          />
+        )}
+        {!isLive && (
+          <View style={styles.freshness}>
+            <FreshnessBadge />
+          </View>
+        )}
+      </View>
+      <MessageList key={channel} channel={channel} />
+      <ChannelFooter channel={channel} />
+    </LeaseScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  toolbar: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  channels: { flex: 1 },
+  freshness: { alignItems: "center" },
+});

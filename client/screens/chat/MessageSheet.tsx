@@ -1,0 +1,89 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { BottomSheet } from "@/components/BottomSheet";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useIsReadOnly, useLease, useOwnMembership } from "@/hooks/use-lease";
+import { formatClockTime, formatDayWithYear } from "@/lib/time-format";
+import { useSharing } from "@/screens/members/use-sharing";
+import { getLocalDate } from "@shared/lib/local-time";
+import type { Message } from "@shared/records/message";
+import { isSelfOrManager } from "@shared/rules/roles";
+
+import { useAuthorName } from "./use-author-name";
+import { useMessageActions } from "./use-message-actions";
+
+interface MessageSheetProps {
+  message: Message;
+  onClose: () => void;
+}
+
+export function MessageSheet({
+  message,
+  onClose,
+}: MessageSheetProps): ReactElement {
+  const { authorId, channel, text, sentAt, reporterIds } = message;
+  const { timeZone } = useLease();
+  const membership = useOwnMembership();
+  const isReadOnly = useIsReadOnly();
+  const authorName = useAuthorName(authorId);
+  const { copyText } = useSharing();
+  const { deleteMessage, reportMessage, blockAuthor } =
+    useMessageActions(message);
+  const canReport = !isReadOnly && authorId !== membership.userId;
+  const canBlock = canReport && channel === "camp";
+  const canDelete = !isReadOnly && isSelfOrManager(membership, authorId);
+  const hasReported = reporterIds.includes(membership.userId);
+
+  async function handleCopy(): Promise<void> {
+    onClose();
+    await copyText(text, "Text copied");
+  }
+
+  async function runAction(action: () => Promise<boolean>): Promise<void> {
+    if (await action()) onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={authorName}
+      subtitle={`${formatDayWithYear(getLocalDate(sentAt, timeZone))} · ${formatClockTime(sentAt, timeZone)}`}
+      onClose={onClose}
+    >
+      <AppText numberOfLines={4}>{text || "Photo"}</AppText>
+      <RowGroup variant="outlined">
+        {text !== "" && (
+          <ListRow
+            title="Copy text"
+            leading={<IconTile icon="copy" tone="info" size="small" />}
+            onPress={handleCopy}
+          />
+        )}
+        {canReport && (
+          <ListRow
+            title={hasReported ? "You reported this" : "Report to managers"}
+            leading={<IconTile icon="flag" tone="warning" size="small" />}
+            onPress={hasReported ? undefined : () => runAction(reportMessage)}
+          />
+        )}
+        {canBlock && (
+          <ListRow
+            title={`Block ${authorName}`}
+            leading={<IconTile icon="ban" tone="neutral" size="small" />}
+            onPress={() => runAction(blockAuthor)}
+          />
+        )}
+        {canDelete && (
+          <ListRow
+            title="Delete message"
+            titleTone="danger"
+            leading={<IconTile icon="trash" tone="danger" size="small" />}
+            onPress={() => runAction(deleteMessage)}
+          />
+        )}
+      </RowGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,5 @@
+import { useMembership } from "@/hooks/use-lease";
+
+export function useAuthorName(authorId: string): string {
+  return useMembership(authorId)?.displayName ?? "Former member";
+}

@@ -1,0 +1,72 @@
+import { useEffect, useSyncExternalStore } from "react";
+import { useIsFocused } from "@react-navigation/native";
+
+import { useLeaseView } from "@/hooks/use-lease";
+import { useLeasePreference } from "@/hooks/use-lease-preference";
+import { useAdapters } from "@/hooks/use-services";
+import type { Channel } from "@shared/records/message";
+import { isManager } from "@shared/rules/roles";
+import { compareMessages } from "@shared/rules/working-set";
+
+import { isMessageReported, listUnreadMessages } from "./channel-messages";
+
+export function useUnreadCount(channel: Channel): number {
+  const [lastReadAt] = useLeasePreference("lastReadAt");
+  return useLeaseView(
+    ({ records, membership }) =>
+      listUnreadMessages(
+        records.messages,
+        channel,
+        membership,
+        lastReadAt?.[channel],
+      ).length,
+  );
+}
+
+/** Counts the messages that await the user's review, which is 0 for anyone but a manager. */
+export function useReportCount(): number {
+  return useLeaseView(({ records, membership }) =>
+    isManager(membership)
+      ? records.messages.filter(isMessageReported).length
+      : 0,
+  );
+}
+
+export function useChatBadgeCount(): number {
+  return useUnreadCount("camp") + useUnreadCount("announce") + useReportCount();
+}
+
+/** Marks `channel` read while the calling screen is focused and the app is in the foreground. */
+export function useMarkChannelRead(channel: Channel): void {
+  const { lifecycle } = useAdapters();
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(
+    lifecycle.subscribeToForeground,
+    lifecycle.isForeground,
+  );
+  const [lastReadAt, setLastReadAt] = useLeasePreference("lastReadAt");
+  const newestUnreadAt = useLeaseView(
+    ({ records, membership }) =>
+      listUnreadMessages(
+        records.messages,
+        channel,
+        membership,
+        lastReadAt?.[channel],
+      )
+        .sort(compareMessages)
+        .at(-1)?.receivedAt,
+  );
+
+  useEffect(() => {
+    if (!isFocused || !isForeground || !newestUnreadAt) return;
+    // A failed write only leaves the badge on.
+    setLastReadAt({ ...lastReadAt, [channel]: newestUnreadAt }).catch(() => {});
+  }, [
+    channel,
+    isFocused,
+    isForeground,
+    lastReadAt,
+    newestUnreadAt,
+    setLastReadAt,
+  ]);
+}
