@@ -13,8 +13,9 @@ import {
   findRecord,
   findUndeletedRecord,
 } from "@shared/lib/record-lookup";
+import type { LocalDate } from "@shared/records/base";
 import type { LeaseRecords } from "@shared/records/collections";
-import { RSVP_ANSWERS } from "@shared/records/work-weekend";
+import { RSVP_ANSWERS, type WorkWeekend } from "@shared/records/work-weekend";
 import { isManager } from "@shared/rules/roles";
 
 import {
@@ -110,6 +111,13 @@ export function setRsvp(
   });
 }
 
+export function isAttendanceOpen(
+  { date }: WorkWeekend,
+  today: LocalDate,
+): boolean {
+  return date <= today;
+}
+
 export function setAttendance(
   { workWeekends, memberships }: WorkWeekendRecords,
   { id, userId, hasAttended }: z.output<typeof setAttendanceSchema>,
@@ -120,7 +128,9 @@ export function setAttendance(
   if (!workWeekend) return rejectMissingRecord("work weekend");
   if (!findMembership(memberships, userId))
     return rejectMissingRecord("member");
-  if (getLocalDate(receivedAt, lease.timeZone) < workWeekend.date) {
+  if (
+    !isAttendanceOpen(workWeekend, getLocalDate(receivedAt, lease.timeZone))
+  ) {
     return rejectMutation(
       "attendance_not_open",
       "Attendance opens on the day of the work weekend.",

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ChipGroup, type ChipOption } from "@/components/ChipGroup";
+import { SPACE } from "@/constants/theme";
+import { useIsReadOnly, useOwnMembership } from "@/hooks/use-lease";
+import { useSubmitMutation } from "@/hooks/use-mutation";
+import type { RsvpAnswer, WorkWeekend } from "@shared/records/work-weekend";
+
+const RSVP_OPTIONS: ChipOption<RsvpAnswer>[] = [
+  { value: "yes", label: "Yes" },
+  { value: "maybe", label: "Maybe" },
+  { value: "no", label: "No" },
+];
+
+export function RsvpControl({
+  workWeekend: { id, title, rsvps },
+}: {
+  workWeekend: WorkWeekend;
+}): ReactElement {
+  const { userId } = useOwnMembership();
+  const isReadOnly = useIsReadOnly();
+  const submitMutation = useSubmitMutation();
+
+  return (
+    <View style={styles.container}>
+      <AppText variant="smallStrong">Are you coming?</AppText>
+      <ChipGroup<RsvpAnswer>
+        label={`Coming to ${title}?`}
+        options={RSVP_OPTIONS}
+        value={rsvps[userId]}
+        isDisabled={isReadOnly}
+        onSelect={(answer) =>
+          submitMutation("workWeekend.setRsvp", { id, answer })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { FlatList } from "react-native";
+
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { RowCard } from "@/components/RowCard";
+import { SectionHeader } from "@/components/SectionHeader";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useLease, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { formatDay } from "@/lib/time-format";
+import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { formatCount } from "@shared/lib/number-format";
+
+import { listHeldWorkWeekends, tallyAttendance } from "./work-weekend-lists";
+
+export function SeasonAttendanceScreen(): ReactElement {
+  const lease = useLease();
+  const heldWorkWeekends = listHeldWorkWeekends(
+    useRecords("workWeekends"),
+    lease,
+    useToday(),
+  );
+  const tallies = tallyAttendance(heldWorkWeekends, useRecords("memberships"));
+  const contentInsetStyle = useContentInsetStyle();
+
+  return (
+    <LeaseScreenLayout title="Season attendance">
+      <FlatList
+        data={tallies}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({
+          item: { displayName, attendedCount, lastAttendedOn },
+        }) => (
+          <RowCard
+            title={displayName}
+            subtitle={
+              lastAttendedOn
+                ? `Last on ${formatDay(lastAttendedOn)}`
+                : "None yet"
+            }
+            leading={<Avatar name={displayName} />}
+            trailing={
+              <Badge
+                label={`${attendedCount} of ${heldWorkWeekends.length}`}
+                tone={attendedCount === 0 ? "warning" : "success"}
+              />
+            }
+          />
+        )}
+        contentContainerStyle={contentInsetStyle}
+        ListHeaderComponent={
+          <SectionHeader
+            isFirst
+            title={`${lease.season} season`}
+            subtitle={`${formatCount(heldWorkWeekends.length, "work weekend")} so far`}
+          />
+        }
+      />
+    </LeaseScreenLayout>
+  );
+}
