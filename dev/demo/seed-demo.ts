@@ -4,9 +4,11 @@ import type { Demo } from "./demo";
 import { createDemoApi } from "./demo-api";
 import { seedDocuments } from "./documents";
 import { seedLeases } from "./leases";
+import { seedMessages } from "./messages";
 import { seedReservations } from "./reservations";
 import { seedStands } from "./stands";
 import { seedTasks } from "./tasks";
+import { seedWorkWeekends } from "./work-weekends";
 
 export async function isDemoSeeded(apiUrl: string): Promise<boolean> {
   const response = await fetch(`${apiUrl}/auth/sign-in`, {
@@ -28,5 +30,7 @@ export async function seedDemo(apiUrl: string): Promise<Demo> {
   await seedCheckIns(demo);
   await seedTasks(demo);
   await seedDocuments(demo);
+  await seedWorkWeekends(demo);
+  await seedMessages(demo);
   return demo;
 }

@@ -23,6 +23,7 @@ import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 import { SubscriptionMenuRow } from "@/screens/subscription/SubscriptionMenuRow";
+import { WorkWeekendsMenuRow } from "@/screens/work-weekends/WorkWeekendsMenuRow";
 
 export function LeaseHomeScreen({
   navigation,
@@ -60,6 +61,7 @@ export function LeaseHomeScreen({
 
         <GroupLabel title="Club" />
         <RowGroup>
+          <WorkWeekendsMenuRow />
           <DocumentsMenuRow />
           <MenuRow
             icon="people"
