@@ -87,8 +87,9 @@ export function buildPayloads(
     "membership.setBlocked": { userId, isBlocked: isEnabled },
     "reservation.create": {
       id,
-      standId,
-      date,
+      // One stand, so that phones compete and the server has to reject some.
+      standId: selectId(records.stands.slice(0, 1)),
+      date: addDaysToDate(TODAY, recordIndex % 3),
       slot: selectValue(SLOTS),
       isCreatedOffline: count > 3,
     },

@@ -15,10 +15,10 @@ const CLOCK_OFFSETS_MS = [
   400 * millisecondsInDay,
 ].flatMap((offsetMs) => [offsetMs, -offsetMs]);
 
-/** Favors the core job, and then the types that create the records that the others need. */
+/** Favors the core job and conflicts, and then the types that create the records that the others need. */
 function getMutationWeight(type: MutationType) {
   if (type === "checkIn.create") return 20;
-  if (type === "checkIn.close") return 8;
+  if (type === "checkIn.close" || type === "reservation.create") return 10;
   return type.endsWith(".create") || type === "membership.changeRole" ? 3 : 1;
 }
 
@@ -64,11 +64,7 @@ export const operationArbitrary = fc.oneof(
       fault: fc.constantFrom(...STORAGE_FAULTS),
     }),
   ),
-  createOperationArbitrary(
-    "setOffline",
-    5,
-    fc.constantFrom(true, false, false),
-  ),
+  createOperationArbitrary("setOffline", 5, fc.boolean()),
   createOperationArbitrary(
     "setForeground",
     2,
