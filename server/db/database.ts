@@ -23,6 +23,7 @@ export function getClientConfig(databaseUrl: string): ClientConfig {
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     ...getClientConfig(databaseUrl),
+    pipeline: true,
     query_timeout: 30_000,
     // Releases the lease lock of an instance that stopped in mid-transaction.
     idle_in_transaction_session_timeout: 15_000,

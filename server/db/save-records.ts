@@ -7,7 +7,7 @@ import type { Executor } from "./database";
 import { RECORD_TABLES, SCOPED_COLLECTION_NAMES } from "./record-tables";
 import { leases } from "./schema/leases";
 import { memberships } from "./schema/memberships";
-import { defineStatement } from "./transaction";
+import { awaitQueries, defineStatement } from "./transaction";
 
 const IMMUTABLE_COLUMN_NAMES = ["id", "leaseId", "createdVersion"];
 
@@ -69,7 +69,6 @@ export async function saveRecords(
   version: number,
   records: RecordSet,
 ): Promise<void> {
-  await getVersionStatement(transaction).execute({ leaseId, version });
   const lease = records.leases?.[0];
   if (lease)
     await transaction
@@ -89,12 +88,16 @@ export async function saveRecords(
     createdVersion: version,
     accessVersion: version,
   };
-  for (const { name, getStatement } of upserts) {
+  const upsertQueries = upserts.flatMap(({ name, getStatement }) => {
     const rows = records[name]?.map((record) => ({
       ...record,
       ...serverFields,
     }));
-    if (rows?.length)
-      await getStatement(transaction).execute({ rows: JSON.stringify(rows) });
-  }
+    if (!rows?.length) return [];
+    return getStatement(transaction).execute({ rows: JSON.stringify(rows) });
+  });
+  await awaitQueries([
+    ...upsertQueries,
+    getVersionStatement(transaction).execute({ leaseId, version }),
+  ]);
 }

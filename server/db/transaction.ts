@@ -4,6 +4,7 @@ import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import type { PoolClient } from "pg";
 
 import type { Database, Executor } from "./database";
+import { isAbortedTransactionError } from "./errors";
 
 const executorsByClient = new WeakMap<PoolClient, Executor>();
 
@@ -43,7 +44,24 @@ export function runReadTransaction<Result>(
   });
 }
 
-/** Returns a getter that calls `prepareStatement` once for each executor. For the check-in path only. */
+/**
+ * `Promise.all` for queries of one transaction, which pg sends without waiting for each answer.
+ * It waits for them all, so that none outlives the rollback, and throws the error that aborted the rest.
+ */
+export async function awaitQueries<const Queries extends unknown[]>(
+  queries: Queries,
+): Promise<{ -readonly [Index in keyof Queries]: Awaited<Queries[Index]> }> {
+  for (const outcome of await Promise.allSettled<unknown>(queries)) {
+    if (
+      outcome.status === "rejected" &&
+      !isAbortedTransactionError(outcome.reason)
+    )
+      throw outcome.reason;
+  }
+  return Promise.all(queries);
+}
+
+/** Returns a getter that calls `prepareStatement` once for each executor. For the check-in and reconnect paths only. */
 export function defineStatement<Statement>(
   prepareStatement: (executor: Executor) => Statement,
 ): (executor: Executor) => Statement {

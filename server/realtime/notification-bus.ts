@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { Client } from "pg";
 import type { Logger } from "pino";
 import { z } from "zod";
@@ -31,7 +32,8 @@ interface NotificationBusOptions {
 /** Carries notifications to every instance, the sender included, with LISTEN and NOTIFY. */
 export class NotificationBus {
   private readonly options: NotificationBusOptions;
-  private readonly pendingSends = new Set<Promise<unknown>>();
+  private readonly unsentPayloads: string[] = [];
+  private readonly sendMutex = new Mutex();
   private client: Client | null = null;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
@@ -67,22 +69,30 @@ export class NotificationBus {
 
   /** Never rejects: the next heartbeat repairs a lost notification. */
   async sendNotification(notification: Notification): Promise<void> {
-    const pendingSend = this.options.database.$client
-      .query({
-        name: "notify",
-        text: "select pg_notify($1, $2)",
-        values: [CHANNEL_NAME, JSON.stringify(notification)],
-      })
-      .catch((error: unknown) => this.logWarning(error, "NOTIFY failed"));
-    this.pendingSends.add(pendingSend);
-    await pendingSend;
-    this.pendingSends.delete(pendingSend);
+    this.unsentPayloads.push(JSON.stringify(notification));
+    await this.sendMutex.runExclusive(() => this.flushPayloads());
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
-    await Promise.all([...this.pendingSends, this.client?.end()]);
+    await Promise.all([
+      this.sendMutex.runExclusive(() => this.flushPayloads()),
+      this.client?.end(),
+    ]);
+  }
+
+  /** The notifications that arrive while one statement is running share the next. */
+  private async flushPayloads(): Promise<void> {
+    const payloads = this.unsentPayloads.splice(0);
+    if (payloads.length === 0) return;
+    await this.options.database.$client
+      .query({
+        name: "notify",
+        text: "select pg_notify($1, unnest($2::text[]))",
+        values: [CHANNEL_NAME, payloads],
+      })
+      .catch((error: unknown) => this.logWarning(error, "NOTIFY failed"));
   }
 
   private scheduleReconnect(): void {

@@ -1,9 +1,10 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Executor } from "@server/db/database";
 import { getRecordColumns } from "@server/db/record-tables";
 import { leases } from "@server/db/schema/leases";
 import { memberships } from "@server/db/schema/memberships";
+import { defineStatement } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
 import { MEMBERSHIP_REMOVED_CODE } from "@shared/api/sync";
 import { idSchema } from "@shared/lib/field-schemas";
@@ -20,6 +21,27 @@ export interface LeaseAccess {
   accessVersion: number;
   workingSetVersion: number;
 }
+
+const getAccessStatement = defineStatement((executor) =>
+  executor
+    .select({
+      lease: getRecordColumns(leases),
+      viewer: { userId: memberships.userId, role: memberships.role },
+      latestVersion: leases.latestVersion,
+      accessVersion: memberships.accessVersion,
+      workingSetVersion: leases.workingSetVersion,
+      status: memberships.status,
+    })
+    .from(memberships)
+    .innerJoin(leases, eq(leases.id, memberships.leaseId))
+    .where(
+      and(
+        eq(memberships.leaseId, sql.placeholder("leaseId")),
+        eq(memberships.userId, sql.placeholder("userId")),
+      ),
+    )
+    .prepare("select_lease_access"),
+);
 
 export function createLeaseNotFoundError(): ApiError {
   return new ApiError(404, "not_found", LEASE_NOT_FOUND_MESSAGE);
@@ -46,20 +68,7 @@ export async function requireMember(
   leaseId: string,
   userId: string,
 ): Promise<LeaseAccess> {
-  const [row] = await executor
-    .select({
-      lease: getRecordColumns(leases),
-      viewer: { userId: memberships.userId, role: memberships.role },
-      latestVersion: leases.latestVersion,
-      accessVersion: memberships.accessVersion,
-      workingSetVersion: leases.workingSetVersion,
-      status: memberships.status,
-    })
-    .from(memberships)
-    .innerJoin(leases, eq(leases.id, memberships.leaseId))
-    .where(
-      and(eq(memberships.leaseId, leaseId), eq(memberships.userId, userId)),
-    );
+  const [row] = await getAccessStatement(executor).execute({ leaseId, userId });
   if (!row) throw createLeaseNotFoundError();
 
   const { status, ...access } = row;

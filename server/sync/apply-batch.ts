@@ -1,5 +1,6 @@
 import type { ServerContext } from "@server/context";
 import { isPermanentDatabaseError } from "@server/db/errors";
+import { awaitQueries } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
 import { describeError } from "@server/lib/error-description";
 import { LEASE_NOT_FOUND_MESSAGE } from "@server/services/lease-access";
@@ -70,11 +71,15 @@ async function buildBatchWrite(
   { transaction, lease, latestVersion }: LockedLease,
   { userId, deviceId, items }: Batch,
 ): Promise<LeaseWrite<SyncResult[]>> {
-  const storedResults = await findMutationResults(
-    transaction,
-    userId,
-    items.map((item) => item.envelope.clientId),
+  const receivedAt = context.getNow().toISOString();
+  const clientIds = items.map((item) => item.envelope.clientId);
+  const mutations = items.flatMap(({ envelope, content }) =>
+    content.status === "valid" ? [{ ...content.mutation, ...envelope }] : [],
   );
+  const [storedResults, storedRecords] = await awaitQueries([
+    findMutationResults(transaction, userId, clientIds),
+    loadBatchRecords({ transaction, lease, userId, receivedAt, mutations }),
+  ]);
   const storedClientIds = new Set(
     storedResults.map((result) => result.clientId),
   );
@@ -83,17 +88,7 @@ async function buildBatchWrite(
   );
   if (newItems.length === 0) return { records: {}, result: storedResults };
 
-  const receivedAt = context.getNow().toISOString();
-  const mutations = newItems.flatMap(({ envelope, content }) =>
-    content.status === "valid" ? [{ ...content.mutation, ...envelope }] : [],
-  );
-  let records = await loadBatchRecords({
-    transaction,
-    lease,
-    userId,
-    receivedAt,
-    mutations,
-  });
+  let records = storedRecords;
   let changedRecords: RecordSet = {};
   const newResults: SyncResult[] = [];
   for (const item of newItems) {

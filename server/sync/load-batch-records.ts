@@ -1,4 +1,5 @@
 import { selectRecordsByIds } from "@server/db/select-records";
+import { awaitQueries } from "@server/db/transaction";
 import { findActiveMembership } from "@shared/lib/record-lookup";
 import {
   EMPTY_LEASE_RECORDS,
@@ -22,20 +23,25 @@ export async function loadBatchRecords(
   scope: BatchScope,
 ): Promise<LeaseRecords> {
   const leases = [scope.lease];
-  const memberships = await loadMemberships(scope);
+  const reservations = await loadReservations(scope);
+  const tasks = await loadTasks(scope);
+  const [memberships, stands, checkIns] = await awaitQueries([
+    loadMemberships(scope, tasks),
+    loadStands(scope),
+    loadCheckIns(scope, reservations),
+  ]);
   if (!findActiveMembership(memberships, scope.userId))
     return { ...EMPTY_LEASE_RECORDS, leases, memberships };
 
-  const reservations = await loadReservations(scope);
   return {
     leases,
     memberships,
     invites: [],
     properties: await loadProperties(scope),
-    stands: await loadStands(scope),
+    stands,
     reservations,
-    checkIns: await loadCheckIns(scope, reservations),
-    tasks: await loadTasks(scope),
+    checkIns,
+    tasks,
     workWeekends: await selectRecordsByIds(
       scope,
       "workWeekends",

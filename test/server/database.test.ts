@@ -1,9 +1,14 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 
 import { eq, sql } from "drizzle-orm";
 
 import { users } from "@server/db/schema/accounts";
-import { defineStatement, runTransaction } from "@server/db/transaction";
+import {
+  awaitQueries,
+  defineStatement,
+  runTransaction,
+} from "@server/db/transaction";
 import { getUser } from "@server/services/users";
 
 import { sendAcceptedMutation, signUpUser } from "../fixtures/test-api";
@@ -32,6 +37,19 @@ test("a rollback undoes a prepared statement that has also run on the pool", asy
   await expect(transaction).rejects.toThrow("Forced rollback");
   expect(await getUser(server.database, id)).toMatchObject({
     displayName: "Committed",
+  });
+});
+
+test("pipelined queries throw the error that aborted their transaction", async () => {
+  const transaction = runTransaction(server.database, (executor) =>
+    awaitQueries([
+      setImmediate().then(() => executor.execute(sql`select 1`)),
+      executor.execute(sql`select 1 / 0`).execute(),
+    ]),
+  );
+
+  await expect(transaction).rejects.toMatchObject({
+    cause: { message: "division by zero" },
   });
 });
 

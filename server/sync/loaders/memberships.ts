@@ -6,6 +6,7 @@ import { selectRecords } from "@server/db/select-records";
 import { defineStatement } from "@server/db/transaction";
 import type { Mutation } from "@shared/mutations/mutation";
 import type { Membership } from "@shared/records/membership";
+import type { Task } from "@shared/records/task";
 
 import { hasMutation, type BatchScope } from "./batch-scope";
 
@@ -29,12 +30,21 @@ function listReferencedUserIds({ payload }: Mutation): string[] {
     : [];
 }
 
-export function loadMemberships(scope: BatchScope): Promise<Membership[]> {
-  // Setting dues bills everyone, and a refused claim names whoever holds the task.
-  if (hasMutation(scope, "dues.bulkUpdate", "task.claim"))
+export function loadMemberships(
+  scope: BatchScope,
+  tasks: Task[],
+): Promise<Membership[]> {
+  // Setting dues bills everyone.
+  if (hasMutation(scope, "dues.bulkUpdate"))
     return selectRecords(scope, "memberships");
+  // A refused claim names whoever holds the task.
+  const assigneeIds = tasks.flatMap(({ assigneeId }) => assigneeId ?? []);
   return getMembershipsStatement(scope.transaction).execute({
     leaseId: scope.lease.id,
-    userIds: [scope.userId, ...scope.mutations.flatMap(listReferencedUserIds)],
+    userIds: [
+      scope.userId,
+      ...assigneeIds,
+      ...scope.mutations.flatMap(listReferencedUserIds),
+    ],
   });
 }

@@ -4,10 +4,11 @@ import { getRecordColumns } from "@server/db/record-tables";
 import { stands } from "@server/db/schema/stands";
 import { selectRecords, selectRecordsByIds } from "@server/db/select-records";
 import { defineStatement } from "@server/db/transaction";
+import { MAX_STAND_COUNT } from "@shared/mutations/stand";
 import type { Property } from "@shared/records/lease";
 import type { Stand } from "@shared/records/stand";
 
-import { hasMutation, listTargetIds, type BatchScope } from "./batch-scope";
+import { listMutations, listTargetIds, type BatchScope } from "./batch-scope";
 
 const getStandsStatement = defineStatement((executor) =>
   executor
@@ -32,9 +33,19 @@ export function loadProperties(scope: BatchScope): Promise<Property[]> {
   ]);
 }
 
+async function canReachStandLimit(scope: BatchScope): Promise<boolean> {
+  const newStandCount = listMutations(scope, "stand.create").length;
+  if (newStandCount === 0) return false;
+  const standCount = await scope.transaction.$count(
+    stands,
+    eq(stands.leaseId, scope.lease.id),
+  );
+  return standCount + newStandCount > MAX_STAND_COUNT;
+}
+
 export async function loadStands(scope: BatchScope): Promise<Stand[]> {
   // The stand limit counts them all.
-  if (hasMutation(scope, "stand.create")) return selectRecords(scope, "stands");
+  if (await canReachStandLimit(scope)) return selectRecords(scope, "stands");
 
   const referencedIds = scope.mutations.flatMap(({ payload }) =>
     "standId" in payload && payload.standId ? [payload.standId] : [],
