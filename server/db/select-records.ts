@@ -1,5 +1,5 @@
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 import type { RecordTypes } from "@shared/records/collections";
 
@@ -20,16 +20,20 @@ export async function selectRecords<Name extends ScopedCollectionName>(
   { transaction, lease }: LeaseScope,
   name: Name,
   condition?: SQL,
-  range?: { orderBy: SQL[]; limit: number },
+  {
+    orderBy = [],
+    limit,
+  }: { orderBy?: (PgColumn | SQL)[]; limit?: number } = {},
 ): Promise<RecordTypes[Name][]> {
   const table: PgTable = RECORD_TABLES[name];
   const query = transaction
     .select(getRecordColumns(table))
     .from(table)
-    .where(and(eq(RECORD_TABLES[name].leaseId, lease.id), condition));
-  const rows: unknown[] = await (range
-    ? query.orderBy(...range.orderBy).limit(range.limit)
-    : query);
+    .where(and(eq(RECORD_TABLES[name].leaseId, lease.id), condition))
+    .orderBy(...orderBy);
+  const rows: unknown[] = await (limit === undefined
+    ? query
+    : query.limit(limit));
   // Drizzle cannot infer the row of a generic table; RECORD_TABLES checks it instead.
   return rows as RecordTypes[Name][];
 }

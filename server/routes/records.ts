@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from "node:zlib";
+
 import compression from "compression";
 import { Router } from "express";
 import { z } from "zod";
@@ -34,7 +36,15 @@ const changesQuerySchema = z.object({
 
 export function createRecordsRouter(context: ServerContext): Router {
   const router = Router();
-  router.use("/leases", compression({ threshold: "2kb" }));
+  // Z_FILTERED skips the short chance matches between UUIDs, which cost more than they save.
+  router.use(
+    "/leases",
+    compression({
+      threshold: "2kb",
+      level: zlibConstants.Z_BEST_COMPRESSION,
+      strategy: zlibConstants.Z_FILTERED,
+    }),
+  );
 
   router.get("/leases/:leaseId/changes", async (request, response) => {
     const { userId } = response.locals.session;

@@ -27,8 +27,10 @@ import {
 const {
   checkIns,
   documents,
+  dues,
   harvests,
   messages,
+  payments,
   reservations,
   tasks,
   workWeekends,
@@ -99,6 +101,7 @@ export async function loadWorkingSet(
     ),
   );
 
+  // Rows that share an id are adjacent, so that it repeats within gzip's 32 KB window.
   return {
     leases: [lease],
     memberships: await selectRecords(scope, "memberships"),
@@ -109,9 +112,14 @@ export async function loadWorkingSet(
       scope,
       "reservations",
       isCurrentReservation,
+      { orderBy: [reservations.userId] },
     ),
-    checkIns: await selectRecords(scope, "checkIns", isCurrentCheckIn),
-    tasks: await selectRecords(scope, "tasks", isCurrentTask),
+    checkIns: await selectRecords(scope, "checkIns", isCurrentCheckIn, {
+      orderBy: [checkIns.userId],
+    }),
+    tasks: await selectRecords(scope, "tasks", isCurrentTask, {
+      orderBy: [tasks.standId],
+    }),
     workWeekends: await selectRecords(
       scope,
       "workWeekends",
@@ -119,9 +127,15 @@ export async function loadWorkingSet(
     ),
     messages: await loadRecentAndReportedMessages(scope),
     harvestRules: await selectRecords(scope, "harvestRules"),
-    harvests: await selectRecords(scope, "harvests", isCurrentHarvest),
-    dues: await selectRecords(scope, "dues"),
-    payments: await selectRecords(scope, "payments"),
+    harvests: await selectRecords(scope, "harvests", isCurrentHarvest, {
+      orderBy: [harvests.userId],
+    }),
+    dues: await selectRecords(scope, "dues", undefined, {
+      orderBy: [dues.userId],
+    }),
+    payments: await selectRecords(scope, "payments", undefined, {
+      orderBy: [payments.userId],
+    }),
     documents: await selectRecords(
       scope,
       "documents",
