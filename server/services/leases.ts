@@ -54,6 +54,7 @@ function buildTrialLease(
     plan: "trial",
     trialEndsAt: addHours(now, TRIAL_DAY_COUNT * 24).toISOString(),
     planExpiresAt: null,
+    planRenewsAt: null,
     bookingWindowDays: 7,
     weeklyHuntLimit: null,
     canGuestsReserve: false,

@@ -35,6 +35,13 @@ const LEASE_ROUTES: { method: string; path: string; body?: object }[] = [
   ...["changes", ...RESOURCES].map((path) => ({ method: "GET", path })),
   { method: "POST", path: "invites", body: { role: "manager" } },
   { method: "DELETE", path: "invites/00000000-0000-4000-8000-000000000000" },
+  { method: "GET", path: "subscription" },
+  {
+    method: "POST",
+    path: "subscription",
+    body: { store: "app_store", receipt: "receipt" },
+  },
+  { method: "POST", path: "delete", body: { name: "Cedar Creek" } },
 ];
 
 const server = setUpTestServer();

@@ -186,6 +186,21 @@ describe("joining", () => {
     ]);
   });
 
+  test("admits 1 of 5 parallel requests with a single-use code", async () => {
+    const { code } = await createInvite(
+      await createTestLease(server),
+      "manager",
+    );
+
+    const responses = await Promise.all(
+      Array.from({ length: 5 }, () => sendJoinAsNewUser(code)),
+    );
+
+    expect(responses.filter(({ status }) => status !== 200)).toMatchObject(
+      Array(4).fill(INVALID_CODE_RESPONSE),
+    );
+  });
+
   test("is refused once the plan has expired", async () => {
     const testLease = await createTestLease(server, { today: "2027-10-01" });
     server.setNow("2027-10-30T15:00:00Z");

@@ -2,13 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import fc from "fast-check";
 
-import { RESOURCE_NAMES_BY_PATH } from "@server/routes/records";
-
-import {
-  sendAcceptedMutation,
-  sendRequest,
-  type TestUser,
-} from "../fixtures/test-api";
+import { sendAcceptedMutation, sendRequest } from "../fixtures/test-api";
 import { createJpeg } from "../fixtures/test-images";
 import { createTestLease, type TestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
@@ -19,66 +13,9 @@ import {
   FUZZ_PARAMETERS,
   listEdgeCaseVariants,
 } from "./malformed-input";
-import { buildCheckIn } from "./server-actions";
+import { INPUT_BUILDERS } from "./route-inputs";
 
 const server = setUpTestServer();
-const id = randomUUID();
-const now = new Date().toISOString();
-
-const PAGE_FILTERS: Record<string, object> = {
-  "check-ins": { standId: id },
-  tasks: { completedBefore: now },
-  messages: { channel: "camp" },
-  harvests: { from: "2027-08-01", to: "2028-07-31" },
-};
-
-/** Valid input for each route. A field goes in the path if the route names it, and otherwise in the query or body. */
-const INPUT_BUILDERS: Record<string, (testLease: TestLease) => object> = {
-  "GET /health": () => ({}),
-  "POST /auth/sign-up": ({ manager: { displayName, password } }) => ({
-    displayName,
-    email: "new@example.com",
-    password,
-  }),
-  "POST /auth/sign-in": ({ manager: { email, password } }) => ({
-    email,
-    password,
-  }),
-  "POST /auth/sign-out": () => ({}),
-  "POST /sync": ({ stand }) => ({
-    sentAt: now,
-    deviceId: id,
-    mutations: [{ ...buildCheckIn(stand), createdAt: now }],
-  }),
-  "GET /leases": () => ({}),
-  "POST /leases": () => ({
-    id,
-    name: "Post Oak",
-    state: "TX",
-    timeZone: "America/Chicago",
-  }),
-  "POST /leases/join": () => ({ code: "ABCD2345" }),
-  "POST /leases/:leaseId/invites": () => ({ role: "guest" }),
-  "DELETE /leases/:leaseId/invites/:inviteId": () => ({ inviteId: id }),
-  "GET /leases/:leaseId/changes": ({ lease }) => ({
-    leaseId: lease.id,
-    sinceVersion: 1,
-  }),
-  ...Object.fromEntries(
-    Object.keys(RESOURCE_NAMES_BY_PATH).map((resource) => [
-      `GET /leases/:leaseId/${resource}`,
-      () => ({ cursor: id, ...PAGE_FILTERS[resource] }),
-    ]),
-  ),
-  "POST /media": ({ lease }) => ({ leaseId: lease.id, mediaId: id }),
-  "GET /media/:leaseId/:collection/:recordId/:mediaId": ({ lease }) => ({
-    leaseId: lease.id,
-    collection: "messages",
-    recordId: id,
-    mediaId: id,
-    size: "full",
-  }),
-};
 const ROUTES = Object.keys(INPUT_BUILDERS);
 
 function encodeUrlValue(value: unknown) {
@@ -130,13 +67,16 @@ test.each(ROUTES)(
   "no field value makes %s answer with a 5xx",
   async (route) => {
     const testLease = await createTestLease(server);
+    // One instance would reach its per-address limit and answer the later /auth routes with 429 only.
+    const { url, close } = await server.startInstance();
+    testLease.manager.url = url;
     const validInput = INPUT_BUILDERS[route]!(testLease);
 
     await expectNoServerError<object>(
       createVariantArbitrary(validInput),
       (input) => sendInput(testLease, route, input),
       listEdgeCaseVariants(validInput),
-    );
+    ).finally(close);
   },
 );
 
