@@ -3,6 +3,8 @@ import { seedCheckIns } from "./check-ins";
 import type { Demo } from "./demo";
 import { createDemoApi } from "./demo-api";
 import { seedDocuments } from "./documents";
+import { seedDues } from "./dues";
+import { seedHarvests } from "./harvests";
 import { seedLeases } from "./leases";
 import { seedMessages } from "./messages";
 import { seedReservations } from "./reservations";
@@ -32,5 +34,7 @@ export async function seedDemo(apiUrl: string): Promise<Demo> {
   await seedDocuments(demo);
   await seedWorkWeekends(demo);
   await seedMessages(demo);
+  await seedHarvests(demo);
+  await seedDues(demo);
   return demo;
 }

@@ -10,7 +10,9 @@ export function collectPageErrors(page: Page): Set<string> {
     // Chromium logs every refused or offline request, and scenarios cause those on purpose.
     if (
       message.type() === "error" &&
-      !message.text().startsWith("Failed to load resource")
+      !/^(Failed to load resource|WebSocket connection .* HTTP Authentication failed)/.test(
+        message.text(),
+      )
     )
       errors.add(`Console error: ${message.text()}`);
   });

@@ -5,7 +5,7 @@ import { createDocument, deleteDocument, updateDocument } from "./document";
 import { adjustDues, bulkUpdateDues, createPayment, voidPayment } from "./dues";
 import { createHarvest, deleteHarvest, updateHarvest } from "./harvest";
 import { reviewHarvest, updateHarvestRule } from "./harvest-review";
-import { startNextSeason, updateLease } from "./lease";
+import { updateLease } from "./lease";
 import {
   changeRole,
   removeMembership,
@@ -24,6 +24,7 @@ import {
   createReservation,
   dismissCancellation,
 } from "./reservation";
+import { restorePreviousSeason, startNextSeason } from "./season";
 import { createStand, updateStand } from "./stand";
 import {
   claimTask,
@@ -66,7 +67,9 @@ export function dispatchMutation(
     case "lease.update":
       return updateLease(payload, context);
     case "lease.startNextSeason":
-      return startNextSeason(payload, context);
+      return startNextSeason(records, payload, context);
+    case "lease.restorePreviousSeason":
+      return restorePreviousSeason(records, payload, context);
     case "membership.changeRole":
       return changeRole(records, payload, context);
     case "membership.remove":

@@ -12,7 +12,7 @@ import {
 } from "./dues";
 import { createHarvestSchema, updateHarvestSchema } from "./harvest";
 import { reviewHarvestSchema, updateHarvestRuleSchema } from "./harvest-review";
-import { startNextSeasonSchema, updateLeaseSchema } from "./lease";
+import { updateLeaseSchema } from "./lease";
 import {
   changeRoleSchema,
   memberReferenceSchema,
@@ -21,6 +21,7 @@ import {
 import { createMessageSchema } from "./message";
 import { createPropertySchema, updatePropertySchema } from "./property";
 import { createReservationSchema } from "./reservation";
+import { changeSeasonSchema } from "./season";
 import { createStandSchema, updateStandSchema } from "./stand";
 import { createTaskSchema, updateTaskSchema } from "./task";
 import { completeTaskSchema, logTaskSchema } from "./task-completion";
@@ -51,7 +52,8 @@ export const mutationSchema = z.discriminatedUnion("type", [
   createMutationSchema("property.create", createPropertySchema),
   createMutationSchema("property.update", updatePropertySchema),
   createMutationSchema("lease.update", updateLeaseSchema),
-  createMutationSchema("lease.startNextSeason", startNextSeasonSchema),
+  createMutationSchema("lease.startNextSeason", changeSeasonSchema),
+  createMutationSchema("lease.restorePreviousSeason", changeSeasonSchema),
   createMutationSchema("membership.changeRole", changeRoleSchema),
   createMutationSchema("membership.remove", memberReferenceSchema),
   createMutationSchema("membership.transferOwnership", memberReferenceSchema),

@@ -19,9 +19,12 @@ import { DeleteLeaseMenuRow } from "@/screens/account/DeleteLeaseMenuRow";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { DocumentsMenuRow } from "@/screens/documents/DocumentsMenuRow";
+import { DuesMenuRow } from "@/screens/dues/DuesMenuRow";
+import { HarvestsMenuRow } from "@/screens/harvests/HarvestsMenuRow";
 import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
+import { LeaseSettingsMenuRow } from "@/screens/settings/LeaseSettingsMenuRow";
 import { SubscriptionMenuRow } from "@/screens/subscription/SubscriptionMenuRow";
 import { WorkWeekendsMenuRow } from "@/screens/work-weekends/WorkWeekendsMenuRow";
 
@@ -51,6 +54,7 @@ export function LeaseHomeScreen({
         <GroupLabel title="Hunting" />
         <RowGroup>
           <ReservationsMenuRow />
+          <HarvestsMenuRow />
           <MenuRow
             icon="clipboard"
             title="Sign-in log"
@@ -62,6 +66,7 @@ export function LeaseHomeScreen({
         <GroupLabel title="Club" />
         <RowGroup>
           <WorkWeekendsMenuRow />
+          <DuesMenuRow />
           <DocumentsMenuRow />
           <MenuRow
             icon="people"
@@ -76,6 +81,7 @@ export function LeaseHomeScreen({
           <>
             <GroupLabel title="Manage" />
             <RowGroup>
+              <LeaseSettingsMenuRow />
               <MenuRow
                 icon="key"
                 tone="info"
