@@ -23,6 +23,7 @@ import {
   isBuck,
   isDoe,
   isWhitetailBuck,
+  type Animal,
 } from "@shared/rules/harvest-flags";
 import { isManager } from "@shared/rules/roles";
 import { getSeasonOffset } from "@shared/rules/seasons";
@@ -60,6 +61,15 @@ export const updateHarvestSchema = createHarvestSchema
   .partial()
   .extend({ id: idSchema });
 
+export const MISSING_POINTS_MESSAGE =
+  "Points are required for a whitetail buck.";
+
+export function isPointCountMissing(
+  harvest: Animal & { points?: number | null },
+): boolean {
+  return isWhitetailBuck(harvest) && (harvest.points ?? null) === null;
+}
+
 export function validateHarvestEditor(
   harvest: Harvest,
   actor: Membership,
@@ -78,15 +88,14 @@ function validateHarvest(
 ): Rejection | null {
   if (harvest.date > getLocalDate(receivedAt, lease.timeZone))
     return rejectMutation("future_date", "The date can't be in the future.");
-  if (isWhitetailBuck(harvest) && harvest.points === null)
-    return rejectMutation(
-      "invalid_payload",
-      "Points are required for a whitetail buck.",
-    );
+  if (isPointCountMissing(harvest))
+    return rejectMutation("invalid_payload", MISSING_POINTS_MESSAGE);
   return null;
 }
 
-function clearInapplicableAntlerFields(harvest: Harvest): Harvest {
+export function clearInapplicableAntlerFields<Fields extends Animal>(
+  harvest: Fields,
+): Fields {
   return isBuck(harvest)
     ? harvest
     : { ...harvest, points: null, spreadIn: null };
@@ -146,7 +155,7 @@ export function createHarvest(
   if (findRecord(records.harvests, payload.id)) return rejectDuplicateId();
   if (isDanglingReference(records.stands, payload.standId))
     return rejectMissingRecord("stand");
-  const harvest = clearInapplicableAntlerFields({
+  const harvest = clearInapplicableAntlerFields<Harvest>({
     points: null,
     spreadIn: null,
     weightLb: null,

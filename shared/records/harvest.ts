@@ -14,6 +14,8 @@ export type Sex = (typeof SEXES)[number];
 
 export type HarvestFlag = "below minimum" | "over doe quota";
 
+export type ReviewDecision = "approved" | "upheld";
+
 export interface Harvest extends DeletableRecord, PhotoFields {
   userId: string;
   species: Species;
@@ -25,7 +27,7 @@ export interface Harvest extends DeletableRecord, PhotoFields {
   date: LocalDate;
   tagNumber: string;
   flags: HarvestFlag[];
-  reviewStatus: "none" | "flagged" | "approved" | "upheld";
+  reviewStatus: "none" | "flagged" | ReviewDecision;
   /** Only the hunter and managers receive it. */
   reviewNote: string;
   createdAt: Instant;

@@ -6,7 +6,9 @@ import type {
 
 import { getSeasonOffset, type Season } from "./seasons";
 
-type Animal = Pick<Harvest, "species" | "sex">;
+export type Animal = Pick<Harvest, "species" | "sex">;
+
+type HarvestSortKey = Pick<Harvest, "date" | "createdAt" | "id">;
 
 function isDeer({ species }: Animal): boolean {
   return species === "whitetail" || species === "mule";
@@ -25,45 +27,51 @@ export function isWhitetailBuck({ species, sex }: Animal): boolean {
 }
 
 /** Orders by date, then by time of entry. */
-export function compareHarvests(first: Harvest, second: Harvest): number {
+export function compareHarvests(
+  first: HarvestSortKey,
+  second: HarvestSortKey,
+): number {
   return `${first.date} ${first.createdAt} ${first.id}` <
     `${second.date} ${second.createdAt} ${second.id}`
     ? -1
     : 1;
 }
 
-function countEarlierDoes(
-  harvest: Harvest,
+/** Returns the does that count against the quota of `userId` in the season that contains `date`. */
+export function listQuotaDoes(
+  { userId, date }: Pick<Harvest, "userId" | "date">,
   harvests: Harvest[],
   season: Season,
-): number {
-  const seasonOffset = getSeasonOffset(season, harvest.date);
+): Harvest[] {
+  const seasonOffset = getSeasonOffset(season, date);
   return harvests.filter(
-    (other) =>
-      other.userId === harvest.userId &&
-      !other.isDeleted &&
-      isDoe(other) &&
-      getSeasonOffset(season, other.date) === seasonOffset &&
-      compareHarvests(other, harvest) < 0,
-  ).length;
+    (harvest) =>
+      harvest.userId === userId &&
+      !harvest.isDeleted &&
+      isDoe(harvest) &&
+      getSeasonOffset(season, harvest.date) === seasonOffset,
+  );
 }
 
+/** `harvests` may hold an earlier version of `harvest`, which is ignored. */
 export function computeHarvestFlags(
-  harvest: Harvest,
+  harvest: Animal & HarvestSortKey & Pick<Harvest, "userId" | "points">,
   harvests: Harvest[],
   rule: HarvestRule | undefined,
   season: Season,
 ): HarvestFlag[] {
   if (
     isWhitetailBuck(harvest) &&
-    (harvest.points ?? 0) < (rule?.minPoints ?? 0)
+    harvest.points !== null &&
+    harvest.points < (rule?.minPoints ?? 0)
   )
     return ["below minimum"];
-  if (
-    isDoe(harvest) &&
-    countEarlierDoes(harvest, harvests, season) >=
-      (rule?.doeQuotaPerMember ?? Infinity)
-  )
-    return ["over doe quota"];
-  return [];
+  if (!isDoe(harvest)) return [];
+
+  const earlierDoes = listQuotaDoes(harvest, harvests, season).filter(
+    (doe) => doe.id !== harvest.id && compareHarvests(doe, harvest) < 0,
+  );
+  return earlierDoes.length >= (rule?.doeQuotaPerMember ?? Infinity)
+    ? ["over doe quota"]
+    : [];
 }

@@ -1,3 +1,4 @@
+import { SEX_LABELS, SPECIES_LABELS } from "@/screens/harvests/harvest-labels";
 import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import type { MutationType } from "@shared/mutations/mutation";
 
@@ -12,6 +13,7 @@ export const MUTATION_LABELS: Record<MutationType, string> = {
   "property.update": "Property or boundary change",
   "lease.update": "Lease settings change",
   "lease.startNextSeason": "Starting the next season",
+  "lease.restorePreviousSeason": "Going back a season",
   "membership.changeRole": "Role change",
   "membership.remove": "Ending a membership",
   "membership.transferOwnership": "Handing over ownership",
@@ -104,13 +106,7 @@ export const CHOICE_LABELS: Partial<Record<string, Record<string, string>>> = {
   answer: { yes: "Yes", no: "No", maybe: "Maybe" },
   reviewStatus: { approved: "Approved", upheld: "Upheld" },
   role: { manager: "Manager", member: "Member", guest: "Guest" },
-  sex: { m: "Male", f: "Female" },
+  sex: SEX_LABELS.other,
   slot: SLOT_LABELS,
-  species: {
-    whitetail: "Whitetail",
-    mule: "Mule deer",
-    hog: "Hog",
-    turkey: "Turkey",
-    other: "Other",
-  },
+  species: SPECIES_LABELS,
 };

@@ -8,6 +8,7 @@ import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { GateCodeSection } from "@/screens/documents/GateCodeSection";
+import { StandHarvestsSection } from "@/screens/harvests/StandHarvestsSection";
 import { StandReservationsSection } from "@/screens/reservations/StandReservationsSection";
 import { CameraSection } from "@/screens/tasks/CameraSection";
 import { FeederSection } from "@/screens/tasks/FeederSection";
@@ -64,7 +65,10 @@ function StandSections({ stand }: { stand: Stand }): ReactElement {
       )}
       <TypeSection stand={stand} />
       {isHuntingStandType(stand.type) && (
-        <LastHuntedSection standId={stand.id} />
+        <>
+          <LastHuntedSection standId={stand.id} />
+          <StandHarvestsSection standId={stand.id} />
+        </>
       )}
       <StandTasksSection stand={stand} />
       <SectionHeader
