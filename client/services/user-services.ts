@@ -14,6 +14,7 @@ import { createLeaseDirectory, type LeaseDirectory } from "./lease-directory";
 import { deletePhotoFiles } from "./local-photos";
 import { createMutationQueue, type MutationQueue } from "./mutation-queue";
 import { startPhotoQueue, type PhotoQueue } from "./photo-queue";
+import { startReceiptRecorder, type ReceiptRecorder } from "./receipt-recorder";
 import {
   startReminderScheduler,
   type ReminderScheduler,
@@ -28,6 +29,7 @@ export interface UserServices
     PhotoQueue,
     SyncEngine,
     LeaseDirectory,
+    ReceiptRecorder,
     ReminderScheduler {
   /** Stops timers, sockets and storage writes, and discards responses in flight. */
   stopServices(): void;
@@ -80,6 +82,7 @@ export async function startUserServices(
     () => void syncEngine.flushQueue(),
   );
   const photoQueue = startPhotoQueue(context);
+  const receiptRecorder = startReceiptRecorder(context, syncEngine);
   startCheckInMonitor(context);
   const unsubscribeFromCheckOutAction =
     adapters.notifications.subscribeToCheckOutAction(
@@ -102,12 +105,14 @@ export async function startUserServices(
     ...syncEngine,
     ...mutationQueue,
     ...photoQueue,
+    ...receiptRecorder,
     ...createLeaseDirectory(context, syncEngine),
     ...startReminderScheduler(context),
     async syncNow() {
       await syncEngine.syncNow();
       // Not awaited, because an upload can take minutes on a weak link.
       void photoQueue.uploadPhotos();
+      void receiptRecorder.recordUnfinishedPurchases();
     },
     stopServices() {
       abortController.abort();

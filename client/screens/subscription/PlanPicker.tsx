@@ -96,19 +96,17 @@ export function PlanPicker({
         trial. The plan renews every year unless you cancel there at least 24
         hours before it ends.
       </AppText>
-      <Columns minColumnWidth={168}>
+      <Columns minColumnWidth={184}>
         {planExpiresAt !== null && (
           <Button
             label="Manage subscription"
             variant="secondary"
-            size="small"
             onPress={openManagement}
           />
         )}
         <Button
           label="Restore purchase"
           variant="secondary"
-          size="small"
           isBusy={runningAction === "restore"}
           isDisabled={runningAction === "purchase"}
           onPress={startRestore}

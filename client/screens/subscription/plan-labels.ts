@@ -17,7 +17,7 @@ export const PLAN_NAMES: Record<Plan, string> = {
 
 export const PLAN_ICONS: Record<Plan, IconName> = {
   trial: "hourglass",
-  camp: "bonfire",
+  camp: { material: "campfire" },
   club: "people",
   ranch: { material: "barn" },
   expired: "lock-closed",

@@ -87,6 +87,7 @@ function PropertyCard({ property }: { property: Property }): ReactElement {
 }
 
 export function PropertiesScreen(): ReactElement {
+  const navigation = useStackNavigation();
   const properties = useSortedProperties();
   const canManage = useCanManage();
   const isWithinPlan = canAddProperty(useLease(), useNow().toISOString());
@@ -103,6 +104,10 @@ export function PropertiesScreen(): ReactElement {
             tone="info"
             title="Hunting another place too?"
             message={PROPERTY_LIMIT_MESSAGE}
+            action={{
+              label: "See plans",
+              onPress: () => navigation.navigate("Subscription"),
+            }}
           />
         )}
       </ScrollContent>
