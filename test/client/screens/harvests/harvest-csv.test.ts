@@ -1,0 +1,84 @@
+import { parse } from "papaparse";
+
+import {
+  formatCsvFileName,
+  formatHarvestCsv,
+} from "@/screens/harvests/log/harvest-csv";
+import type { Harvest } from "@shared/records/harvest";
+
+import { buildHarvest } from "../../../fixtures/test-harvests";
+
+function formatCsv(...harvests: Partial<Harvest>[]) {
+  return formatHarvestCsv({
+    harvests: harvests.map(buildHarvest),
+    memberships: [],
+    stands: [],
+  });
+}
+
+function parseRows(csv: string) {
+  return parse(csv, { header: true }).data;
+}
+
+test("starts with a byte order mark", () => {
+  expect(formatCsv({})).toMatch(/^\uFEFFDate,Hunter,/);
+});
+
+test("lists the oldest harvest first", () => {
+  const csv = formatCsv({ date: "2027-11-12" }, { date: "2027-11-03" });
+
+  expect(parseRows(csv)).toMatchObject([
+    { Date: "2027-11-03" },
+    { Date: "2027-11-12" },
+  ]);
+});
+
+test("quotes a note with accents, commas, quotation marks and line breaks", () => {
+  const csv = formatCsv({ reviewNote: 'José said "cull",\nso it stays' });
+
+  expect(csv).toContain(',"José said ""cull"",\nso it stays"');
+});
+
+test("writes measurements as bare numbers, including 0", () => {
+  const csv = formatCsv({ sex: "m", points: 0, spreadIn: 7.25, weightLb: 80 });
+
+  expect(csv).toContain(",Buck,0,7.25,80,");
+});
+
+test.each([
+  "=1+1",
+  "+1",
+  "-1",
+  "@A1",
+  "00123",
+  "3-14",
+  "12E3",
+  "1234567890123456",
+])("prefixes the tag %s with an apostrophe", (tagNumber) => {
+  expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
+    { "Tag or MLD number": `'${tagNumber}` },
+  ]);
+});
+
+test.each(["48201", "MLD-00123", ""])(
+  "leaves the tag %j unchanged",
+  (tagNumber) => {
+    expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
+      { "Tag or MLD number": tagNumber },
+    ]);
+  },
+);
+
+test("escapes a multi-line note that starts like a formula", () => {
+  const csv = formatCsv({ reviewNote: "- young\n- narrow" });
+
+  expect(parseRows(csv)).toMatchObject([
+    { "Review note": "'- young\n- narrow" },
+  ]);
+});
+
+test("the file name has no path or URL syntax", () => {
+  expect(formatCsvFileName("Peña H/C #2", "2027-28")).toBe(
+    "Peña-H-C-2-harvests-2027-28.csv",
+  );
+});
