@@ -14,7 +14,6 @@ import type { Lease } from "@shared/records/lease";
 import type { Membership } from "@shared/records/membership";
 import { isManager } from "@shared/rules/roles";
 
-import { seasonNameSchema } from "./lease";
 import {
   acceptMutation,
   rejectDuplicateId,
@@ -25,6 +24,8 @@ import {
 } from "./outcome";
 
 type DuesRecords = Pick<LeaseRecords, "memberships" | "dues" | "payments">;
+
+export const seasonNameSchema = createNameSchema("The season");
 
 const AMOUNT_MESSAGE = "Enter an amount from $0 to $1,000,000.";
 const amountCentsSchema = z
@@ -57,7 +58,7 @@ export const voidPaymentSchema = z.object({
   ),
 });
 
-function isBillable({ status, role }: Membership): boolean {
+export function isBillable({ status, role }: Membership): boolean {
   return status === "active" && role !== "guest";
 }
 

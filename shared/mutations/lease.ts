@@ -3,11 +3,9 @@ import { z } from "zod";
 import { createLeaseRequestSchema } from "@shared/api/leases";
 import {
   createIntegerSchema,
-  createNameSchema,
   localDateSchema,
 } from "@shared/lib/field-schemas";
 import { isManager } from "@shared/rules/roles";
-import { shiftSeason } from "@shared/rules/seasons";
 
 import {
   acceptMutation,
@@ -45,12 +43,14 @@ export const leaseSettingsSchema = createLeaseRequestSchema
 
 export const updateLeaseSchema = leaseSettingsSchema.partial();
 
-export const seasonNameSchema = createNameSchema("The season");
+export const SEASON_DATES_MESSAGE = "The season must end after it starts.";
 
-/** Naming `currentSeason` keeps two managers' requests from advancing two seasons. */
-export const startNextSeasonSchema = z.object({
-  currentSeason: seasonNameSchema,
-});
+export function hasValidSeasonDates({
+  seasonStart,
+  seasonEnd,
+}: z.output<typeof leaseSettingsSchema>): boolean {
+  return seasonEnd > seasonStart;
+}
 
 export function updateLease(
   payload: z.output<typeof updateLeaseSchema>,
@@ -59,21 +59,7 @@ export function updateLease(
   if (!isManager(context.actor))
     return rejectNonManager("change the lease's settings");
   const lease = { ...context.lease, ...payload };
-  if (lease.seasonEnd <= lease.seasonStart)
-    return rejectMutation(
-      "invalid_payload",
-      "The season must end after it starts.",
-    );
+  if (!hasValidSeasonDates(lease))
+    return rejectMutation("invalid_payload", SEASON_DATES_MESSAGE);
   return acceptMutation({ leases: [lease] });
-}
-
-export function startNextSeason(
-  payload: z.output<typeof startNextSeasonSchema>,
-  { lease, actor }: MutationContext,
-): MutationOutcome {
-  if (!isManager(actor)) return rejectNonManager("start the next season");
-  if (payload.currentSeason !== lease.season) return acceptMutation();
-  return acceptMutation({
-    leases: [{ ...lease, ...shiftSeason(lease, 1), seasonDuesCents: null }],
-  });
 }

@@ -4,10 +4,16 @@ import { dues } from "@server/db/schema/dues";
 import { selectRecords } from "@server/db/select-records";
 import type { Dues } from "@shared/records/dues";
 
-import { listMutations, type BatchScope } from "./batch-scope";
+import { hasMutation, listMutations, type BatchScope } from "./batch-scope";
 
 /** Setting dues leaves the adjusted ones, and a promotion bills a member who has none. */
 export async function loadDues(scope: BatchScope): Promise<Dues[]> {
+  // One batch can move several seasons in either direction.
+  if (
+    hasMutation(scope, "lease.startNextSeason", "lease.restorePreviousSeason")
+  )
+    return selectRecords(scope, "dues");
+
   const conditions = [
     ...listMutations(scope, "dues.bulkUpdate").map(({ payload }) =>
       and(eq(dues.season, payload.season), eq(dues.isAdjusted, true)),
