@@ -81,6 +81,7 @@ export function buildPayloads(
       seasonStart: addDaysToDate(TODAY, selectValue([-90, -30, 1])),
     },
     "lease.startNextSeason": { currentSeason: season },
+    "lease.restorePreviousSeason": { currentSeason: season },
     "membership.changeRole": { userId, role: selectValue(ROLES) },
     "membership.remove": { userId },
     "membership.transferOwnership": { userId },
