@@ -1,6 +1,10 @@
 import { formatClockTime, formatDay } from "@/lib/time-format";
 import type { LeaseView } from "@/stores/lease-view-store";
-import { formatCount, formatNumber } from "@shared/lib/number-format";
+import {
+  formatCount,
+  formatMoney,
+  formatNumber,
+} from "@shared/lib/number-format";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { Mutation } from "@shared/mutations/mutation";
 import type { LeaseRecords } from "@shared/records/collections";
@@ -34,6 +38,10 @@ function findRecordName(records: LeaseRecords, id: string): string | undefined {
     findRecord(records.documents, id) ??
     findRecord(records.workWeekends, id);
   if (titledRecord) return titledRecord.title;
+
+  const payment = findRecord(records.payments, id);
+  if (payment)
+    return findMembership(records.memberships, payment.userId)?.displayName;
 
   const recordAtStand =
     findRecord(records.checkIns, id) ??
@@ -80,7 +88,7 @@ function formatField(
     return formatStringField(fieldName, value, state);
   if (typeof value === "number")
     return fieldName === "amountCents"
-      ? `$${(value / 100).toFixed(2)}`
+      ? formatMoney(value)
       : formatNumber(value);
   if (Array.isArray(value)) return formatCount(value.length, "corner");
   return value ? "Yes" : "No";

@@ -1,0 +1,18 @@
+import type { Tone } from "@/constants/theme";
+import { formatMoney } from "@shared/lib/number-format";
+
+import { getBalanceCents, type Amounts } from "./balances";
+
+export function getBalanceStatus(amounts: Amounts): {
+  label: string;
+  tone: Tone;
+} {
+  const balanceCents = getBalanceCents(amounts);
+  if (balanceCents > 0)
+    return { label: `${formatMoney(balanceCents)} due`, tone: "warning" };
+  if (balanceCents < 0)
+    return { label: `${formatMoney(-balanceCents)} credit`, tone: "info" };
+  return amounts.owedCents === 0
+    ? { label: "Nothing due", tone: "neutral" }
+    : { label: "Paid in full", tone: "success" };
+}
