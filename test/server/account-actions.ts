@@ -34,16 +34,14 @@ export async function insertEntitlement(
   { id, server }: TestUser,
   leaseId: string,
 ) {
-  await server.database
-    .insert(entitlements)
-    .values({
-      store: "app_store",
-      purchaseId: leaseId,
-      leaseId,
-      payerId: id,
-      plan: "club",
-      status: "renewing",
-      expiresAt: "2099-01-01T00:00:00.000Z",
-      isSandbox: false,
-    });
+  await server.database.insert(entitlements).values({
+    store: "app_store",
+    purchaseId: leaseId,
+    leaseId,
+    payerId: id,
+    plan: "club",
+    status: "renewing",
+    expiresAt: "2099-01-01T00:00:00.000Z",
+    isSandbox: false,
+  });
 }

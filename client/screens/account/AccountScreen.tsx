@@ -67,7 +67,7 @@ export function AccountScreen({
         >
           <Button
             label="Edit profile"
-            icon="pencil"
+            icon="create-outline"
             variant="translucent"
             onPress={handleEdit}
           />

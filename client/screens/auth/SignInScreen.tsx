@@ -37,24 +37,22 @@ export function SignInScreen({
   const handleSubmit = createRequestSubmitHandler(form, (values) =>
     requestSession("/auth/sign-in", values),
   );
+  const footerAction = expiredUser
+    ? { label: "Sign out instead", onPress: signOut }
+    : {
+        label: "Create an account",
+        onPress: () => navigation.navigate("SignUp"),
+      };
 
   return (
     <WelcomeLayout
-      footer={
-        <Button
-          label="Create an account"
-          variant="translucent"
-          size="large"
-          onPress={() => navigation.navigate("SignUp")}
-        />
-      }
+      footer={<Button {...footerAction} variant="translucent" size="large" />}
     >
       {expiredUser && (
         <Banner
           tone="warning"
           title="Sign in again"
           message="Anything you haven't sent is safe on this phone. Camp gets it once you sign in."
-          action={{ label: "Sign out instead", onPress: signOut }}
         />
       )}
       <TextField

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 
 import { FormContent } from "@/components/form/FormContent";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useServices } from "@/hooks/use-services";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
@@ -24,6 +25,8 @@ export function SignUpScreen({
     resolver: zodResolver(signUpRequestSchema),
     defaultValues: { displayName: "", email: "", password: "" },
   });
+  const { isDirty } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty);
   const handleSubmit = createRequestSubmitHandler(form, (values) =>
     requestSession("/auth/sign-up", values),
   );

@@ -161,7 +161,7 @@ test("deleting a lease warns about a hunter, then purges it from both phones", a
   await app.pressButton("Delete for everyone");
 
   expect(await app.findByText("No leases yet")).toBeOnTheScreen();
-  await waitForAssertion(() =>
+  await waitForAssertion(async () =>
     expect(memberPhone.getView(lease.id)).toBeUndefined(),
   );
 });

@@ -99,7 +99,7 @@ test("a phone whose session was revoked can sign out without a password", async 
   await app.pressButton("Sign out instead");
   await app.pressButton("Sign out");
 
-  await waitForAssertion(() =>
+  await waitForAssertion(async () =>
     expect(app.getByLabelText("E-mail")).toHaveDisplayValue(""),
   );
   expect(phone.services.sessionStore.getState().account).toBeNull();
