@@ -60,12 +60,12 @@ export function HarvestRulesScreen(): ReactElement {
           unit="does"
           keypad="integer"
           placeholder="No quota"
-          hint="For each member, each season. Whitetail and mule deer does both count."
+          hint="Per member each season, counting whitetail and mule deer together."
           isDisabled={!canManage}
         />
         <MetadataRow icon="time-outline">
-          Saving new rules leaves the log as it is. An entry is checked again
-          when it is edited, and a hunter’s does whenever their log changes.
+          Harvests already in the log keep their flags until that hunter’s
+          entries next change.
         </MetadataRow>
       </FormContent>
     </LeaseScreenLayout>

@@ -62,14 +62,14 @@ export function formatFlags(flags: HarvestFlag[]): string {
   return flags.map((flag) => FLAG_LABELS[flag]).join(", ");
 }
 
-/** Returns "8-point minimum · 2 does a member", or an empty string if no rule is set. */
+/** Returns "8-point minimum · 2 does per member", or an empty string if no rule is set. */
 export function formatHarvestRule(rule: HarvestRule | undefined): string {
   if (!rule) return "";
   const { minPoints, doeQuotaPerMember } = rule;
   return [
     minPoints && `${minPoints}-point minimum`,
     doeQuotaPerMember !== null &&
-      `${formatCount(doeQuotaPerMember, "doe")} a member`,
+      `${formatCount(doeQuotaPerMember, "doe")} per member`,
   ]
     .filter(Boolean)
     .join(" · ");

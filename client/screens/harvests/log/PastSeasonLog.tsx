@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { LoadingState } from "@/components/LoadingState";
 import { useHistoryPages } from "@/hooks/use-history-pages";
@@ -42,9 +41,8 @@ export function PastSeasonLog({
   function renderSummary(): ReactElement {
     if (errorMessage)
       return (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
+        <EmptyState
+          illustration="no-signal"
           title={`The ${period.seasonName} season didn't load`}
           message={errorMessage}
           action={{ label: "Try again", onPress: loadNextPage }}

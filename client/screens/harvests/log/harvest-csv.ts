@@ -8,7 +8,6 @@ import {
 } from "@/screens/harvests/harvest-labels";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
-import type { Harvest } from "@shared/records/harvest";
 import { compareHarvests } from "@shared/rules/harvest-flags";
 
 // Without it, Excel reads the file in the system's legacy encoding instead of UTF-8.
@@ -56,13 +55,15 @@ export function formatHarvestCsv({
   return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
 }
 
-/** ("Cedar Fork H/C", "2027-28") → "Cedar-Fork-H-C-harvests-2027-28.csv" */
+/** ("Peña Ranch #2", "2027-28") → "Pena-Ranch-2-harvests-2027-28.csv" */
 export function formatCsvFileName(
   leaseName: string,
   seasonName: string,
 ): string {
   const words = `${leaseName} harvests ${seasonName}`
-    .split(/[^\p{L}\d]+/u)
-    .filter(Boolean);
+    .normalize("NFD")
+    .replace(/[^\w\s-]/g, "")
+    .trim()
+    .split(/\s+/);
   return `${words.join("-")}.csv`;
 }

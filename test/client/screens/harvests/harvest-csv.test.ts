@@ -79,6 +79,6 @@ test("escapes a multi-line note that starts like a formula", () => {
 
 test("the file name has no path or URL syntax", () => {
   expect(formatCsvFileName("Peña H/C #2", "2027-28")).toBe(
-    "Peña-H-C-2-harvests-2027-28.csv",
+    "Pena-HC-2-harvests-2027-28.csv",
   );
 });

@@ -1,6 +1,7 @@
 import {
   findDefaultStandId,
   findHarvestWithSameTag,
+  resolveHarvestForm,
 } from "@/screens/harvests/form/harvest-form";
 import { getLogPeriod } from "@/screens/harvests/harvest-lists";
 import { listSpeciesTallies } from "@/screens/harvests/log/season-tallies";
@@ -35,6 +36,20 @@ test("tallies count each species by sex and omit zero counts", () => {
     { species: "whitetail", summary: "1 buck · 2 does" },
     { species: "hog", summary: "1 sow" },
   ]);
+});
+
+test("the form reports missing points while another field is also invalid", async () => {
+  const values = buildHarvest({ sex: "m", points: null, weightLb: NaN });
+
+  const { errors } = await resolveHarvestForm(values, undefined, {
+    fields: {},
+    shouldUseNativeValidation: false,
+  });
+
+  expect(errors).toMatchObject({
+    points: { message: "Points are required for a whitetail buck." },
+    weightLb: { message: "Weight must be 1–500 lb." },
+  });
 });
 
 describe("findHarvestWithSameTag", () => {
