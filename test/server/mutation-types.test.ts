@@ -43,7 +43,7 @@ test.each(["manager", "member"] as const)(
     });
     // A new season shrinks the snapshot, which phones do by pruning and not through an event.
     const mutations = buildSampleMutations(testLease, TODAY).filter(
-      ({ type }) => type !== "lease.startNextSeason",
+      ({ type }) => !type.endsWith("Season"),
     );
 
     for (const { leaseId, type, payload } of mutations) {

@@ -34,8 +34,15 @@ export function loadMemberships(
   scope: BatchScope,
   tasks: Task[],
 ): Promise<Membership[]> {
-  // Setting dues bills everyone.
-  if (hasMutation(scope, "dues.bulkUpdate"))
+  // Setting dues or changing the season can bill everyone.
+  if (
+    hasMutation(
+      scope,
+      "dues.bulkUpdate",
+      "lease.startNextSeason",
+      "lease.restorePreviousSeason",
+    )
+  )
     return selectRecords(scope, "memberships");
   // A refused claim names whoever holds the task.
   const assigneeIds = tasks.flatMap(({ assigneeId }) => assigneeId ?? []);
