@@ -58,7 +58,8 @@ export function SeasonSummary({
   const earlierUnpaidTotal = seasonTotals.find(
     (total) => total.season < season && total.unpaidCents > 0,
   );
-  const canChangeAmount = canManage && duesCents !== null;
+  // With no balances, the empty state has this button.
+  const canSetDues = canManage && isCurrentSeason && seasonBalances.length > 0;
   const hasOtherSeasons = seasonTotals.length > 1;
 
   function handleSeasonSelect(selectedSeason: string): void {
@@ -76,9 +77,9 @@ export function SeasonSummary({
         }
         balances={seasonBalances}
       >
-        {(canChangeAmount || hasOtherSeasons) && (
+        {(canSetDues || hasOtherSeasons) && (
           <Columns minColumnWidth={112}>
-            {canChangeAmount && (
+            {canSetDues && (
               <Button
                 label="Set dues"
                 variant="translucent"

@@ -5,7 +5,8 @@ import { AppText } from "@/components/AppText";
 import { SplitRow } from "@/components/SplitRow";
 import { SPACE, type TextTone } from "@/constants/theme";
 
-const MIN_CELLS_WIDTH = 204;
+const MIN_MEMBER_WIDTH = 80;
+const MIN_CELLS_WIDTH = 212;
 
 interface TableRowProps {
   /** The member column. */
@@ -35,6 +36,7 @@ export function TableRow({
 
   return (
     <SplitRow
+      minContentWidth={MIN_MEMBER_WIDTH}
       style={styles.row}
       trailing={
         <View
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
   row: {
     alignContent: "center",
     minHeight: 52,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
   cells: {
@@ -87,5 +89,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
   },
-  cell: { flex: 1 },
+  cell: { flex: 1, paddingLeft: SPACE.xs },
 });
