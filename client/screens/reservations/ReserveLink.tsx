@@ -14,7 +14,7 @@ export function ReserveLink(): ReactElement | null {
   if (!canReserve) return null;
   return (
     <TextLink
-      label="Reserve a stand"
+      label="Reserve"
       tone="onBrand"
       hasChevron
       onPress={() => navigation.navigate("Reservations")}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import {
   Animated,
   FlatList,
@@ -32,6 +32,8 @@ import { StickyColumn } from "./StickyColumn";
 import { useDayScroll } from "./use-day-scroll";
 import { WeeklyHuntsButton } from "./WeeklyHuntsButton";
 
+const OVERSCAN_DAY_COUNT = 1;
+
 interface ReservationGridProps {
   stands: Stand[];
   targetStandId?: string;
@@ -64,11 +66,14 @@ export function ReservationGrid({
     jumpToDay,
   } = useDayScroll(dayWidth, lastDayIndex);
   const firstDate = addDaysToDate(today, firstDayIndex);
+  // The first render mounts only the days in view, so that the screen opens sooner.
+  const overscanDayCount = useDeferredValue(OVERSCAN_DAY_COUNT, 0);
   const days = listMountedDays({
     today,
     bookingWindowDays,
     firstDayIndex,
     visibleDayCount,
+    overscanDayCount,
   });
 
   return (
@@ -129,7 +134,7 @@ export function ReservationGrid({
               length: rowHeight,
               offset: index * rowHeight,
             })}
-            initialNumToRender={5}
+            initialNumToRender={4}
             maxToRenderPerBatch={4}
             windowSize={3}
             keyboardShouldPersistTaps="handled"

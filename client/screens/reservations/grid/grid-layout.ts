@@ -15,7 +15,6 @@ export const ROW_GAP = SPACE.sm;
 const SLOT_WIDTH = 58;
 /** Days shown past the booking window, so that members see when each one opens. */
 const LOCKED_DAY_COUNT = 7;
-const OVERSCAN_DAY_COUNT = 1;
 
 export interface GridMetrics {
   dayWidth: number;
@@ -55,6 +54,8 @@ interface DayRange {
   bookingWindowDays: number;
   firstDayIndex: number;
   visibleDayCount: number;
+  /** Days to mount out of view on each side. */
+  overscanDayCount: number;
 }
 
 /** Returns the days in view and their neighbors. Only these are mounted, however long the window is. */
@@ -63,10 +64,11 @@ export function listMountedDays({
   bookingWindowDays,
   firstDayIndex,
   visibleDayCount,
+  overscanDayCount,
 }: DayRange): GridDay[] {
-  const startIndex = Math.max(firstDayIndex - OVERSCAN_DAY_COUNT, 0);
+  const startIndex = Math.max(firstDayIndex - overscanDayCount, 0);
   const endIndex = Math.min(
-    firstDayIndex + visibleDayCount - 1 + OVERSCAN_DAY_COUNT,
+    firstDayIndex + visibleDayCount - 1 + overscanDayCount,
     getLastDayIndex(bookingWindowDays),
   );
   const days: GridDay[] = [];

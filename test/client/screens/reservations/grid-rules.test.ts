@@ -15,7 +15,11 @@ import {
 import { buildStand } from "../../../fixtures/check-in-records";
 
 describe("listMountedDays", () => {
-  const range = { today: "2027-11-01", visibleDayCount: 3 };
+  const range = {
+    today: "2027-11-01",
+    visibleDayCount: 3,
+    overscanDayCount: 1,
+  };
 
   test("returns 5 days of a 60-day window when 3 are in view", () => {
     const days = listMountedDays({
