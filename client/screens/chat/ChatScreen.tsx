@@ -6,6 +6,7 @@ import { IconButton } from "@/components/IconButton";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SPACE } from "@/constants/theme";
 import { useIsLive, useOwnMembership } from "@/hooks/use-lease";
+import { usePalette } from "@/hooks/use-palette";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
@@ -21,6 +22,7 @@ import {
 } from "./use-unread";
 
 export function ChatScreen({ navigation }: ScreenProps<"Chat">): ReactElement {
+  const palette = usePalette();
   const [channel, setChannel] = useState<Channel>("camp");
   const { blockedUserIds } = useOwnMembership();
   const isLive = useIsLive();
@@ -31,7 +33,7 @@ export function ChatScreen({ navigation }: ScreenProps<"Chat">): ReactElement {
 
   return (
     <LeaseScreenLayout title="Chat">
-      <View style={styles.header}>
+      <View style={[styles.header, { borderBottomColor: palette.border }]}>
         <View style={styles.toolbar}>
           <View style={styles.channels}>
             <SegmentedControl
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
   },
   toolbar: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   channels: { flex: 1 },

@@ -91,6 +91,8 @@ export function Composer({
         >
           <TextInput
             multiline
+            // Keeps a long placeholder from wrapping.
+            numberOfLines={text === "" ? 1 : undefined}
             aria-label={INPUT_LABELS[channel]}
             placeholder={INPUT_LABELS[channel]}
             placeholderTextColor={palette.placeholder}

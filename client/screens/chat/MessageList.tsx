@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { FlatList, Keyboard, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import {
   KeyboardChatScrollView,
   KeyboardController,
@@ -27,8 +27,7 @@ const SCROLLED_BACK_OFFSET = 160;
 const EMPTY_STATES: Record<Channel, { title: string; message: string }> = {
   camp: {
     title: "Camp is quiet",
-    message:
-      "Say what's moving or share a photo. Everyone on the lease sees it.",
+    message: "Say what's moving or share a photo.",
   },
   announce: {
     title: "No announcements",
@@ -56,10 +55,6 @@ export function MessageList({ channel }: { channel: Channel }): ReactElement {
   useEffect(() => {
     if (newestPendingId) scrollToNewest(listRef.current);
   }, [newestPendingId]);
-
-  useEffect(() => {
-    if (selectedId) Keyboard.dismiss();
-  }, [selectedId]);
 
   return (
     <View style={styles.fill}>

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { ChipGroup, type ChipOption } from "@/components/ChipGroup";
+import { Chip } from "@/components/Chip";
+import type { ChipOption } from "@/components/ChipGroup";
 import { SPACE } from "@/constants/theme";
 import { useIsReadOnly, useOwnMembership } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
@@ -26,19 +27,31 @@ export function RsvpControl({
   return (
     <View style={styles.container}>
       <AppText variant="smallStrong">Are you coming?</AppText>
-      <ChipGroup<RsvpAnswer>
-        label={`Coming to ${title}?`}
-        options={RSVP_OPTIONS}
-        value={rsvps[userId]}
-        isDisabled={isReadOnly}
-        onSelect={(answer) =>
-          submitMutation("workWeekend.setRsvp", { id, answer })
-        }
-      />
+      <View
+        role="radiogroup"
+        aria-label={`Coming to ${title}?`}
+        style={styles.options}
+      >
+        {RSVP_OPTIONS.map(({ value: answer, label }) => (
+          <View key={answer} style={styles.option}>
+            <Chip
+              role="radio"
+              label={label}
+              isSelected={answer === rsvps[userId]}
+              isDisabled={isReadOnly}
+              onPress={() =>
+                submitMutation("workWeekend.setRsvp", { id, answer })
+              }
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md },
+  options: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  option: { flexGrow: 1 },
 });

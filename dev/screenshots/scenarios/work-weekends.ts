@@ -1,15 +1,11 @@
 import type { Page } from "@playwright/test";
 
+import { openLeaseMenu } from "../lease-menu";
 import type { Scenario } from "../scenario";
 
 /** Opens Work Weekends and then presses each of `buttonNames`. */
-async function openWorkWeekends(
-  page: Page,
-  ...buttonNames: string[]
-): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  for (const name of ["Work Weekends", ...buttonNames])
-    await page.getByRole("button", { name }).click();
+function openWorkWeekends(page: Page, ...buttonNames: string[]): Promise<void> {
+  return openLeaseMenu(page, "Work Weekends", ...buttonNames);
 }
 
 export const scenarios: Scenario[] = [

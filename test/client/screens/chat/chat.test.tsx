@@ -75,6 +75,9 @@ describe("reading", () => {
     await addMessageHistory(testLease.guest, leaseId, 5);
     const app = await openChat(testLease.member);
     await app.findByText("Message 4");
+    await waitFor(() =>
+      expect(app.phone.getUserServices().isLiveStore.getState()).toBe(true),
+    );
     // Each render of a row formats its message's `sentAt` once.
     const formatSpy = jest.spyOn(timeFormat, "formatClockTime");
 
