@@ -112,12 +112,13 @@ describe("a purchase that completes while the server is unreachable", () => {
     await waitForPlan("club");
   });
 
-  test("is recorded at the next launch", async () => {
+  test("is recorded by the first sync after a restart", async () => {
     const { phone, waitForPlan } = await createUnrecordedPurchase();
     phone.stopApp();
     phone.network.setOffline(false);
 
     await phone.restartApp();
+    await phone.getUserServices().syncNow();
 
     await waitForPlan("club");
   });

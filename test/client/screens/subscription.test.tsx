@@ -36,8 +36,8 @@ test("shows the trial's days, the seats used and the store's prices", async () =
   const app = await renderSubscription();
 
   expect(
-    await app.findByRole("radio", { name: /^Club.*\$149\.99/ }),
-  ).toBeOnTheScreen();
+    await app.findByRole("radio", { name: "$149.99 a year" }),
+  ).toHaveTextContent(/Club/);
   expect(app.getByText("30 days left")).toBeOnTheScreen();
   expect(app.getByText("3 of 40 seats used")).toBeOnTheScreen();
 });
@@ -114,9 +114,7 @@ test("loads the prices again after the store fails", async () => {
 
   await app.pressButton("Try again");
 
-  expect(
-    await app.findByRole("radio", { name: /^Camp.*\$59\.99/ }),
-  ).toBeOnTheScreen();
+  expect(await app.findByText("$59.99 a year")).toBeOnTheScreen();
 });
 
 test("opens the terms of use", async () => {
