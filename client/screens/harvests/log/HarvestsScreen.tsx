@@ -36,11 +36,6 @@ export function HarvestsScreen({
     />
   );
 
-  function handleLogHarvest(): void {
-    setSeasonOffset(todaySeasonOffset);
-    navigation.navigate("HarvestForm", {});
-  }
-
   return (
     <LeaseScreenLayout title="Harvests">
       {seasonOffset === 0 ? (
@@ -69,11 +64,11 @@ export function HarvestsScreen({
           seasonStepper={seasonStepper}
         />
       )}
-      {!isReadOnly && (
+      {!isReadOnly && seasonOffset >= todaySeasonOffset && (
         <FloatingActionButton
           icon="add"
           label="Log harvest"
-          onPress={handleLogHarvest}
+          onPress={() => navigation.navigate("HarvestForm", {})}
         />
       )}
     </LeaseScreenLayout>

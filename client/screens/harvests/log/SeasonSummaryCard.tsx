@@ -70,7 +70,7 @@ export function SeasonSummaryCard({
         </View>
       ))}
       {isManager && (
-        <Columns minColumnWidth={112}>
+        <Columns>
           <Button
             label={
               unreviewedCount > 0 ? `Review · ${unreviewedCount}` : "Review"
