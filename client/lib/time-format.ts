@@ -2,7 +2,11 @@ import { format } from "date-fns/format";
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
 import { parseISO } from "date-fns/parseISO";
 
-import { countDaysBetween, getLocalTime } from "@shared/lib/local-time";
+import {
+  countDaysBetween,
+  getLocalDateTime,
+  getLocalTime,
+} from "@shared/lib/local-time";
 import type { Instant, LocalDate } from "@shared/records/base";
 
 /** Returns a device-local `Date` that shows `time` (`HH:mm`), on a day with no daylight saving transition. */
@@ -59,4 +63,23 @@ export function formatDuration(durationMs: number): string {
   if (hourCount >= 24)
     return `${Math.floor(hourCount / 24)}d ${hourCount % 24}h`;
   return `${hourCount}h ${String(minuteCount % 60).padStart(2, "0")}m`;
+}
+
+/** Returns "3:22 PM" on `today`, and otherwise also the day: "Yesterday, 3:22 PM". */
+export function formatRelativeTime(
+  instant: Instant | Date,
+  today: LocalDate,
+  timeZone: string,
+): string {
+  const dateTime = getLocalDateTime(instant, timeZone);
+  const date = dateTime.slice(0, 10);
+  const time = formatTimeOfDay(dateTime.slice(11));
+  return date === today ? time : `${formatRelativeDay(date, today)}, ${time}`;
+}
+
+/** Returns "today", "yesterday" or "12 days ago". */
+export function formatDaysAgo(date: LocalDate, today: LocalDate): string {
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount <= 0) return "today";
+  return dayCount === 1 ? "yesterday" : `${dayCount} days ago`;
 }

@@ -11,8 +11,8 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { useServices, useSession, useUserServices } from "@/hooks/use-services";
 import { useSignOut } from "@/hooks/use-sign-out";
 import type { ScreenProps } from "@/navigation/stack";
+import { LegalLinks } from "@/screens/common/LegalLinks";
 import { MenuRow } from "@/screens/common/MenuRow";
-import { LegalLinks } from "@/screens/subscription/LegalLinks";
 import type { User } from "@shared/records/membership";
 
 /** Picks up changes made on another phone. With no signal the stored profile stays. */

@@ -9,7 +9,7 @@ import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useServices } from "@/hooks/use-services";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
-import { LegalLinks } from "@/screens/subscription/LegalLinks";
+import { LegalLinks } from "@/screens/common/LegalLinks";
 import { signUpRequestSchema } from "@shared/api/auth";
 
 import {

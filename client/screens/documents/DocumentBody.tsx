@@ -8,7 +8,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SPACE } from "@/constants/theme";
-import { useSharing } from "@/screens/members/use-sharing";
+import { useSharing } from "@/hooks/use-sharing";
 import type { LeaseDocument } from "@shared/records/document";
 
 import { listPhoneEntries, parseGateText } from "./document-text";

@@ -11,6 +11,7 @@ import { RADII, SPACE } from "@/constants/theme";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useLease } from "@/hooks/use-lease";
 import { usePalette } from "@/hooks/use-palette";
+import { useSharing } from "@/hooks/use-sharing";
 import { formatCount } from "@shared/lib/number-format";
 import type { Invite } from "@shared/records/membership";
 
@@ -20,7 +21,6 @@ import {
   formatInviteCode,
 } from "./invites";
 import { useInviteRequests } from "./use-invite-requests";
-import { useSharing } from "./use-sharing";
 
 interface InviteCardProps {
   invite: Invite;

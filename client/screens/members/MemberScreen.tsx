@@ -10,18 +10,18 @@ import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
 import { useIsPending, useLease, useMembership } from "@/hooks/use-lease";
+import { useSharing } from "@/hooks/use-sharing";
 import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
+import { ContactCard } from "@/screens/common/ContactCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { Membership } from "@shared/records/membership";
 
-import { ContactCard } from "./ContactCard";
 import { MemberAccessSection } from "./MemberAccessSection";
 import { RemovedMemberNotice } from "./RemovedMemberNotice";
 import { getPresenceLabel, getRoleBadge } from "./roster";
-import { useSharing } from "./use-sharing";
 
 function MemberProfile({
   membership,

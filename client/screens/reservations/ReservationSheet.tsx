@@ -17,7 +17,7 @@ import {
 import { useToday } from "@/hooks/use-now";
 import { formatClockTime, formatDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
-import { PhoneButtons } from "@/screens/members/PhoneButtons";
+import { PhoneButtons } from "@/screens/common/PhoneButtons";
 import { formatStandSummary } from "@/screens/stands/stand-summary";
 import { getLocalDate } from "@shared/lib/local-time";
 

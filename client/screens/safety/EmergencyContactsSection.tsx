@@ -4,7 +4,7 @@ import { GroupLabel } from "@/components/GroupLabel";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
-import { PhoneButtons } from "@/screens/members/PhoneButtons";
+import { PhoneButtons } from "@/screens/common/PhoneButtons";
 import { listRoster } from "@/screens/members/roster";
 import { isManager } from "@shared/rules/roles";
 

@@ -7,9 +7,9 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { SplitRow } from "@/components/SplitRow";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useLocation } from "@/hooks/use-location";
+import { useSharing } from "@/hooks/use-sharing";
 import type { ScreenProps } from "@/navigation/stack";
 import { EmergencyDocumentsSection } from "@/screens/documents/EmergencyDocumentsSection";
-import { useSharing } from "@/screens/members/use-sharing";
 import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
 
 import {

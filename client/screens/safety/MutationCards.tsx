@@ -13,8 +13,8 @@ import { RADII, SPACE } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { usePalette } from "@/hooks/use-palette";
 import { useLeaseId, useUserServices } from "@/hooks/use-services";
+import { useSharing } from "@/hooks/use-sharing";
 import { formatDuration } from "@/lib/time-format";
-import { useSharing } from "@/screens/members/use-sharing";
 import type { RejectedMutation } from "@/stores/queue-store";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 

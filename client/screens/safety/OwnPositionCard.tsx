@@ -9,8 +9,8 @@ import { Columns } from "@/components/Columns";
 import { MetadataRow } from "@/components/MetadataRow";
 import { SPACE } from "@/constants/theme";
 import { useServices } from "@/hooks/use-services";
+import { useSharing } from "@/hooks/use-sharing";
 import { formatCoordinates } from "@/lib/geo";
-import { useSharing } from "@/screens/members/use-sharing";
 import type { LocationState } from "@/services/location-tracker";
 
 import type { EmergencyPosition } from "./emergency";

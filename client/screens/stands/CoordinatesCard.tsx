@@ -5,8 +5,8 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
+import { useSharing } from "@/hooks/use-sharing";
 import { formatCoordinates } from "@/lib/geo";
-import { useSharing } from "@/screens/members/use-sharing";
 import type { Coordinate } from "@shared/records/base";
 
 import { DistanceRow } from "./DistanceRow";

@@ -10,11 +10,11 @@ import {
 } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { LegalLinks } from "@/screens/common/LegalLinks";
 import { listActiveMemberships } from "@/screens/members/roster";
 import { getEffectivePlan } from "@shared/rules/plans";
 import { isManager } from "@shared/rules/roles";
 
-import { LegalLinks } from "./LegalLinks";
 import { PayerBanner } from "./PayerBanner";
 import { PlanPicker } from "./PlanPicker";
 import { PlanStatusCard } from "./PlanStatusCard";

@@ -7,6 +7,7 @@ import { MetadataRow } from "@/components/MetadataRow";
 import { SPACE } from "@/constants/theme";
 import { useLease, useRecords } from "@/hooks/use-lease";
 import { useNow, useToday } from "@/hooks/use-now";
+import { formatDaysAgo } from "@/lib/time-format";
 import {
   listGateDocuments,
   parseGateText,
@@ -17,7 +18,6 @@ import type { Stand } from "@shared/records/stand";
 
 import { estimateCorn } from "./corn";
 import { CornLevel } from "./CornLevel";
-import { formatDaysAgo } from "./task-labels";
 import { isTaskDone, listDoneTasks } from "./task-lists";
 import { useServiceTasks } from "./use-service-tasks";
 

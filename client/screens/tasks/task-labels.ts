@@ -42,10 +42,3 @@ export function formatRepeat(repeatDays: number | null): string {
 export function formatPounds(weightLbs: number): string {
   return `${formatNumber(weightLbs)} lb`;
 }
-
-/** Returns "today", "yesterday" or "12 days ago". */
-export function formatDaysAgo(date: LocalDate, today: LocalDate): string {
-  const dayCount = countDaysBetween(date, today);
-  if (dayCount <= 0) return "today";
-  return dayCount === 1 ? "yesterday" : `${dayCount} days ago`;
-}

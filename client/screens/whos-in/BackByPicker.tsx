@@ -8,6 +8,7 @@ import { ChipGroup } from "@/components/ChipGroup";
 import { useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { useAdapters } from "@/hooks/use-services";
+import { useTimeFormatter } from "@/hooks/use-time-labels";
 import { formatClockTime } from "@/lib/time-format";
 import { getLocalTime } from "@shared/lib/local-time";
 import type { Instant } from "@shared/records/base";
@@ -21,7 +22,6 @@ import {
 } from "@shared/rules/due-time";
 
 import { getNextOccurrence, listQuickChoices } from "./back-by-choices";
-import { useTimeFormatter } from "./use-time-labels";
 
 interface BackByPickerProps {
   checkIn: CheckIn;

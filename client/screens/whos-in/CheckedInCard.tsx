@@ -7,6 +7,7 @@ import { Columns } from "@/components/Columns";
 import { HeroCard } from "@/components/HeroCard";
 import { StandTile } from "@/components/StandTile";
 import { useNow } from "@/hooks/use-now";
+import { useElapsedLabel, useTimeFormatter } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
 import type { OwnCheckIn } from "@/stores/own-check-in";
 import { computeDueAt } from "@shared/rules/due-time";
@@ -14,7 +15,6 @@ import { computeDueAt } from "@shared/rules/due-time";
 import { PendingBanner } from "./PendingBanner";
 import { isOverdueAt } from "./presence";
 import { useCheckOut } from "./use-check-out";
-import { useElapsedLabel, useTimeFormatter } from "./use-time-labels";
 
 interface CheckedInCardProps {
   ownCheckIn: OwnCheckIn;

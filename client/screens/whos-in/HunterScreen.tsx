@@ -12,8 +12,8 @@ import {
   useRecord,
 } from "@/hooks/use-lease";
 import type { ScreenProps } from "@/navigation/stack";
+import { ContactCard } from "@/screens/common/ContactCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { ContactCard } from "@/screens/members/ContactCard";
 import { CoordinatesCard } from "@/screens/stands/CoordinatesCard";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { CheckIn } from "@shared/records/check-in";

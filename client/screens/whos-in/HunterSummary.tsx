@@ -8,6 +8,7 @@ import { HeroCard } from "@/components/HeroCard";
 import { StandTile } from "@/components/StandTile";
 import { useIsPending, useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
+import { useElapsedLabel, useTimeFormatter } from "@/hooks/use-time-labels";
 import { formatDuration } from "@/lib/time-format";
 import { computeDueAt } from "@shared/rules/due-time";
 
@@ -18,7 +19,6 @@ import {
 } from "./presence";
 import { useCloserName } from "./use-closer-name";
 import { useStaleSinceLabel } from "./use-freshness";
-import { useElapsedLabel, useTimeFormatter } from "./use-time-labels";
 
 function LabeledTime({
   label,

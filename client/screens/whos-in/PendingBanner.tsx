@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useLeaseView } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
+import { useSharing } from "@/hooks/use-sharing";
 import { useToast } from "@/hooks/use-toast";
-import { useSharing } from "@/screens/members/use-sharing";
 import { useSyncQueue } from "@/screens/safety/use-sync-queue";
 
 import {

@@ -7,12 +7,12 @@ import { Badge } from "@/components/Badge";
 import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView } from "@/hooks/use-lease";
+import { useElapsedLabel } from "@/hooks/use-time-labels";
 import { formatClockTime } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Instant } from "@shared/records/base";
 
 import { describeCheckInLocation, type Presence } from "./presence";
-import { useElapsedLabel } from "./use-time-labels";
 
 export const PresenceRow = memo(function PresenceRow({
   checkIn,

@@ -8,6 +8,7 @@ import { useLease, useRecords } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { useNow } from "@/hooks/use-now";
 import { useUserServices } from "@/hooks/use-services";
+import { useTimeFormatter } from "@/hooks/use-time-labels";
 import { useToast } from "@/hooks/use-toast";
 import { useStackNavigation } from "@/navigation/stack";
 import { findWatchedCheckIn } from "@/services/reminder-plan";
@@ -15,7 +16,6 @@ import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
 
 import { getFirstName } from "./hunter-names";
 import type { CheckInDetails } from "./presence";
-import { useTimeFormatter } from "./use-time-labels";
 
 /** Offers a reminder for the time at which another hunter becomes overdue, while that time is ahead. */
 export function WatchCard({

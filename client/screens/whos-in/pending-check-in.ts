@@ -1,4 +1,5 @@
 import { formatCoordinates } from "@/lib/geo";
+import { formatRelativeTime } from "@/lib/time-format";
 import type { LeaseView } from "@/stores/lease-view-store";
 import { findOpenCheckIn } from "@/stores/own-check-in";
 import { getLocalDate } from "@shared/lib/local-time";
@@ -8,8 +9,6 @@ import type { CheckIn } from "@shared/records/check-in";
 import type { Stand } from "@shared/records/stand";
 import { computeDueAt } from "@shared/rules/due-time";
 import { isManager } from "@shared/rules/roles";
-
-import { formatRelativeTime } from "./time-labels";
 
 export interface PendingCheckIn {
   checkIn: CheckIn;

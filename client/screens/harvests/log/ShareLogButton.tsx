@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { useLease, useRecords } from "@/hooks/use-lease";
-import { useAdapters } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
+import { useSharing } from "@/hooks/use-sharing";
 import type { Harvest } from "@shared/records/harvest";
 
 import { formatCsvFileName, formatHarvestCsv } from "./harvest-csv";
@@ -20,20 +19,12 @@ export function ShareLogButton({
   const lease = useLease();
   const memberships = useRecords("memberships");
   const stands = useRecords("stands");
-  const { sharing } = useAdapters();
-  const showToast = useToast();
+  const { shareCsvFile } = useSharing();
 
   async function handleShare(): Promise<void> {
     const fileName = formatCsvFileName(lease.name, seasonName);
     const content = formatHarvestCsv({ harvests, memberships, stands });
-    try {
-      await sharing.shareCsvFile(fileName, content);
-    } catch {
-      showToast({
-        message: "Couldn't share the log. Try again.",
-        tone: "danger",
-      });
-    }
+    await shareCsvFile(fileName, content);
   }
 
   return (

@@ -5,10 +5,10 @@ import { MetadataRow } from "@/components/MetadataRow";
 import { SplitRow } from "@/components/SplitRow";
 import { TextLink } from "@/components/TextLink";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { useElapsedLabel } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
 import { getFirstName } from "@/screens/whos-in/hunter-names";
 import type { Presence } from "@/screens/whos-in/presence";
-import { useElapsedLabel } from "@/screens/whos-in/use-time-labels";
 
 export function OccupantRow({
   checkIn,

@@ -4,7 +4,7 @@ import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { useSharing } from "@/screens/members/use-sharing";
+import { useSharing } from "@/hooks/use-sharing";
 import type { StandAttributes } from "@shared/records/stand-attributes";
 
 export function CampRows({

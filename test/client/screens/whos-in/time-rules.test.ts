@@ -1,10 +1,10 @@
+import { formatRelativeTime } from "@/lib/time-format";
 import {
   getNextOccurrence,
   isOvernightReturn,
   listQuickChoices,
 } from "@/screens/whos-in/back-by-choices";
 import { groupCheckInsByDay } from "@/screens/whos-in/check-in-log";
-import { formatRelativeTime } from "@/screens/whos-in/time-labels";
 
 import { buildCheckIn } from "../../../fixtures/check-in-records";
 

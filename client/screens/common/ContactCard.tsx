@@ -9,10 +9,10 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SPACE } from "@/constants/theme";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { useSharing } from "@/hooks/use-sharing";
 import type { Membership } from "@shared/records/membership";
 
 import { PhoneButtons } from "./PhoneButtons";
-import { useSharing } from "./use-sharing";
 
 interface ContactCardProps {
   membership: Membership;

@@ -1,11 +1,12 @@
-import { useAdapters } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
+import { useAdapters } from "./use-services";
+import { useToast } from "./use-toast";
 
 interface SharingActions {
   callNumber(phoneNumber: string): Promise<void>;
   textNumber(phoneNumber: string, body?: string): Promise<void>;
   copyText(text: string, successMessage: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  shareCsvFile(fileName: string, content: string): Promise<void>;
 }
 
 /** The sharing adapter for one-tap actions: a failure becomes a toast, so no action rejects. */
@@ -39,5 +40,9 @@ export function useSharing(): SharingActions {
       sharing
         .shareText(text)
         .catch(() => showFailure("Couldn't share that. Copy it instead.")),
+    shareCsvFile: (fileName, content) =>
+      sharing
+        .shareCsvFile(fileName, content)
+        .catch(() => showFailure("Couldn't share the log. Try again.")),
   };
 }

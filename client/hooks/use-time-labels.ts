@@ -1,12 +1,11 @@
 import { useStore } from "zustand";
 
-import { useLease } from "@/hooks/use-lease";
-import { useToday } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
-import { formatDuration } from "@/lib/time-format";
+import { formatDuration, formatRelativeTime } from "@/lib/time-format";
 import type { Instant } from "@shared/records/base";
 
-import { formatRelativeTime } from "./time-labels";
+import { useLease } from "./use-lease";
+import { useToday } from "./use-now";
+import { useServices } from "./use-services";
 
 /** Returns the time since `instant`, such as "2h 14m". A clock tick re-renders the caller only when the text changes. */
 export function useElapsedLabel(instant: Instant): string {

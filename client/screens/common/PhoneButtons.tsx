@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { SPACE } from "@/constants/theme";
-
-import { useSharing } from "./use-sharing";
+import { useSharing } from "@/hooks/use-sharing";
 
 interface PhoneButtonsProps {
   name: string;
