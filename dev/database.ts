@@ -6,7 +6,7 @@ import { addDefaultUser } from "@server/db/connection-url";
 
 const DEFAULT_DATABASE_URL = "postgres://127.0.0.1:5432/standboard";
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   databaseUrl: string;
   dropDatabase: () => Promise<void>;
 }

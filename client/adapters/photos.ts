@@ -15,7 +15,7 @@ export interface ViewfinderProps {
 }
 
 /** Durable storage, addressed by file name because the app's directory moves when iOS updates it. */
-export interface PhotoFiles {
+interface PhotoFiles {
   /** Stores `sourceUri` as a JPEG of at most 1600 px with no metadata. */
   saveFile(sourceUri: string, fileName: string): Promise<void>;
   listFileNames(): string[];

@@ -11,8 +11,6 @@ import { RADII, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 
 interface BottomSheetProps {
-  /** Defaults to true, for callers that mount the sheet only while it is open. */
-  isVisible?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -25,8 +23,8 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
+/** Open while mounted. */
 export function BottomSheet({
-  isVisible = true,
   title,
   subtitle,
   onClose,
@@ -34,11 +32,10 @@ export function BottomSheet({
   header,
   footer,
   children,
-}: BottomSheetProps): ReactElement | null {
+}: BottomSheetProps): ReactElement {
   const palette = usePalette();
   const safeAreaInsets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  if (!isVisible) return null;
 
   const bottomStyle = {
     paddingBottom: SPACE.lg + (isKeyboardVisible ? 0 : safeAreaInsets.bottom),

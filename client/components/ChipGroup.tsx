@@ -19,7 +19,6 @@ interface ChipGroupProps<TValue> {
   value: TValue | TValue[] | null | undefined;
   /** Receives the value of the pressed chip, whether or not it was selected. */
   onSelect: (value: TValue) => void;
-  isDisabled?: boolean;
 }
 
 export function ChipGroup<TValue>({
@@ -27,7 +26,6 @@ export function ChipGroup<TValue>({
   options,
   value,
   onSelect,
-  isDisabled,
 }: ChipGroupProps<TValue>): ReactElement {
   const isMultiple = Array.isArray(value);
   return (
@@ -45,7 +43,6 @@ export function ChipGroup<TValue>({
           isSelected={
             isMultiple ? value.includes(option.value) : value === option.value
           }
-          isDisabled={isDisabled}
           onPress={() => onSelect(option.value)}
         />
       ))}

@@ -7,7 +7,7 @@ import {
 } from "@/components/ScreenHeader";
 import { usePalette } from "@/hooks/use-palette";
 
-export interface ScreenLayoutProps extends ScreenHeaderProps {
+interface ScreenLayoutProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 

@@ -13,7 +13,6 @@ interface StatisticTileProps {
   label: string;
   value: string;
   tone?: Tone;
-  onPress?: () => void;
 }
 
 export function StatisticTile({
@@ -21,13 +20,12 @@ export function StatisticTile({
   label,
   value,
   tone = "success",
-  onPress,
 }: StatisticTileProps): ReactElement {
   const { accent } = usePalette().tones[tone];
   return (
-    <Card onPress={onPress} style={[styles.tile, { borderTopColor: accent }]}>
+    <Card style={[styles.tile, { borderTopColor: accent }]}>
       <IconTile icon={icon} tone={tone} size="small" />
-      <View accessible={!onPress}>
+      <View accessible>
         <AppText variant="small" tone="secondary">
           {label}
         </AppText>

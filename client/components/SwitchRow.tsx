@@ -13,7 +13,6 @@ interface SwitchRowProps extends FieldMessageProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the control, because a native switch is smaller than the minimum touch target. */
@@ -23,7 +22,6 @@ export function SwitchRow({
   error,
   isOn,
   onChange,
-  isDisabled = false,
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   return (
@@ -32,7 +30,6 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={error ?? hint}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
@@ -43,7 +40,6 @@ export function SwitchRow({
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={isOn}
-          disabled={isDisabled}
           thumbColor={BRAND_COLORS.onBrand}
           trackColor={{
             false: palette.inputBorder,

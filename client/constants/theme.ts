@@ -139,7 +139,6 @@ export const BOX_SHADOWS = {
 
 export const TEXT_STYLES = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: "700" },
-  largeTitle: { fontSize: 28, lineHeight: 36, fontWeight: "700" },
   title: { fontSize: 24, lineHeight: 32, fontWeight: "700" },
   statistic: { fontSize: 24, lineHeight: 32, fontWeight: "800" },
   heading: { fontSize: 20, lineHeight: 28, fontWeight: "600" },

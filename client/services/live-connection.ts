@@ -13,7 +13,7 @@ interface LiveTarget {
 }
 
 /** The socket of the lease on screen. */
-export interface LiveConnection {
+interface LiveConnection {
   /** True while the socket is delivering frames and the cache has reached their version. */
   isLiveStore: ReadonlyStore<boolean>;
   /** Connects to `target` without delay, or disconnects for null. */

@@ -6,7 +6,7 @@ const ROW_COUNT = 2;
 const GAP = 20;
 const CAPTION_HEIGHT = 30;
 
-export interface Screenshot {
+interface Screenshot {
   caption: string;
   filePath: string;
 }

@@ -13,7 +13,7 @@ import { RSVP_ANSWERS } from "@shared/records/work-weekend";
 export const TODAY = "2027-11-03";
 
 /** Generated indexes. Each wraps around the list that it selects from. */
-export interface PayloadIndexes {
+interface PayloadIndexes {
   recordIndex: number;
   memberIndex: number;
   valueIndex: number;

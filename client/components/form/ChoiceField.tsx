@@ -26,7 +26,6 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
   options,
   isClearable = false,
   isMultiple = false,
-  isDisabled,
 }: ChoiceFieldProps<TValues, TOutput>): ReactElement {
   const {
     field: { value, onChange },
@@ -56,7 +55,6 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
         options={options}
         value={isMultiple ? selectedValues : value}
         onSelect={isMultiple ? handleToggle : handleSelect}
-        isDisabled={isDisabled}
       />
     </FieldLayout>
   );

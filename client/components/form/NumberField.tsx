@@ -19,6 +19,7 @@ interface NumberFieldProps<
   unit?: string;
   keypad?: keyof typeof KEYBOARD_TYPES;
   placeholder?: string;
+  isDisabled?: boolean;
 }
 
 /** The form value is a number, null when blank, or NaN when unreadable. */

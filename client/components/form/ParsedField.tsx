@@ -9,6 +9,7 @@ import {
 
 interface ParsedFieldProps<TValues extends FieldValues, TOutput>
   extends FieldProps<TValues, TOutput>, InputOptions {
+  isDisabled?: boolean;
   parseText: (text: string) => number | null;
   formatValue: (value: number) => string;
 }

@@ -16,7 +16,6 @@ interface PickerButtonProps extends FieldMessageProps {
   valueText?: string;
   placeholder: string;
   leading?: ReactNode;
-  isDisabled?: boolean;
   onPress: () => void;
   onClear?: () => void;
 }
@@ -29,13 +28,11 @@ export function PickerButton({
   valueText,
   placeholder,
   leading,
-  isDisabled = false,
   onPress,
   onClear,
 }: PickerButtonProps): ReactElement {
   const palette = usePalette();
-  const canClear =
-    onClear !== undefined && valueText !== undefined && !isDisabled;
+  const canClear = onClear !== undefined && valueText !== undefined;
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -44,11 +41,10 @@ export function PickerButton({
 
   return (
     <FieldLayout label={label} hint={hint} error={error}>
-      <InputFrame hasError={Boolean(error)} isDisabled={isDisabled}>
+      <InputFrame hasError={Boolean(error)}>
         <PressableScale
           aria-label={label}
           aria-valuetext={valueText ?? placeholder}
-          disabled={isDisabled}
           onPress={handlePress}
           style={styles.button}
         >

@@ -6,5 +6,4 @@ export interface FieldProps<TValues extends FieldValues, TOutput> {
   name: FieldPath<TValues>;
   label: string;
   hint?: string;
-  isDisabled?: boolean;
 }

@@ -28,7 +28,6 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
   label,
   hint,
   record,
-  isDisabled = false,
 }: PhotoFieldProps<TValues, TOutput>): ReactElement {
   const { discardDraftPhoto } = useUserServices();
   const {
@@ -44,7 +43,6 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
 
   const { openCamera, openLibrary, isSaving, cameraModal } =
     usePhotoPicker(handleChange);
-  const isLocked = isDisabled || isSaving;
 
   return (
     <FieldLayout
@@ -58,14 +56,14 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
             icon="camera"
             label="Take photo"
             hasError={Boolean(error)}
-            isDisabled={isLocked}
+            isDisabled={isSaving}
             onPress={openCamera}
           />
           <PhotoSourceTile
             icon="images"
             label="Choose photo"
             hasError={Boolean(error)}
-            isDisabled={isLocked}
+            isDisabled={isSaving}
             onPress={openLibrary}
           />
         </View>
@@ -82,7 +80,7 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
               icon="camera"
               label="Retake photo"
               variant="translucent"
-              isDisabled={isLocked}
+              isDisabled={isSaving}
               onPress={openCamera}
               style={styles.action}
             />
@@ -90,7 +88,7 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
               icon="images"
               label="Choose another photo"
               variant="translucent"
-              isDisabled={isLocked}
+              isDisabled={isSaving}
               onPress={openLibrary}
               style={styles.action}
             />
@@ -98,7 +96,7 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
               icon="trash"
               label="Remove photo"
               variant="translucent"
-              isDisabled={isLocked}
+              isDisabled={isSaving}
               onPress={() => handleChange(null)}
               style={styles.action}
             />

@@ -10,7 +10,7 @@ import type { CurrentSlot } from "./current-reservations";
 import { describeOccupants, getFirstName } from "./hunter-names";
 
 /** Another member's presence at a stand, or their reservation of it for the current slot. */
-export interface StandClaim {
+interface StandClaim {
   kind: "checkIn" | "reservation";
   standId: string;
   displayName: string;

@@ -68,7 +68,7 @@ export function listMembersByName(
 }
 
 /** Returns the active members who gave `answer` or, if it is undefined, none. */
-export function listRespondents(
+function listRespondents(
   { rsvps }: WorkWeekend,
   memberships: Membership[],
   answer: RsvpAnswer | undefined,

@@ -16,7 +16,7 @@ const SLOT_WIDTH = 58;
 /** Days shown past the booking window, so that members see when each one opens. */
 const LOCKED_DAY_COUNT = 7;
 
-export interface GridMetrics {
+interface GridMetrics {
   dayWidth: number;
   rowHeight: number;
   visibleDayCount: number;
