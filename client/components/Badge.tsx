@@ -6,6 +6,11 @@ import { Icon, type IconName } from "@/components/Icon";
 import { RADII, SPACE, type Tone } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 
+export interface StatusLabel {
+  label: string;
+  tone: Tone;
+}
+
 interface BadgeProps {
   label: string;
   tone?: Tone;

@@ -2,6 +2,7 @@ import { addHours } from "date-fns/addHours";
 import { differenceInHours } from "date-fns/differenceInHours";
 
 import type { LocalNotification } from "@/adapters/notifications";
+import { compareOldestFirst } from "@/lib/check-in-order";
 import type { LeaseView, LeaseViews } from "@/stores/lease-view-store";
 import { findOwnCheckIn, type OwnCheckIn } from "@/stores/own-check-in";
 import type { PreferencesState } from "@/stores/preferences-store";
@@ -78,7 +79,7 @@ export function findWatchedCheckIn(
     .filter(
       ({ id, userId }) => userId === firstCheckIn.userId && id !== checkInId,
     )
-    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt));
+    .sort(compareOldestFirst);
 
   let currentCheckIn = firstCheckIn;
   for (const checkIn of hunterCheckIns) {

@@ -1,27 +1,19 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { useIsLive } from "@/hooks/use-lease";
+import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import { formatCount } from "@shared/lib/number-format";
 
 /** Names the hunters whose check-ins a lease's deletion would end. */
 export function CheckedInWarning(): ReactElement {
-  const isLive = useIsLive();
   const hunterLines = usePresences().map(
     ({ membership, stand }) => `${membership.displayName} at ${stand.name}`,
   );
 
   return (
     <>
-      {!isLive && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="No signal"
-          message="Deleting needs a connection, and this phone can't tell who is in the woods right now."
-        />
-      )}
+      <NoSignalBanner message="Deleting needs a connection, and this phone can't tell who is in the woods right now." />
       {hunterLines.length > 0 && (
         <Banner
           tone="danger"

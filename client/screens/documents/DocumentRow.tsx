@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
+import { BadgeRow } from "@/components/BadgeRow";
 import { IconTile } from "@/components/IconTile";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
-import { SPACE } from "@/constants/theme";
 import { useIsPending } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LeaseDocument } from "@shared/records/document";
@@ -41,20 +41,11 @@ export const DocumentRow = memo(function DocumentRow({
         <AppText variant="statistic">{code}</AppText>
       )}
       {(membersOnly || isPending) && (
-        <View style={styles.badges}>
+        <BadgeRow>
           {membersOnly && <Badge label="Members only" icon="lock-closed" />}
-          {isPending && <Badge label="Pending" tone="warning" />}
-        </View>
+          {isPending && <PendingBadge />}
+        </BadgeRow>
       )}
     </RowCard>
   );
-});
-
-const styles = StyleSheet.create({
-  badges: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACE.xs,
-    marginTop: SPACE.xs,
-  },
 });

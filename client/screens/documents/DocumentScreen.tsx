@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { EmptyState } from "@/components/EmptyState";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { MetadataRow } from "@/components/MetadataRow";
@@ -20,6 +19,7 @@ import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { LeaseDocument } from "@shared/records/document";
 
@@ -102,7 +102,6 @@ function DocumentReader({
 }
 
 export function DocumentScreen({
-  navigation,
   route,
 }: ScreenProps<"Document">): ReactElement {
   const document = useRecord("documents", route.params.documentId);
@@ -112,14 +111,11 @@ export function DocumentScreen({
       {document ? (
         <DocumentReader document={document} />
       ) : (
-        <ScrollContent>
-          <EmptyState
-            illustration="documents"
-            title="This document is gone"
-            message="A manager deleted it or changed who can see it."
-            action={{ label: "Go back", onPress: navigation.goBack }}
-          />
-        </ScrollContent>
+        <MissingRecordState
+          illustration="documents"
+          title="This document is gone"
+          message="A manager deleted it or changed who can see it."
+        />
       )}
     </LeaseScreenLayout>
   );

@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { PendingBadge } from "@/components/PendingBadge";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SplitRow } from "@/components/SplitRow";
 import { TextLink } from "@/components/TextLink";
@@ -44,7 +45,7 @@ function GateCodeCard({ document }: { document: LeaseDocument }): ReactElement {
         }
       >
         {isPending ? (
-          <Badge label="Pending" tone="warning" />
+          <PendingBadge />
         ) : (
           <Badge
             label={membersOnly ? "Members only" : "Guests see this"}

@@ -4,17 +4,14 @@ import { Columns } from "@/components/Columns";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { StandTile } from "@/components/StandTile";
 import { StatisticTile } from "@/components/StatisticTile";
-import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useRecord } from "@/hooks/use-lease";
-import { useStackNavigation } from "@/navigation/stack";
+import { StandLinkRow } from "@/screens/common/StandLinkRow";
 import { formatNumber } from "@shared/lib/number-format";
 import type { Harvest } from "@shared/records/harvest";
 
 export function HarvestFacts({ harvest }: { harvest: Harvest }): ReactElement {
   const { points, spreadIn, weightLb, tagNumber } = harvest;
-  const navigation = useStackNavigation();
   const stand = useRecord("stands", harvest.standId);
   const hasMeasurement = (points ?? spreadIn ?? weightLb) !== null;
 
@@ -53,17 +50,7 @@ export function HarvestFacts({ harvest }: { harvest: Harvest }): ReactElement {
           subtitle="Tag or MLD number"
           leading={<IconTile icon="pricetag" tone="neutral" size="small" />}
         />
-        {stand && (
-          <ListRow
-            title={stand.name}
-            subtitle={STAND_TYPE_STYLES[stand.type].label}
-            leading={<StandTile type={stand.type} size="small" />}
-            hasChevron
-            onPress={() =>
-              navigation.navigate("StandDetail", { standId: stand.id })
-            }
-          />
-        )}
+        {stand && <StandLinkRow stand={stand} />}
       </RowGroup>
     </>
   );

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
+import { BadgeRow } from "@/components/BadgeRow";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useRecord } from "@/hooks/use-lease";
 import { formatRelativeDay } from "@/lib/time-format";
@@ -35,15 +37,15 @@ function HarvestBadges({ harvest }: { harvest: Harvest }): ReactElement | null {
   if (reviewStatus === "none" && !isPending) return null;
 
   return (
-    <View style={styles.badges}>
+    <BadgeRow>
       {reviewStatus === "flagged" && (
         <Badge {...REVIEW_STATUS_STYLES.flagged} label={formatFlags(flags)} />
       )}
       {(reviewStatus === "approved" || reviewStatus === "upheld") && (
         <Badge {...REVIEW_STATUS_STYLES[reviewStatus]} />
       )}
-      {isPending && <Badge label="Pending" tone="warning" />}
-    </View>
+      {isPending && <PendingBadge />}
+    </BadgeRow>
   );
 }
 
@@ -105,11 +107,5 @@ const styles = StyleSheet.create({
   // The photo is its own button, so margins align it with the leading element of a ListRow.
   photo: { marginLeft: SPACE.lg, marginRight: -SPACE.xs },
   summary: { flex: 1 },
-  badges: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACE.xs,
-    marginTop: SPACE.xs,
-  },
   footer: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 0 },
 });

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
 import { useConfirm } from "@/hooks/use-confirm";
 import {
   useCanManage,
@@ -14,6 +12,7 @@ import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import { validateHarvestEditor } from "@shared/mutations/harvest";
 import type { Harvest } from "@shared/records/harvest";
 
@@ -57,10 +56,7 @@ function EditControls({ harvest }: { harvest: Harvest }): ReactElement | null {
   );
 }
 
-export function HarvestScreen({
-  navigation,
-  route,
-}: ScreenProps<"Harvest">): ReactElement {
+export function HarvestScreen({ route }: ScreenProps<"Harvest">): ReactElement {
   const harvest = useRecord("harvests", route.params.harvestId);
   const canManage = useCanManage();
   const isReadOnly = useIsReadOnly();
@@ -75,14 +71,11 @@ export function HarvestScreen({
           {!isReadOnly && <EditControls harvest={harvest} />}
         </HarvestDetail>
       ) : (
-        <ScrollContent>
-          <EmptyState
-            illustration="harvest"
-            title="Not in this season's log"
-            message="This harvest was deleted, or belongs to an earlier season."
-            action={{ label: "Go back", onPress: navigation.goBack }}
-          />
-        </ScrollContent>
+        <MissingRecordState
+          illustration="harvest"
+          title="Not in this season's log"
+          message="This harvest was deleted, or belongs to an earlier season."
+        />
       )}
     </LeaseScreenLayout>
   );

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { Badge } from "@/components/Badge";
 import { IconTile } from "@/components/IconTile";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { ROLE_BADGES } from "@/constants/roles";
 import { STATE_NAMES } from "@/constants/states";
@@ -27,7 +28,7 @@ export function LeaseRow({ item }: LeaseRowProps): ReactElement {
         title={name}
         subtitle="You'll leave once you have signal"
         leading={tile}
-        trailing={<Badge label="Pending" tone="warning" />}
+        trailing={<PendingBadge />}
       />
     );
   }

@@ -4,17 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
-import { EmptyState } from "@/components/EmptyState";
 import { StandTile } from "@/components/StandTile";
 import { SPACE } from "@/constants/theme";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useRecord } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
-import { useServices } from "@/hooks/use-services";
 import { formatCoordinates, formatDistanceAndDirection } from "@/lib/geo";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import { LocationCapture } from "@/screens/stands/form/LocationCapture";
+import { useLocationCapture } from "@/screens/stands/form/use-location-capture";
 import { useConfirmPosition } from "@/screens/stands/use-confirm-position";
 import type { Coordinate } from "@shared/records/base";
 import type { Property } from "@shared/records/lease";
@@ -48,14 +48,12 @@ function PositionEditor({
   stand,
   property,
 }: PositionEditorProps): ReactElement {
-  const { requestLocationPermission } = useServices();
   const submitMutation = useSubmitMutation();
   const confirmPosition = useConfirmPosition();
   const statuses = usePinStatuses(property.id);
   const controller = useMapController({ property, initialFocus: stand });
   const [position, setPosition] = useState<Coordinate | null>(null);
-  const [isCapturing, setIsCapturing] = useState(false);
-  const [captureCount, setCaptureCount] = useState(0);
+  const { captureKey, startCapture, stopCapture } = useLocationCapture();
   const leaveScreen = useDiscardGuard(position !== null);
 
   const movedStatuses = statuses.flatMap((status) =>
@@ -68,19 +66,13 @@ function PositionEditor({
   });
 
   function handleMapPress(coordinate: Coordinate): void {
-    setIsCapturing(false);
+    stopCapture();
     setPosition(coordinate);
   }
 
   function handleCapture({ lat, lng }: Coordinate): void {
     setPosition({ lat, lng });
     controller.focusCoordinate({ lat, lng });
-  }
-
-  async function handleUseLocation(): Promise<void> {
-    setIsCapturing(true);
-    setCaptureCount(captureCount + 1);
-    await requestLocationPermission();
   }
 
   async function handleSave(): Promise<void> {
@@ -104,8 +96,8 @@ function PositionEditor({
         onPress={handleMapPress}
         onLongPress={handleMapPress}
         header={
-          isCapturing ? (
-            <LocationCapture key={captureCount} onCapture={handleCapture} />
+          captureKey !== null ? (
+            <LocationCapture key={captureKey} onCapture={handleCapture} />
           ) : (
             <MapNotice
               icon={{ material: "gesture-tap" }}
@@ -132,7 +124,7 @@ function PositionEditor({
           <Button
             variant="secondary"
             label="Use my location"
-            onPress={handleUseLocation}
+            onPress={startCapture}
           />
           <Button
             label="Save position"
@@ -147,7 +139,6 @@ function PositionEditor({
 
 export function MoveStandScreen({
   route,
-  navigation,
 }: ScreenProps<"MoveStand">): ReactElement {
   const stand = useRecord("stands", route.params.standId);
   const property = useRecord("properties", stand?.propertyId);
@@ -156,10 +147,9 @@ export function MoveStandScreen({
       {stand && property ? (
         <PositionEditor stand={stand} property={property} />
       ) : (
-        <EmptyState
+        <MissingRecordState
           illustration="map"
           title="That stand isn't on this lease"
-          action={{ label: "Go back", onPress: navigation.goBack }}
         />
       )}
     </LeaseScreenLayout>

@@ -8,6 +8,7 @@ import {
   type Point,
   type Size,
 } from "@/adapters/map";
+import { clampNumber } from "@/lib/clamp";
 import type { Coordinate } from "@shared/records/base";
 
 interface MapPadding {
@@ -21,11 +22,6 @@ const WORLD_SIZE = 256;
 const MAX_LATITUDE = 85.05;
 /** A single coordinate has no extent, so fitting it shows about half a mile around it. */
 const MAX_FIT_ZOOM = 16.5;
-
-function clampNumber(value: number, min: number, max: number): number {
-  "worklet";
-  return Math.min(Math.max(value, min), max);
-}
 
 export function clampZoom(zoom: number): number {
   "worklet";

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { HeroCard } from "@/components/HeroCard";
@@ -10,14 +9,10 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { ROLE_BADGES } from "@/constants/roles";
-import {
-  useIsLive,
-  useIsManager,
-  useLease,
-  useRecords,
-} from "@/hooks/use-lease";
+import { useIsManager, useLease, useRecords } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
 import type { Role } from "@shared/records/membership";
 import { getEffectivePlan } from "@shared/rules/plans";
 
@@ -60,21 +55,13 @@ function CreateInviteForm(): ReactElement {
 
 function InviteList(): ReactElement {
   const now = useNow();
-  const isLive = useIsLive();
   const plan = getEffectivePlan(useLease(), now.toISOString());
   const invites = listActiveInvites(useRecords("invites"), now);
   const memberCount = listActiveMemberships(useRecords("memberships")).length;
 
   return (
     <>
-      {!isLive && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="No signal"
-          message="Creating or revoking a code needs a connection. You can still share the ones you have."
-        />
-      )}
+      <NoSignalBanner message="Creating or revoking a code needs a connection. You can still share the ones you have." />
       <HeroCard
         label="Invite someone"
         {...describeSeats(plan, memberCount)}

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
+import { PendingLabel } from "@/components/PendingLabel";
 import { RowCard } from "@/components/RowCard";
 import { useIsPending } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
@@ -42,11 +42,7 @@ export const MemberRow = memo(function MemberRow({
       trailing={<Badge {...getRoleBadge(membership, ownerId)} />}
       onPress={() => navigation.navigate("Member", { userId })}
     >
-      {isPending && (
-        <AppText variant="smallStrong" tone="warning">
-          Pending
-        </AppText>
-      )}
+      {isPending && <PendingLabel />}
     </RowCard>
   );
 });

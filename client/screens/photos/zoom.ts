@@ -1,3 +1,5 @@
+import { clampNumber } from "@/lib/clamp";
+
 const MAX_SCALE = 5;
 
 interface Point {
@@ -24,7 +26,7 @@ function clampOffset(
   "worklet";
   if (imageLength <= viewportLength) return 0;
   const maxOffset = (imageLength - viewportLength) / 2;
-  return Math.min(Math.max(offset, -maxOffset), maxOffset);
+  return clampNumber(offset, -maxOffset, maxOffset);
 }
 
 /** Moves the image by `change`, no further than its edges. */
@@ -50,7 +52,7 @@ export function scaleZoom(
   viewport: Viewport,
 ): Zoom {
   "worklet";
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = clampNumber(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const change = {
     x: (viewport.width / 2 + zoom.x - focalPoint.x) * growth,

@@ -3,10 +3,16 @@ import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { StandTile } from "@/components/StandTile";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
-import { useLease, useOwnMembership, useRecord } from "@/hooks/use-lease";
+import {
+  useIsPending,
+  useLease,
+  useOwnMembership,
+  useRecord,
+} from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -15,7 +21,6 @@ import type { LocalDate } from "@shared/records/base";
 import type { Reservation } from "@shared/records/reservation";
 import { countWeeklyHunts } from "@shared/rules/reservations";
 
-import { PendingBadge } from "./PendingBadge";
 import {
   formatHuntCount,
   formatHuntTime,
@@ -54,13 +59,14 @@ const ReservationRow = memo(function ReservationRow({
   onOpen,
 }: ReservationRowProps): ReactElement | null {
   const stand = useRecord("stands", reservation.standId);
+  const isPending = useIsPending(reservation.id);
   if (!stand) return null;
   return (
     <RowCard
       title={stand.name}
       subtitle={formatHuntTime(reservation, today)}
       leading={<StandTile type={stand.type} />}
-      trailing={<PendingBadge reservationId={reservation.id} />}
+      trailing={isPending && <PendingBadge />}
       hasChevron
       onPress={() => onOpen(reservation.id)}
     />

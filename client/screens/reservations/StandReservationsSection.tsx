@@ -3,15 +3,19 @@ import { useState, type ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
-import { useMembership, useOwnMembership } from "@/hooks/use-lease";
+import {
+  useIsPending,
+  useMembership,
+  useOwnMembership,
+} from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LocalDate } from "@shared/records/base";
 import type { Reservation } from "@shared/records/reservation";
 
-import { PendingBadge } from "./PendingBadge";
 import { formatHuntTime } from "./reservation-labels";
 import { ReservationSheet } from "./ReservationSheet";
 import { listUpcomingReservations } from "./upcoming-reservations";
@@ -30,6 +34,7 @@ function HolderRow({
   today,
   onPress,
 }: HolderRowProps): ReactElement {
+  const isPending = useIsPending(reservation.id);
   const isOwn = useOwnMembership().userId === reservation.userId;
   const name =
     useMembership(reservation.userId)?.displayName ?? "Former member";
@@ -39,7 +44,7 @@ function HolderRow({
       title={formatHuntTime(reservation, today)}
       subtitle={`Reserved by ${isOwn ? "you" : name}`}
       leading={<Avatar name={name} size="small" />}
-      trailing={<PendingBadge reservationId={reservation.id} />}
+      trailing={isPending && <PendingBadge />}
       hasChevron
       onPress={onPress}
     />

@@ -4,10 +4,10 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { RADII, SPACE } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
@@ -49,7 +49,7 @@ export const UnsentMutationCard = memo(function UnsentMutationCard({
     <RowCard
       title={MUTATION_LABELS[mutation.type]}
       subtitle={caption}
-      trailing={<Badge label="Pending" tone="warning" />}
+      trailing={<PendingBadge />}
     />
   );
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SectionHeader } from "@/components/SectionHeader";
 import { TextLink } from "@/components/TextLink";
 import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import { GateCodeSection } from "@/screens/documents/GateCodeSection";
 import { StandHarvestsSection } from "@/screens/harvests/StandHarvestsSection";
 import { StandReservationsSection } from "@/screens/reservations/StandReservationsSection";
@@ -85,7 +85,6 @@ function StandSections({ stand }: { stand: Stand }): ReactElement {
 
 export function StandDetailScreen({
   route,
-  navigation,
 }: ScreenProps<"StandDetail">): ReactElement {
   const stand = useRecord("stands", route.params.standId);
 
@@ -94,11 +93,10 @@ export function StandDetailScreen({
       {stand ? (
         <StandSections key={stand.id} stand={stand} />
       ) : (
-        <EmptyState
+        <MissingRecordState
           illustration="map"
           title="This stand isn't on the lease"
           message="It couldn't be saved."
-          action={{ label: "Go back", onPress: navigation.goBack }}
         />
       )}
     </LeaseScreenLayout>

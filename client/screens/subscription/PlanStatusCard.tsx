@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
+import { ProgressBar } from "@/components/ProgressBar";
 import { SplitRow } from "@/components/SplitRow";
-import { BRAND_COLORS, RADII, SPACE } from "@/constants/theme";
+import { SPACE } from "@/constants/theme";
 import { useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { formatCount } from "@shared/lib/number-format";
@@ -45,16 +46,7 @@ function PlanUsage({ plan, memberCount }: PlanStatusCardProps): ReactElement {
             : `${formatCount(memberCount, "seat")} used, no limit`}
         </AppText>
       </SplitRow>
-      {hasMemberCap && (
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.fill,
-              { width: `${Math.min(memberCount / memberCap, 1) * 100}%` },
-            ]}
-          />
-        </View>
-      )}
+      {hasMemberCap && <ProgressBar fraction={memberCount / memberCap} />}
     </View>
   );
 }
@@ -86,13 +78,4 @@ export function PlanStatusCard({
 
 const styles = StyleSheet.create({
   usage: { gap: SPACE.sm },
-  track: {
-    borderRadius: RADII.pill,
-    backgroundColor: BRAND_COLORS.translucent,
-  },
-  fill: {
-    height: 8,
-    borderRadius: RADII.pill,
-    backgroundColor: BRAND_COLORS.onBrand,
-  },
 });

@@ -2,15 +2,11 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { ScrollContent } from "@/components/ScrollContent";
-import {
-  useIsLive,
-  useIsManager,
-  useLease,
-  useRecords,
-} from "@/hooks/use-lease";
+import { useIsManager, useLease, useRecords } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { LegalLinks } from "@/screens/common/LegalLinks";
+import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
 import { listActiveMemberships } from "@/screens/members/roster";
 import { getEffectivePlan } from "@shared/rules/plans";
 import { isManager } from "@shared/rules/roles";
@@ -23,7 +19,6 @@ export function SubscriptionScreen(): ReactElement {
   const plan = getEffectivePlan(useLease(), useNow().toISOString());
   const memberships = listActiveMemberships(useRecords("memberships"));
   const canSubscribe = useIsManager();
-  const isLive = useIsLive();
   const managerNames = memberships
     .filter(isManager)
     .map(({ displayName }) => displayName);
@@ -34,14 +29,7 @@ export function SubscriptionScreen(): ReactElement {
         <PlanStatusCard plan={plan} memberCount={memberships.length} />
         {canSubscribe ? (
           <>
-            {!isLive && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline"
-                title="No signal"
-                message="Subscribing or restoring needs a connection."
-              />
-            )}
+            <NoSignalBanner message="Subscribing or restoring needs a connection." />
             <PayerBanner />
             <PlanPicker plan={plan} memberCount={memberships.length} />
             <LegalLinks />

@@ -2,8 +2,10 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
+import { BadgeRow } from "@/components/BadgeRow";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
 import { formatRelativeDay } from "@/lib/time-format";
@@ -48,13 +50,13 @@ export const DoneTaskRow = memo(function DoneTaskRow({
           leading={<TaskTile type={task.type} size="small" />}
           onPress={handlePress}
         >
-          <View style={styles.badges}>
+          <BadgeRow>
             {task.cornLbs !== null && (
               <Badge label={formatPounds(task.cornLbs)} tone="success" />
             )}
             {stand && <Badge label={stand.name} />}
-            {isPending && <Badge label="Pending" tone="warning" />}
-          </View>
+            {isPending && <PendingBadge />}
+          </BadgeRow>
         </ListRow>
       </View>
       <RecordPhoto
@@ -75,10 +77,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
   },
   summary: { flex: 1 },
-  badges: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACE.xs,
-    marginTop: SPACE.xs,
-  },
 });

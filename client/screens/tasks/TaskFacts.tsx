@@ -3,11 +3,9 @@ import type { ReactElement } from "react";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { StandTile } from "@/components/StandTile";
-import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useRecord } from "@/hooks/use-lease";
 import { formatDayWithYear } from "@/lib/time-format";
-import { useStackNavigation } from "@/navigation/stack";
+import { StandLinkRow } from "@/screens/common/StandLinkRow";
 import type { Task } from "@shared/records/task";
 
 import { formatPounds, formatRepeat } from "./task-labels";
@@ -20,7 +18,6 @@ const MEMBER_LABELS: Record<Task["status"], string> = {
 };
 
 export function TaskFacts({ task }: { task: Task }): ReactElement {
-  const navigation = useStackNavigation();
   const stand = useRecord("stands", task.standId);
   const memberName = useMemberName(task.completedBy ?? task.assigneeId);
 
@@ -50,17 +47,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
         trailing={formatRepeat(task.repeatDays)}
         leading={<IconTile icon="repeat" tone="neutral" size="small" />}
       />
-      {stand && (
-        <ListRow
-          title={stand.name}
-          subtitle={STAND_TYPE_STYLES[stand.type].label}
-          leading={<StandTile type={stand.type} size="small" />}
-          hasChevron
-          onPress={() =>
-            navigation.navigate("StandDetail", { standId: stand.id })
-          }
-        />
-      )}
+      {stand && <StandLinkRow stand={stand} />}
     </RowGroup>
   );
 }

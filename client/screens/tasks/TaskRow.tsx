@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
+import { BadgeRow } from "@/components/BadgeRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useRecord } from "@/hooks/use-lease";
@@ -41,24 +43,19 @@ export const TaskRow = memo(function TaskRow({
       leading={<TaskTile type={task.type} />}
       onPress={() => navigation.navigate("Task", { taskId: task.id })}
     >
-      <View style={styles.badges}>
+      <BadgeRow style={styles.badges}>
         <Badge {...getDueStatus(task.dueDate, today)} />
         {assigneeName ? (
           <Badge label={assigneeName} icon="person" tone="info" />
         ) : (
           <Badge label="Up for grabs" tone="success" />
         )}
-        {isPending && <Badge label="Pending" tone="warning" />}
-      </View>
+        {isPending && <PendingBadge />}
+      </BadgeRow>
     </RowCard>
   );
 });
 
 const styles = StyleSheet.create({
-  badges: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACE.xs,
-    marginTop: SPACE.sm,
-  },
+  badges: { marginTop: SPACE.sm },
 });

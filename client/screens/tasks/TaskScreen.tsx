@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import type { ScreenProps } from "@/navigation/stack";
 import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import type { Task } from "@shared/records/task";
 
 import { formatPounds } from "./task-labels";
@@ -63,14 +62,11 @@ export function TaskScreen({
           )}
         </TaskDetail>
       ) : (
-        <ScrollContent>
-          <EmptyState
-            illustration="tasks"
-            title="This task is gone"
-            message="A manager deleted it, or its season has ended."
-            action={{ label: "Go back", onPress: navigation.goBack }}
-          />
-        </ScrollContent>
+        <MissingRecordState
+          illustration="tasks"
+          title="This task is gone"
+          message="A manager deleted it, or its season has ended."
+        />
       )}
     </LeaseScreenLayout>
   );

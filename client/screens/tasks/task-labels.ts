@@ -1,15 +1,10 @@
-import type { Tone } from "@/constants/theme";
+import type { StatusLabel } from "@/components/Badge";
 import { formatRelativeDay } from "@/lib/time-format";
 import { countDaysBetween } from "@shared/lib/local-time";
 import { formatCount, formatNumber } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 
 const LOW_CORN_DAY_COUNT = 7;
-
-export interface StatusLabel {
-  label: string;
-  tone: Tone;
-}
 
 export function getDueStatus(
   dueDate: LocalDate,

@@ -1,16 +1,13 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
-import { useStackNavigation } from "@/navigation/stack";
+import { MissingRecordState } from "@/screens/common/MissingRecordState";
 
 export function CheckInEndedState(): ReactElement {
-  const navigation = useStackNavigation();
   return (
-    <EmptyState
+    <MissingRecordState
       illustration="woods"
       title="This check-in has ended"
       message="Who's In shows who is out now."
-      action={{ label: "Go back", onPress: navigation.goBack }}
     />
   );
 }

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
+import { PendingLabel } from "@/components/PendingLabel";
 import { RowCard } from "@/components/RowCard";
 import {
   useIsPending,
@@ -65,11 +66,7 @@ export const CheckInLogRow = memo(function CheckInLogRow({
           Checked out by {closerName}
         </AppText>
       )}
-      {isPending && (
-        <AppText variant="smallStrong" tone="warning">
-          Pending
-        </AppText>
-      )}
+      {isPending && <PendingLabel />}
     </RowCard>
   );
 });

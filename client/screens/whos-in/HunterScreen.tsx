@@ -11,6 +11,7 @@ import {
   useOwnMembership,
   useRecord,
 } from "@/hooks/use-lease";
+import { compareOldestFirst } from "@/lib/check-in-order";
 import type { ScreenProps } from "@/navigation/stack";
 import { ContactCard } from "@/screens/common/ContactCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -31,7 +32,7 @@ function findLatestCheckIn(
   const userId = findRecord(checkIns, checkInId)?.userId;
   const hunterCheckIns = checkIns
     .filter((checkIn) => checkIn.userId === userId)
-    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt));
+    .sort(compareOldestFirst);
   return (
     hunterCheckIns.find(({ outAt }) => outAt === null) ?? hunterCheckIns.at(-1)
   );

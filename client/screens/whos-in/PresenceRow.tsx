@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView } from "@/hooks/use-lease";
@@ -48,7 +49,7 @@ export const PresenceRow = memo(function PresenceRow({
         hasBadge ? (
           <View style={[styles.trailing, styles.badges]}>
             {isOverdue && dueAt && <OverdueBadge dueAt={dueAt} />}
-            {isPending && <Badge label="Pending" tone="warning" />}
+            {isPending && <PendingBadge />}
           </View>
         ) : (
           <View style={styles.trailing}>

@@ -1,7 +1,9 @@
 import { subDays } from "date-fns/subDays";
 
+import { compareNewestFirst } from "@/lib/check-in-order";
 import type { LeaseView } from "@/stores/lease-view-store";
 import { getInstant, getLocalDate } from "@shared/lib/local-time";
+import { mergeRecords } from "@shared/lib/record-merge";
 import type { Instant, LocalDate } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
 import { CHECK_IN_HISTORY_DAY_COUNT } from "@shared/rules/working-set";
@@ -12,24 +14,18 @@ interface CheckInDay {
   data: CheckIn[];
 }
 
-function compareNewestFirst(first: CheckIn, second: CheckIn): number {
-  return Date.parse(second.inAt) - Date.parse(first.inAt);
-}
-
 /** Groups check-ins by the lease-local date of `inAt`, newest first. A cached record replaces its paged copy. */
 export function groupCheckInsByDay(
   cachedCheckIns: CheckIn[],
   pagedCheckIns: CheckIn[],
   timeZone: string,
 ): CheckInDay[] {
-  const checkInsById = new Map(
-    [...pagedCheckIns, ...cachedCheckIns].map((checkIn) => [
-      checkIn.id,
-      checkIn,
-    ]),
+  const { checkIns } = mergeRecords(
+    { checkIns: pagedCheckIns },
+    { checkIns: cachedCheckIns },
   );
   const days: CheckInDay[] = [];
-  for (const checkIn of [...checkInsById.values()].sort(compareNewestFirst)) {
+  for (const checkIn of [...checkIns].sort(compareNewestFirst)) {
     const day = days.at(-1);
     // Comparing with startsAt takes one time zone conversion a day instead of one a row.
     if (day && checkIn.inAt >= day.startsAt) {

@@ -1,3 +1,4 @@
+import { compareOldestFirst } from "@/lib/check-in-order";
 import { formatCoordinates } from "@/lib/geo";
 import { formatRelativeTime } from "@/lib/time-format";
 import type { LeaseView } from "@/stores/lease-view-store";
@@ -27,7 +28,7 @@ export function findPendingCheckIn(
     .filter(
       ({ id, userId }) => userId === membership.userId && pendingIds.has(id),
     )
-    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt));
+    .sort(compareOldestFirst);
   const checkIn = findOpenCheckIn(view) ?? pendingCheckIns.at(-1);
   const stand = findRecord(records.stands, checkIn?.standId);
   if (!checkIn || !stand || !pendingIds.has(checkIn.id)) return null;

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 
-import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { MetadataRow } from "@/components/MetadataRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowGroup } from "@/components/RowGroup";
 import { useIsPending, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { formatRelativeDay } from "@/lib/time-format";
@@ -38,9 +38,7 @@ export const WorkWeekendCard = memo(function WorkWeekendCard({
         leading={
           <DateTile date={date} tone={isRsvpOpen ? "success" : "neutral"} />
         }
-        trailing={
-          isPending ? <Badge label="Pending" tone="warning" /> : undefined
-        }
+        trailing={isPending ? <PendingBadge /> : undefined}
         hasChevron
         onPress={() =>
           navigation.navigate("WorkWeekend", { workWeekendId: id })

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Resolver } from "react-hook-form";
 import type { z } from "zod";
 
+import { compareNewestFirst } from "@/lib/check-in-order";
 import { findRecord } from "@shared/lib/record-lookup";
 import {
   clearInapplicableAntlerFields,
@@ -54,7 +55,7 @@ export function findDefaultStandId(
   const stand = checkIns
     .filter((checkIn) => checkIn.userId === userId)
     .filter(({ outAt }) => outAt === null || outAt >= dayStartAt)
-    .sort((first, second) => (first.inAt > second.inAt ? -1 : 1))
+    .sort(compareNewestFirst)
     .flatMap(({ standId }) => findRecord(stands, standId) ?? [])
     .find(({ type }) => type !== "camp" && type !== "gate");
   return stand?.id ?? null;

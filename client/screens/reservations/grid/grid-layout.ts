@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
+import { clampNumber } from "@/lib/clamp";
 import { formatRelativeDay } from "@/lib/time-format";
 import { addDaysToDate } from "@shared/lib/local-time";
 import type { LocalDate } from "@shared/records/base";
@@ -35,7 +36,7 @@ export function computeGridMetrics(
   windowWidth: number,
   fontScale: number,
 ): GridMetrics {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+  const scale = clampNumber(fontScale, 1, MAX_GRID_FONT_SCALE);
   const dayWidth = 2 * Math.round(SLOT_WIDTH * scale) + SLOT_GAP + DAY_GAP;
   const slotHeight = Math.round(MIN_TOUCH_SIZE * scale);
   return {

@@ -6,6 +6,8 @@ import {
   type ScrollView,
 } from "react-native";
 
+import { clampNumber } from "@/lib/clamp";
+
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface DayScroll {
@@ -52,7 +54,7 @@ export function useDayScroll(
   return {
     scrollViewRef,
     scrollX,
-    firstDayIndex: Math.min(Math.max(scrolledDayIndex, 0), lastDayIndex),
+    firstDayIndex: clampNumber(scrolledDayIndex, 0, lastDayIndex),
     handleScroll,
     scrollToDay,
     jumpToDay,

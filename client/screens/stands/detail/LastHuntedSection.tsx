@@ -14,6 +14,7 @@ import {
   useRecords,
 } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
+import { compareNewestFirst } from "@/lib/check-in-order";
 import {
   formatClockTime,
   formatDuration,
@@ -35,7 +36,7 @@ function listLatestHunts(checkIns: CheckIn[], standId: string): Hunt[] {
       (checkIn): checkIn is Hunt =>
         checkIn.standId === standId && checkIn.outAt !== null,
     )
-    .sort((first, second) => Date.parse(second.inAt) - Date.parse(first.inAt))
+    .sort(compareNewestFirst)
     .slice(0, MAX_HUNT_COUNT);
 }
 

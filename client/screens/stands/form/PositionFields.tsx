@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 
 import { Button } from "@/components/Button";
 import { LabeledInput } from "@/components/form/LabeledInput";
-import { useServices } from "@/hooks/use-services";
 import { formatDistanceAndDirection, sortByDistance } from "@/lib/geo";
 import { parseCoordinates } from "@/lib/geo-parsing";
 import type { Coordinate } from "@shared/records/base";
@@ -11,6 +10,7 @@ import type { Stand } from "@shared/records/stand";
 
 import { LocationCapture } from "./LocationCapture";
 import type { StandFormControl } from "./stand-form-values";
+import { useLocationCapture } from "./use-location-capture";
 
 /** Relates the position to a stand that the user knows, which exposes a mistyped digit. */
 function buildPositionHint(
@@ -37,23 +37,17 @@ export function PositionFields({
   otherStands,
   onCapture,
 }: PositionFieldsProps): ReactElement {
-  const { requestLocationPermission } = useServices();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: "position" });
-  const [isCapturing, setIsCapturing] = useState(value === "");
-  const [captureCount, setCaptureCount] = useState(0);
+  const { captureKey, startCapture, stopCapture } = useLocationCapture({
+    isInitiallyActive: value === "",
+  });
 
   function handleChangeText(text: string): void {
-    setIsCapturing(false);
+    stopCapture();
     onChange(text);
-  }
-
-  async function handleUseLocation(): Promise<void> {
-    setIsCapturing(true);
-    setCaptureCount(captureCount + 1);
-    await requestLocationPermission();
   }
 
   return (
@@ -72,14 +66,14 @@ export function PositionFields({
         hint={buildPositionHint(value, otherStands)}
         error={error?.message}
       />
-      {isCapturing && (
-        <LocationCapture key={captureCount} onCapture={onCapture} />
+      {captureKey !== null && (
+        <LocationCapture key={captureKey} onCapture={onCapture} />
       )}
       <Button
         label="Use my location"
         icon="locate"
         variant="secondary"
-        onPress={handleUseLocation}
+        onPress={startCapture}
       />
     </>
   );
