@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RADII, SPACE } from "@/constants/theme";
@@ -31,51 +31,45 @@ export function BalanceTable({
   };
   const totals = sumAmounts(balances);
   const totalBalanceCents = getBalanceCents(totals);
-  const hasRows = balances.length > 0;
 
   return (
-    <FlatList
-      data={balances}
+    <SectionList
+      sections={balances.length > 0 ? [{ data: balances }] : []}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <BalanceRow {...item} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[contentInsetStyle, styles.content]}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {hasRows && (
-            <View style={[styles.headings, colors]}>
-              <TableRow owed="Owed" paid="Paid" balance="Balance">
-                <AppText variant="smallStrong">Member</AppText>
-              </TableRow>
-            </View>
-          )}
-        </View>
-      }
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        hasRows ? (
-          <View style={[styles.totals, colors]}>
-            <TableRow
-              owed={formatMoney(totals.owedCents)}
-              paid={formatMoney(totals.paidCents)}
-              balance={formatMoney(Math.abs(totalBalanceCents))}
-              balanceCaption={totalBalanceCents < 0 ? "credit" : undefined}
-            >
-              <AppText variant="smallStrong">Total</AppText>
-            </TableRow>
-          </View>
-        ) : null
-      }
+      stickySectionHeadersEnabled
+      renderSectionHeader={() => (
+        <View style={[styles.headings, colors]}>
+          <TableRow owed="Owed" paid="Paid" balance="Balance">
+            <AppText variant="smallStrong">Member</AppText>
+          </TableRow>
+        </View>
+      )}
+      renderSectionFooter={() => (
+        <View style={[styles.totals, colors]}>
+          <TableRow
+            owed={formatMoney(totals.owedCents)}
+            paid={formatMoney(totals.paidCents)}
+            balance={formatMoney(Math.abs(totalBalanceCents))}
+            balanceCaption={totalBalanceCents < 0 ? "credit" : undefined}
+          >
+            <AppText variant="smallStrong">Total</AppText>
+          </TableRow>
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  header: { gap: SPACE.md },
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
   headings: {
     borderWidth: 1,
     borderTopLeftRadius: RADII.md,

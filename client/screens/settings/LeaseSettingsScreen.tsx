@@ -55,7 +55,7 @@ function SettingsMenu(): ReactElement {
           title="Dark time"
           value={
             tonight
-              ? `${sunsetOffset} · ${tonight.darkTime} tonight`
+              ? `${sunsetOffset}\n${tonight.darkTime} tonight`
               : sunsetOffset
           }
           onEdit={() => navigation.navigate("DarkTime")}

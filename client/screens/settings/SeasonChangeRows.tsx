@@ -23,11 +23,11 @@ export function SeasonChangeRows(): ReactElement {
     const paragraphs = [
       today <= lease.seasonEnd &&
         `This season isn't over until ${formatDateWithYear(lease.seasonEnd)}.`,
-      "Dues, the corn total, harvest tallies, doe quotas and work weekend counts restart for everyone.",
+      "Dues, corn, harvest tallies, doe quotas and attendance restart for everyone.",
       "Members, stands, rules, history and unpaid balances stay.",
     ];
     const isConfirmed = await confirm({
-      title: `Start the ${nextSeason.season} season?`,
+      title: `Start ${nextSeason.season}?`,
       message: paragraphs.filter(Boolean).join("\n\n"),
       confirmLabel: "Start season",
     });
