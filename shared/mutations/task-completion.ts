@@ -6,6 +6,7 @@ import { addDaysToDate, getLocalDate } from "@shared/lib/local-time";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Task, TaskType } from "@shared/records/task";
+import { canPerformTasks, isServiceType } from "@shared/rules/tasks";
 
 import {
   acceptMutation,
@@ -68,7 +69,7 @@ export function completeTask(
   payload: Completion,
   context: MutationContext,
 ): MutationOutcome {
-  if (context.actor.role === "guest") return rejectGuestTask();
+  if (!canPerformTasks(context.actor)) return rejectGuestTask();
   const task = findRecord(tasks, payload.id);
   if (!task) return rejectMissingRecord("task");
   const rejection = validateCorn(task, payload);
@@ -116,9 +117,9 @@ export function logTask(
   payload: z.output<typeof logTaskSchema>,
   context: MutationContext,
 ): MutationOutcome {
-  if (context.actor.role === "guest") return rejectGuestTask();
+  if (!canPerformTasks(context.actor)) return rejectGuestTask();
   const stand = findRecord(stands, payload.standId);
-  if (stand?.type !== "feeder" && stand?.type !== "camera")
+  if (!stand || !isServiceType(stand.type))
     return rejectMissingRecord("feeder or camera");
   if (findRecord(tasks, payload.id)) return rejectDuplicateId();
 

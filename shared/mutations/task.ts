@@ -18,6 +18,7 @@ import {
 import type { LeaseRecords } from "@shared/records/collections";
 import { TASK_TYPES, type Task } from "@shared/records/task";
 import { isManager, isSelfOrManager } from "@shared/rules/roles";
+import { canPerformTasks } from "@shared/rules/tasks";
 
 import {
   acceptMutation,
@@ -97,7 +98,7 @@ function validateReferences(
   if (!assigneeId) return null;
   const assignee = findActiveMembership(memberships, assigneeId);
   if (!assignee) return rejectMissingRecord("member");
-  return assignee.role === "guest" ? rejectGuestTask() : null;
+  return canPerformTasks(assignee) ? null : rejectGuestTask();
 }
 
 export function createTask(
@@ -163,7 +164,7 @@ export function claimTask(
   { id }: RecordReference,
   { actor }: MutationContext,
 ): MutationOutcome {
-  if (actor.role === "guest") return rejectGuestTask();
+  if (!canPerformTasks(actor)) return rejectGuestTask();
   const task = findUndeletedRecord(tasks, id);
   if (!task) return rejectMissingRecord("task");
   if (task.status === "done") return rejectDoneTask();

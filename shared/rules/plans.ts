@@ -1,7 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { Instant } from "@shared/records/base";
-import type { Lease, Plan } from "@shared/records/lease";
+import {
+  PAID_PLANS,
+  type Lease,
+  type PaidPlan,
+  type Plan,
+} from "@shared/records/lease";
 
 export type LeasePlan = Pick<
   Lease,
@@ -47,5 +52,11 @@ export function isLeaseExpiring(lease: LeasePlan, at: Instant): boolean {
   if (lease.planRenewsAt || isLeaseExpired(lease, at)) return false;
   return (
     Date.parse(getLeaseExpiresAt(lease)) - Date.parse(at) <= EXPIRY_WARNING_MS
+  );
+}
+
+export function getSmallestPlan(memberCount: number): PaidPlan {
+  return (
+    PAID_PLANS.find((planId) => memberCount <= getMemberCap(planId)) ?? "ranch"
   );
 }

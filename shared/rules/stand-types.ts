@@ -61,3 +61,8 @@ export function isHuntingStandType(type: StandType): boolean {
 export function canReserveStandType(type: StandType): boolean {
   return isHuntingStandType(type) || type === "feeder";
 }
+
+/** True for a gate or a camp, where any number of members can be at once. */
+export function isSharedStandType(type: StandType): boolean {
+  return type === "gate" || type === "camp";
+}

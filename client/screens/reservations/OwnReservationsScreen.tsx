@@ -16,7 +16,6 @@ import {
 import { useToday } from "@/hooks/use-now";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { getWeekStart } from "@shared/lib/local-time";
 import type { LocalDate } from "@shared/records/base";
 import type { Reservation } from "@shared/records/reservation";
 import { countWeeklyHunts } from "@shared/rules/reservations";
@@ -27,25 +26,12 @@ import {
   formatWeek,
 } from "./reservation-labels";
 import { ReservationSheet } from "./ReservationSheet";
-import { listUpcomingReservations } from "./upcoming-reservations";
+import {
+  groupReservationsByWeek,
+  listUpcomingReservations,
+  type WeekSection,
+} from "./upcoming-reservations";
 import { useOwnReservations } from "./use-reservations";
-
-interface WeekSection {
-  /** The week's Monday. */
-  key: LocalDate;
-  data: Reservation[];
-}
-
-function groupByWeek(reservations: Reservation[]): WeekSection[] {
-  const sections = new Map<LocalDate, WeekSection>();
-  for (const reservation of reservations) {
-    const monday = getWeekStart(reservation.date);
-    const section = sections.get(monday) ?? { key: monday, data: [] };
-    section.data.push(reservation);
-    sections.set(monday, section);
-  }
-  return [...sections.values()];
-}
 
 interface ReservationRowProps {
   reservation: Reservation;
@@ -91,7 +77,7 @@ export function OwnReservationsScreen({
   return (
     <LeaseScreenLayout title="My reservations">
       <SectionList<Reservation, WeekSection>
-        sections={groupByWeek(
+        sections={groupReservationsByWeek(
           listUpcomingReservations(reservations, { date: today, slot: "am" }),
         )}
         renderItem={({ item }) => (

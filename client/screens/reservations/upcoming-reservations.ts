@@ -1,4 +1,6 @@
 import type { CurrentSlot } from "@/screens/whos-in/current-reservations";
+import { getWeekStart } from "@shared/lib/local-time";
+import type { LocalDate } from "@shared/records/base";
 import { SLOTS, type Reservation } from "@shared/records/reservation";
 
 export function compareReservations(
@@ -25,4 +27,23 @@ export function listUpcomingReservations(
         reservation.status === "active" && !hasEnded(reservation, start),
     )
     .sort(compareReservations);
+}
+
+export interface WeekSection {
+  /** The week's Monday. */
+  key: LocalDate;
+  data: Reservation[];
+}
+
+export function groupReservationsByWeek(
+  reservations: Reservation[],
+): WeekSection[] {
+  const sections = new Map<LocalDate, WeekSection>();
+  for (const reservation of reservations) {
+    const monday = getWeekStart(reservation.date);
+    const section = sections.get(monday) ?? { key: monday, data: [] };
+    section.data.push(reservation);
+    sections.set(monday, section);
+  }
+  return [...sections.values()];
 }

@@ -1,8 +1,4 @@
-import {
-  computeDistanceMeters,
-  formatCoordinates,
-  formatDistance,
-} from "@/lib/geo";
+import { formatCoordinates, formatDistance, sortByDistance } from "@/lib/geo";
 import type { LocationState } from "@/services/location-tracker";
 import type { Coordinate } from "@shared/records/base";
 import type { Stand } from "@shared/records/stand";
@@ -60,11 +56,7 @@ export function listEmergencyStands(
       (stand) => !stand.isArchived && predicate(stand),
     );
     if (!origin) return matches;
-    return matches.sort(
-      (first, second) =>
-        computeDistanceMeters(origin, first) -
-        computeDistanceMeters(origin, second),
-    );
+    return sortByDistance(origin, matches).map(({ point }) => point);
   }
 
   return {

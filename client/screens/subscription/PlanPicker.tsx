@@ -8,7 +8,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { useLease } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
 import { PAID_PLANS, type PaidPlan, type Plan } from "@shared/records/lease";
-import { getMemberCap } from "@shared/rules/plans";
+import { getMemberCap, getSmallestPlan } from "@shared/rules/plans";
 
 import { PLAN_NAMES, STORE_LABELS } from "./plan-labels";
 import { PlanOption } from "./PlanOption";
@@ -19,12 +19,6 @@ import { useStorePlans } from "./use-store-plans";
 interface PlanPickerProps {
   plan: Plan;
   memberCount: number;
-}
-
-function getSmallestPlan(memberCount: number): PaidPlan {
-  return (
-    PAID_PLANS.find((planId) => memberCount <= getMemberCap(planId)) ?? "ranch"
-  );
 }
 
 export function PlanPicker({

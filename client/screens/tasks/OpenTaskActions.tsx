@@ -8,6 +8,7 @@ import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Task } from "@shared/records/task";
 import { isSelfOrManager } from "@shared/rules/roles";
+import { canPerformTasks } from "@shared/rules/tasks";
 
 /** For the hero card of a task that is not done. */
 export function OpenTaskActions({ task }: { task: Task }): ReactElement | null {
@@ -20,7 +21,7 @@ export function OpenTaskActions({ task }: { task: Task }): ReactElement | null {
   const { id, assigneeId } = task;
 
   if (isReadOnly) return null;
-  if (membership.role === "guest")
+  if (!canPerformTasks(membership))
     return (
       <MetadataRow icon="information-circle" tone="onBrandSecondary">
         Only members can take on tasks.

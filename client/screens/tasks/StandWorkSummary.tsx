@@ -1,20 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
 import { MetadataRow } from "@/components/MetadataRow";
-import { SPACE } from "@/constants/theme";
 import { useLease, useRecords } from "@/hooks/use-lease";
 import { useNow, useToday } from "@/hooks/use-now";
 import { formatDaysAgo } from "@/lib/time-format";
-import {
-  listGateDocuments,
-  parseGateText,
-} from "@/screens/documents/document-text";
+import { GateCodeRow } from "@/screens/documents/GateCodeRow";
 import { getLocalDate } from "@shared/lib/local-time";
 import { formatCount } from "@shared/lib/number-format";
 import type { Stand } from "@shared/records/stand";
+import { isServiceType } from "@shared/rules/tasks";
 
 import { estimateCorn } from "./corn";
 import { CornLevel } from "./CornLevel";
@@ -43,22 +37,6 @@ function ServiceSummary({ stand }: SummaryProps): ReactElement {
   );
 }
 
-function GateSummary({ stand }: SummaryProps): ReactElement | null {
-  const [document] = listGateDocuments(useRecords("documents"), stand.id);
-  const code = document && parseGateText(document.body).code;
-  if (!code) return null;
-
-  return (
-    <View accessible style={styles.codeRow}>
-      <Icon name="keypad" size={16} tone="secondary" />
-      <AppText variant="small" tone="secondary">
-        Gate code
-      </AppText>
-      <AppText variant="display">{code}</AppText>
-    </View>
-  );
-}
-
 /** The lines of a map pin's card for corn left, the last card pull, the gate code and open tasks. */
 export function StandWorkSummary({ stand }: SummaryProps): ReactElement {
   const today = useToday();
@@ -71,10 +49,8 @@ export function StandWorkSummary({ stand }: SummaryProps): ReactElement {
 
   return (
     <>
-      {(stand.type === "feeder" || stand.type === "camera") && (
-        <ServiceSummary stand={stand} />
-      )}
-      {stand.type === "gate" && <GateSummary stand={stand} />}
+      {isServiceType(stand.type) && <ServiceSummary stand={stand} />}
+      {stand.type === "gate" && <GateCodeRow stand={stand} />}
       {openTasks.length > 0 && (
         <MetadataRow
           icon="hammer-outline"
@@ -87,12 +63,3 @@ export function StandWorkSummary({ stand }: SummaryProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  codeRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: SPACE.sm,
-  },
-});

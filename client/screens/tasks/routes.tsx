@@ -1,5 +1,6 @@
 import { Stack } from "@/navigation/stack";
 import type { Task } from "@shared/records/task";
+import type { ServiceType } from "@shared/rules/tasks";
 
 import { CompleteTaskScreen } from "./CompleteTaskScreen";
 import { CorrectTaskScreen } from "./CorrectTaskScreen";
@@ -19,7 +20,7 @@ export type TaskRoutes = {
   TaskForm: { taskId?: string; standId?: string };
   CompleteTask: { taskId: string };
   CorrectTask: { taskId: string };
-  LogService: { standId: string; type: "feeder" | "camera" };
+  LogService: { standId: string; type: ServiceType };
 };
 
 export const taskBrowseScreens = (

@@ -2,6 +2,7 @@ import type { IconName } from "@/components/Icon";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import type { StandType } from "@shared/records/stand";
 import type { TaskType } from "@shared/records/task";
+import { isServiceType } from "@shared/rules/tasks";
 
 interface TaskTypeStyle {
   label: string;
@@ -55,5 +56,5 @@ export const TASK_TYPE_STYLES: Record<TaskType, TaskTypeStyle> = {
 export function getServicedStandType(
   type: TaskType | undefined,
 ): StandType | undefined {
-  return type === "feeder" || type === "camera" ? type : undefined;
+  return type && isServiceType(type) ? type : undefined;
 }

@@ -1,7 +1,8 @@
 import { useIsReadOnly, useOwnMembership } from "@/hooks/use-lease";
+import { canPerformTasks } from "@shared/rules/tasks";
 
 /** True for a member or manager of a lease that is not read-only. */
 export function useCanCompleteTasks(): boolean {
   const isReadOnly = useIsReadOnly();
-  return useOwnMembership().role !== "guest" && !isReadOnly;
+  return canPerformTasks(useOwnMembership()) && !isReadOnly;
 }

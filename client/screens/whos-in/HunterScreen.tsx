@@ -11,32 +11,16 @@ import {
   useOwnMembership,
   useRecord,
 } from "@/hooks/use-lease";
-import { compareOldestFirst } from "@/lib/check-in-order";
 import type { ScreenProps } from "@/navigation/stack";
 import { ContactCard } from "@/screens/common/ContactCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { CoordinatesCard } from "@/screens/stands/CoordinatesCard";
-import { findRecord } from "@shared/lib/record-lookup";
-import type { CheckIn } from "@shared/records/check-in";
 
 import { CheckInEndedState } from "./CheckInEndedState";
 import { HunterSummary } from "./HunterSummary";
+import { findLatestCheckIn } from "./latest-check-in";
 import { ManagerCheckOutButton } from "./ManagerCheckOutButton";
 import { WatchCard } from "./WatchCard";
-
-/** Returns the newest check-in of the hunter of `checkInId`, so that a move never leaves the card at the old stand. */
-function findLatestCheckIn(
-  checkIns: CheckIn[],
-  checkInId: string,
-): CheckIn | undefined {
-  const userId = findRecord(checkIns, checkInId)?.userId;
-  const hunterCheckIns = checkIns
-    .filter((checkIn) => checkIn.userId === userId)
-    .sort(compareOldestFirst);
-  return (
-    hunterCheckIns.find(({ outAt }) => outAt === null) ?? hunterCheckIns.at(-1)
-  );
-}
 
 export function HunterScreen({
   navigation,

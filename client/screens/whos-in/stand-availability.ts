@@ -4,7 +4,10 @@ import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Stand } from "@shared/records/stand";
 import { findOverlappingReservations } from "@shared/rules/reservations";
-import { isHuntingStandType } from "@shared/rules/stand-types";
+import {
+  isHuntingStandType,
+  isSharedStandType,
+} from "@shared/rules/stand-types";
 
 import type { CurrentSlot } from "./current-reservations";
 import { describeOccupants, getFirstName } from "./hunter-names";
@@ -57,12 +60,11 @@ export function listStandClaims(
   ];
 }
 
-/** Returns null for a gate or a camp, which any number of members share. */
 function getStandAvailability(
   stand: Stand,
   claims: StandClaim[],
 ): StandAvailability | null {
-  if (stand.type === "gate" || stand.type === "camp") return null;
+  if (isSharedStandType(stand.type)) return null;
   const standClaims = claims.filter(({ standId }) => standId === stand.id);
   return {
     occupantNames: standClaims

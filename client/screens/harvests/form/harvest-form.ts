@@ -14,6 +14,7 @@ import type { Instant } from "@shared/records/base";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Harvest } from "@shared/records/harvest";
 import { getSeasonOffset, type Season } from "@shared/rules/seasons";
+import { isSharedStandType } from "@shared/rules/stand-types";
 
 const formSchema = createHarvestSchema
   .omit({ id: true })
@@ -57,7 +58,7 @@ export function findDefaultStandId(
     .filter(({ outAt }) => outAt === null || outAt >= dayStartAt)
     .sort(compareNewestFirst)
     .flatMap(({ standId }) => findRecord(stands, standId) ?? [])
-    .find(({ type }) => type !== "camp" && type !== "gate");
+    .find(({ type }) => !isSharedStandType(type));
   return stand?.id ?? null;
 }
 

@@ -1,7 +1,10 @@
 import type { MapViewport, Point, Rectangle } from "@/adapters/map";
 import { PIN_GEOMETRY } from "@/constants/stand-types";
 import type { StandType } from "@shared/records/stand";
-import { isHuntingStandType } from "@shared/rules/stand-types";
+import {
+  isHuntingStandType,
+  isSharedStandType,
+} from "@shared/rules/stand-types";
 
 import { projectToView } from "../projection";
 import { PIN_STATES, type PinStatus } from "./pin-status";
@@ -67,7 +70,7 @@ export function isNearViewport(
 
 /** Users orient themselves by camps and gates, so those are covered last. */
 function getTypePriority(type: StandType): number {
-  if (type === "camp" || type === "gate") return 2;
+  if (isSharedStandType(type)) return 2;
   return isHuntingStandType(type) ? 1 : 0;
 }
 

@@ -14,7 +14,6 @@ import {
   useRecords,
 } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
-import { compareNewestFirst } from "@/lib/check-in-order";
 import {
   formatClockTime,
   formatDuration,
@@ -22,23 +21,11 @@ import {
 } from "@/lib/time-format";
 import { countDaysBetween, getLocalDate } from "@shared/lib/local-time";
 import { formatCount } from "@shared/lib/number-format";
-import type { Instant, LocalDate } from "@shared/records/base";
+import type { LocalDate } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
 import { CHECK_IN_HISTORY_DAY_COUNT } from "@shared/rules/working-set";
 
-const MAX_HUNT_COUNT = 3;
-
-type Hunt = CheckIn & { outAt: Instant };
-
-function listLatestHunts(checkIns: CheckIn[], standId: string): Hunt[] {
-  return checkIns
-    .filter(
-      (checkIn): checkIn is Hunt =>
-        checkIn.standId === standId && checkIn.outAt !== null,
-    )
-    .sort(compareNewestFirst)
-    .slice(0, MAX_HUNT_COUNT);
-}
+import { listLatestHunts, type Hunt } from "./latest-hunts";
 
 function formatAge(date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(date, today);
