@@ -6,7 +6,7 @@ import { extractLinkCoordinates } from "./geo-links";
 
 type ParseResult = { coordinate: Coordinate } | { error: string };
 
-const ERRORS = {
+const ERROR_MESSAGES = {
   empty: "Use your location or paste coordinates.",
   link: "That link doesn't hold the pin's coordinates. Open it, then copy the numbers shown for the pin.",
   incomplete: "Enter both latitude and longitude, like 30.74910, -99.23040.",
@@ -53,8 +53,9 @@ function parseDecimalDegrees(text: string): ParseResult {
   const match = DECIMAL_PAIR_PATTERN.exec(text);
   const lat = Number(match?.[1]);
   const lng = Number(match?.[2]);
-  if (Number.isNaN(lat) || Number.isNaN(lng)) return { error: ERRORS.format };
-  if (!/\.\d{3}/.test(text)) return { error: ERRORS.precision };
+  if (Number.isNaN(lat) || Number.isNaN(lng))
+    return { error: ERROR_MESSAGES.format };
+  if (!/\.\d{3}/.test(text)) return { error: ERROR_MESSAGES.precision };
   return {
     coordinate: {
       lat: text.includes("S") ? -Math.abs(lat) : lat,
@@ -68,7 +69,7 @@ function parseSexagesimalDegrees(
   expectedFormat: "DM" | "DMS",
 ): ParseResult {
   // geo-coordinates-parser drops the sign of -0°.
-  if (/-0+[° :]/.test(text)) return { error: ERRORS.negativeZero };
+  if (/-0+[° :]/.test(text)) return { error: ERROR_MESSAGES.negativeZero };
   // It also rejects a fraction of only zeros, and seconds with over three decimals.
   const shortenedText = text
     .replace(/\.0+(?!\d)/g, "")
@@ -82,9 +83,9 @@ function parseSexagesimalDegrees(
     return "originalFormat" in details &&
       details.originalFormat === expectedFormat
       ? { coordinate: { lat: decimalLatitude, lng: decimalLongitude } }
-      : { error: ERRORS.format };
+      : { error: ERROR_MESSAGES.format };
   } catch {
-    return { error: ERRORS.format };
+    return { error: ERROR_MESSAGES.format };
   }
 }
 
@@ -92,11 +93,11 @@ function parseSexagesimalDegrees(
 function findRangeError(numbers: number[]): string | null {
   const [latDegrees = 0, ...latParts] = numbers.slice(0, numbers.length / 2);
   const [lngDegrees = 0, ...lngParts] = numbers.slice(numbers.length / 2);
-  if (latDegrees > 180) return ERRORS.format;
-  if (latDegrees > 90) return ERRORS.order;
-  if (lngDegrees > 180) return ERRORS.longitudeRange;
+  if (latDegrees > 180) return ERROR_MESSAGES.format;
+  if (latDegrees > 90) return ERROR_MESSAGES.order;
+  if (lngDegrees > 180) return ERROR_MESSAGES.longitudeRange;
   return [...latParts, ...lngParts].some((part) => part >= 60)
-    ? ERRORS.minuteRange
+    ? ERROR_MESSAGES.minuteRange
     : null;
 }
 
@@ -104,17 +105,19 @@ function findRangeError(numbers: number[]): string | null {
 export function parseCoordinates(input: string): ParseResult {
   const url = URL_PATTERN.exec(input)?.[0];
   const coordinatesText = url ? extractLinkCoordinates(url) : input;
-  if (coordinatesText === null) return { error: ERRORS.link };
+  if (coordinatesText === null) return { error: ERROR_MESSAGES.link };
 
   const text = normalizeText(coordinatesText);
-  if (text === "") return { error: ERRORS.empty };
-  if (GRID_PATTERN.test(text)) return { error: ERRORS.grid };
-  if (LONGITUDE_FIRST_PATTERN.test(text)) return { error: ERRORS.order };
+  if (text === "") return { error: ERROR_MESSAGES.empty };
+  if (GRID_PATTERN.test(text)) return { error: ERROR_MESSAGES.grid };
+  if (LONGITUDE_FIRST_PATTERN.test(text))
+    return { error: ERROR_MESSAGES.order };
 
   const numbers = text.match(NUMBER_PATTERN)?.map(Number) ?? [];
   if (numbers.length === 1 || LATITUDE_ONLY_PATTERN.test(text))
-    return { error: ERRORS.incomplete };
-  if (![2, 4, 6].includes(numbers.length)) return { error: ERRORS.format };
+    return { error: ERROR_MESSAGES.incomplete };
+  if (![2, 4, 6].includes(numbers.length))
+    return { error: ERROR_MESSAGES.format };
   const rangeError = findRangeError(numbers);
   if (rangeError) return { error: rangeError };
 

@@ -1,4 +1,7 @@
-import { accountScreens, leaseDeletionScreens } from "@/screens/account/routes";
+import {
+  accountScreens,
+  leaseDeletionFullScreens,
+} from "@/screens/account/routes";
 import { chatBrowseScreens, chatFullScreens } from "@/screens/chat/routes";
 import {
   documentBrowseScreens,
@@ -9,9 +12,9 @@ import {
   harvestBrowseScreens,
   harvestFullScreens,
 } from "@/screens/harvests/routes";
-import { leaseHomeScreens } from "@/screens/lease-home/routes";
+import { leaseHomeBrowseScreens } from "@/screens/lease-home/routes";
 import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
-import { memberScreens } from "@/screens/members/routes";
+import { memberBrowseScreens } from "@/screens/members/routes";
 import { reservationBrowseScreens } from "@/screens/reservations/routes";
 import { safetyScreens } from "@/screens/safety/routes";
 import {
@@ -21,7 +24,10 @@ import {
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
 import { subscriptionFullScreens } from "@/screens/subscription/routes";
 import { taskBrowseScreens, taskFullScreens } from "@/screens/tasks/routes";
-import { whosInFullScreens, whosInScreens } from "@/screens/whos-in/routes";
+import {
+  whosInFullScreens,
+  whosInBrowseScreens,
+} from "@/screens/whos-in/routes";
 import {
   workWeekendBrowseScreens,
   workWeekendFullScreens,
@@ -30,11 +36,11 @@ import {
 /** Registered in every tab's stack, so they open under the tab bar, and in the root stack, so `fullScreens` can open them. */
 export const browseScreens = (
   <>
-    {whosInScreens}
+    {whosInBrowseScreens}
     {mapBrowseScreens}
     {standBrowseScreens}
-    {leaseHomeScreens}
-    {memberScreens}
+    {leaseHomeBrowseScreens}
+    {memberBrowseScreens}
     {duesBrowseScreens}
     {harvestBrowseScreens}
     {workWeekendBrowseScreens}
@@ -62,6 +68,6 @@ export const fullScreens = (
     {duesFullScreens}
     {subscriptionFullScreens}
     {accountScreens}
-    {leaseDeletionScreens}
+    {leaseDeletionFullScreens}
   </>
 );

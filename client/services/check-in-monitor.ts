@@ -31,7 +31,7 @@ export function startCheckInMonitor({
       title: "Camp no longer sees you",
       message: `${cause} If you're still out, tell someone where you are.`,
     };
-    // The notification and the banner back each other up, so neither failure stops the other.
+    // The notification and the banner are redundant by design, so a failure of one must not stop the other.
     void Promise.allSettled([
       adapters.notifications.scheduleNotification({
         id: `ended/${checkIn.id}`,

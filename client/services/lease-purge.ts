@@ -21,7 +21,7 @@ export async function purgeLease(
   await preferencesStore.updateState((preferences) =>
     omitKey(preferences, leaseId),
   );
-  // The list entry goes last: while it exists, the next launch gets the 403 again and finishes the purge.
+  // The list entry is removed last: while it exists, the next launch gets the 403 again and finishes the purge.
   await leaseListStore.updateState(
     (leases) => leases && leases.filter((lease) => lease.id !== leaseId),
   );

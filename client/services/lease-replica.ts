@@ -102,7 +102,7 @@ export function createLeaseReplica(
       },
     );
     const cached = leaseCache.getState()[leaseId];
-    // The socket overtook this response. A lower version in answer to the cached one means a restored database.
+    // Ignores a response older than a socket event. A `version` below an unchanged `sinceVersion` means a restored database.
     if (
       cached &&
       data.version < cached.version &&

@@ -99,7 +99,7 @@ export function startPhotoQueue(context: UserContext): PhotoQueue {
     const createdAt = adapters.clock.getNow().toISOString();
     unsubmittedIds.add(mediaId);
     try {
-      // The entry goes first, because a file without one is deleted as an orphan.
+      // The entry is written first, because a file without one is deleted as an orphan.
       await photoStore.updateState((photos) => [
         ...photos,
         { mediaId, leaseId, createdAt, status: "draft" },

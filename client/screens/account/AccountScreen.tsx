@@ -15,7 +15,7 @@ import { LegalLinks } from "@/screens/common/LegalLinks";
 import { MenuRow } from "@/screens/common/MenuRow";
 import type { User } from "@shared/records/membership";
 
-/** Picks up changes made on another phone. With no signal the stored profile stays. */
+/** Refetches the profile on focus, because another phone can change it. A failed request keeps the stored one. */
 function useProfileRefresh(): void {
   const { updateAccount } = useServices();
   const { api } = useUserServices();

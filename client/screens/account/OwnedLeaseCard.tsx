@@ -11,7 +11,7 @@ interface OwnedLeaseCardProps {
   lease: Lease;
 }
 
-/** The ways to give up a lease. Their screens exist only inside that lease. */
+/** Links to ownership transfer and deletion, whose screens are registered only while `lease` is active. */
 export function OwnedLeaseCard({ lease }: OwnedLeaseCardProps): ReactElement {
   const navigation = useStackNavigation();
   const { updateAccount } = useServices();

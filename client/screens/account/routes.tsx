@@ -24,6 +24,6 @@ export const accountScreens = (
   </>
 );
 
-export const leaseDeletionScreens = (
+export const leaseDeletionFullScreens = (
   <Stack.Screen name="DeleteLease" component={DeleteLeaseScreen} />
 );

@@ -59,7 +59,7 @@ export function useMarkChannelRead(channel: Channel): void {
 
   useEffect(() => {
     if (!isFocused || !isForeground || !newestUnreadAt) return;
-    // A failed write only leaves the badge on.
+    // After a failed write the unread count is unchanged.
     setLastReadAt({ ...lastReadAt, [channel]: newestUnreadAt }).catch(() => {});
   }, [
     channel,

@@ -26,7 +26,7 @@ import type { LeaseDocument } from "@shared/records/document";
 import { DOCUMENT_KIND_STYLES } from "./document-kinds";
 import { DocumentBody } from "./DocumentBody";
 
-function DocumentReader({
+function DocumentDetail({
   document,
 }: {
   document: LeaseDocument;
@@ -109,7 +109,7 @@ export function DocumentScreen({
   return (
     <LeaseScreenLayout title="Document">
       {document ? (
-        <DocumentReader document={document} />
+        <DocumentDetail document={document} />
       ) : (
         <MissingRecordState
           illustration="documents"

@@ -4,6 +4,6 @@ import { LeaseHomeScreen } from "./LeaseHomeScreen";
 
 export type LeaseHomeRoutes = { LeaseHome: undefined };
 
-export const leaseHomeScreens = (
+export const leaseHomeBrowseScreens = (
   <Stack.Screen name="LeaseHome" component={LeaseHomeScreen} />
 );

@@ -20,7 +20,7 @@ import { usePinStatuses } from "./pins/use-pin-statuses";
 import { StandListSheet } from "./StandListSheet";
 import { useMapController } from "./use-map-controller";
 
-/** Below this zoom a fingertip covers more than a quarter of a mile. */
+/** Below this zoom one touch target covers more than a quarter of a mile. */
 const MIN_PRECISE_ZOOM = 12;
 
 type Sheet =

@@ -22,7 +22,7 @@ interface MapControllerOptions {
   property: Property;
   /** The height that the tab bar covers. */
   bottomInset?: number;
-  /** The map opens here in place of on the whole property. */
+  /** The initial center. Without it the map fits the whole property. */
   initialFocus?: Coordinate;
 }
 
@@ -54,7 +54,9 @@ export function useMapController({
   const [size, setSize] = useState<Size | null>(null);
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [isRequested, setIsRequested] = useState(false);
-  const [homeSource, setHomeSource] = useState<"property" | "fix" | "state">();
+  const [initialCameraSource, setInitialCameraSource] = useState<
+    "property" | "fix" | "state"
+  >();
 
   const viewport = camera && size && { ...camera, ...size };
   const hasExtent = property.boundary.length > 0 || stands.length > 0;
@@ -99,13 +101,16 @@ export function useMapController({
   }
 
   // A new property opens on its state, then moves once to the first fix and once to its first stand.
-  if (size && homeSource !== "property") {
+  if (size && initialCameraSource !== "property") {
     if (initialFocus || hasExtent) {
-      setHomeSource("property");
+      setInitialCameraSource("property");
       if (initialFocus) focusCoordinate(initialFocus);
       else fitProperty();
-    } else if (!homeSource || (homeSource === "state" && fix)) {
-      setHomeSource(fix ? "fix" : "state");
+    } else if (
+      !initialCameraSource ||
+      (initialCameraSource === "state" && fix)
+    ) {
+      setInitialCameraSource(fix ? "fix" : "state");
       fitProperty();
     }
   }

@@ -10,7 +10,7 @@ export type MemberRoutes = {
   Invites: undefined;
 };
 
-export const memberScreens = (
+export const memberBrowseScreens = (
   <>
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="Member" component={MemberScreen} />

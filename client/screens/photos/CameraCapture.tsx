@@ -48,7 +48,7 @@ export function CameraCapture({
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={styles.viewfinderFrame}>
         <View style={styles.viewfinder}>
           <Viewfinder
             ref={viewfinderRef}
@@ -96,7 +96,7 @@ export function CameraCapture({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: "center", overflow: "hidden" },
+  viewfinderFrame: { flex: 1, justifyContent: "center", overflow: "hidden" },
   viewfinder: { width: "100%", aspectRatio: 3 / 4 },
   flashButton: {
     position: "absolute",

@@ -11,8 +11,14 @@ export const UPLOAD_LABELS = {
   waiting: "Waiting to send",
   refused: "Not sent",
 };
-const ICONS = { waiting: "cloud-upload", refused: "alert-circle" } as const;
-const COLORS = { waiting: PHOTO_COLORS.overlay, refused: BRAND_COLORS.danger };
+const UPLOAD_ICONS = {
+  waiting: "cloud-upload",
+  refused: "alert-circle",
+} as const;
+const UPLOAD_COLORS = {
+  waiting: PHOTO_COLORS.overlay,
+  refused: BRAND_COLORS.danger,
+};
 
 interface UploadBadgeProps {
   status: UploadStatus;
@@ -29,10 +35,10 @@ export function UploadBadge({
       style={[
         styles.badge,
         !isCompact && styles.labelled,
-        { backgroundColor: COLORS[status] },
+        { backgroundColor: UPLOAD_COLORS[status] },
       ]}
     >
-      <Icon name={ICONS[status]} size={14} tone="onBrand" />
+      <Icon name={UPLOAD_ICONS[status]} size={14} tone="onBrand" />
       {!isCompact && (
         <AppText
           variant="captionStrong"

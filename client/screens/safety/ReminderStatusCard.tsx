@@ -48,13 +48,17 @@ function TestReminderButton(): ReactElement {
   );
 }
 
-interface FaultCardProps {
+interface ReminderErrorCardProps {
   title: string;
   message: string;
   action: Action;
 }
 
-function FaultCard({ title, message, action }: FaultCardProps): ReactElement {
+function ReminderErrorCard({
+  title,
+  message,
+  action,
+}: ReminderErrorCardProps): ReactElement {
   return (
     <HeroCard
       label="Check-out reminders"
@@ -77,7 +81,7 @@ export function ReminderStatusCard(): ReactElement {
 
   if (permission === "denied")
     return (
-      <FaultCard
+      <ReminderErrorCard
         title="Turned off"
         message="Nothing will ring if you forget to check out. Allow notifications for Standboard."
         action={{
@@ -88,7 +92,7 @@ export function ReminderStatusCard(): ReactElement {
     );
   if (hasSchedulingFailed)
     return (
-      <FaultCard
+      <ReminderErrorCard
         title="Not working"
         message="This phone couldn't set them. Set an alarm of your own for now."
         action={{ label: "Try again", onPress: rescheduleReminders }}
@@ -96,7 +100,7 @@ export function ReminderStatusCard(): ReactElement {
     );
   if (permission !== "granted")
     return (
-      <FaultCard
+      <ReminderErrorCard
         title="Not set up"
         message="Nothing will ring until you allow notifications."
         action={{

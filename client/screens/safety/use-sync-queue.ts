@@ -20,7 +20,7 @@ interface SyncQueue {
   dismissRejection(clientId: string): Promise<void>;
 }
 
-function buildWaitingSummary(
+function buildUnsentSummary(
   mutationCount: number,
   photoCount: number,
 ): string | null {
@@ -45,7 +45,7 @@ export function useSyncQueue(): SyncQueue {
     unsentMutations,
     rejections: queue.rejections,
     refusedPhotoCount,
-    waitingSummary: buildWaitingSummary(
+    waitingSummary: buildUnsentSummary(
       unsentMutations.length,
       photos.length - refusedPhotoCount,
     ),

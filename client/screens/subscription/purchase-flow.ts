@@ -48,7 +48,7 @@ async function recordCurrentPurchase(
   }
 }
 
-/** The store has charged by now, so a lost connection is no failure: the receipt recorder retries. */
+/** The store has already charged, so a network error returns "unrecorded" and the receipt recorder retries. */
 async function recordNewPurchase(
   services: UserServices,
   leaseId: string,

@@ -10,7 +10,7 @@ import { LOGGED_TASK_TITLES } from "@shared/mutations/task-completion";
 import { CompletionForm } from "./CompletionForm";
 import { findNextServiceTask } from "./task-lists";
 
-const LABELS = {
+const SERVICE_LABELS = {
   feeder: {
     title: "Log a fill",
     submitLabel: "Save fill",
@@ -35,7 +35,7 @@ export function LogServiceScreen({
   );
   const { createId } = useAdapters();
   const enqueueMutation = useEnqueueMutation();
-  const { title, ...formLabels } = LABELS[type];
+  const { title, ...formLabels } = SERVICE_LABELS[type];
 
   return (
     <LeaseScreenLayout title={title}>

@@ -53,7 +53,7 @@ function FilteredTasks({
   const openTasks = listOpenTasks(tasks);
   const ownTasks = openTasks.filter(({ assigneeId }) => assigneeId === userId);
 
-  function buildSections(): TaskSection[] {
+  function buildTaskSections(): TaskSection[] {
     if (filter === "open") return groupTasksByDueDate(openTasks, today);
     if (filter === "mine") return groupTasksByDueDate(ownTasks, today);
     return [
@@ -70,7 +70,7 @@ function FilteredTasks({
   return (
     <>
       <TaskList
-        sections={buildSections()}
+        sections={buildTaskSections()}
         today={today}
         emptyMessage={EMPTY_MESSAGES[filter]}
         hasFloatingButton={canManage}

@@ -21,7 +21,7 @@ import {
   isNightCheckIn,
 } from "@shared/rules/due-time";
 
-import { getNextOccurrence, listQuickChoices } from "./back-by-choices";
+import { getNextOccurrence, listPresetTimes } from "./back-by-choices";
 
 interface BackByPickerProps {
   checkIn: CheckIn;
@@ -42,7 +42,7 @@ export function BackByPicker({
   const formatTime = useTimeFormatter();
   const { clock, DatePicker } = useAdapters();
   // Computed once, so that the selected chip stays selected as the clock advances.
-  const [quickChoices] = useState(() => listQuickChoices(clock.getNow()));
+  const [presetTimes] = useState(() => listPresetTimes(clock.getNow()));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const dueTimeInput = buildDueTimeInput(checkIn, stand, lease);
@@ -91,7 +91,7 @@ export function BackByPicker({
         label="Back by"
         options={[
           { label: isNight ? "Usual time" : "At dark", value: null },
-          ...quickChoices,
+          ...presetTimes,
         ]}
         value={value}
         onSelect={onChange}

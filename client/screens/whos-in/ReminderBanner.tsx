@@ -12,7 +12,7 @@ export function ReminderBanner(): ReactElement | null {
   const { reminderStatusStore, rescheduleReminders } = useUserServices();
   const { permission, hasSchedulingFailed } = useStore(reminderStatusStore);
   const ownCheckIn = useOwnCheckIn();
-  // The first check-in prompts for the permission, so until then an undetermined one is no fault.
+  // The first check-in prompts for the permission, so until then "undetermined" needs no warning.
   const isReminderNeeded =
     ownCheckIn !== null && ownCheckIn.stand.type !== "camp";
 

@@ -9,7 +9,7 @@ import {
 } from "@shared/lib/local-time";
 import type { Instant } from "@shared/records/base";
 
-const QUICK_DURATIONS = [
+const PRESET_DURATIONS = [
   { label: "In 30 min", minuteCount: 30 },
   { label: "In 1 hour", minuteCount: 60 },
   { label: "In 2 hours", minuteCount: 120 },
@@ -19,14 +19,14 @@ const QUICK_DURATIONS = [
 const MIN_OVERNIGHT_HOURS = 12;
 
 /** Each time is rounded up to five minutes. */
-export function listQuickChoices(
+export function listPresetTimes(
   now: Date,
 ): { label: string; value: Instant }[] {
   const start = roundToNearestMinutes(now, {
     nearestTo: 5,
     roundingMethod: "ceil",
   });
-  return QUICK_DURATIONS.map(({ label, minuteCount }) => ({
+  return PRESET_DURATIONS.map(({ label, minuteCount }) => ({
     label,
     value: addMinutes(start, minuteCount).toISOString(),
   }));

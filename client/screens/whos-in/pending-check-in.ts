@@ -58,7 +58,7 @@ export function describePendingCheckIn({
     : `Camp still sees you at ${confirmedStand.name}.`;
 }
 
-/** Returns the SMS body that stands in for the unsent mutation. */
+/** Returns an SMS body with the content of the unsent mutation. */
 export function buildCheckInTextMessage(
   { lease, membership }: LeaseView,
   { checkIn, stand }: PendingCheckIn,

@@ -12,7 +12,7 @@ export type WhosInRoutes = {
   BackBy: { checkInId: string };
 };
 
-export const whosInScreens = (
+export const whosInBrowseScreens = (
   <>
     <Stack.Screen name="WhosIn" component={WhosInScreen} />
     <Stack.Screen name="Hunter" component={HunterScreen} />

@@ -41,7 +41,7 @@ export function useCheckIn(): (stand: Stand) => Promise<boolean> {
     if (confirmation && !(await confirm(confirmation))) return false;
 
     const now = clock.getNow();
-    // A move to a camp ends the outing, so it retains nothing.
+    // A check-in at a camp retains neither `note` nor `expectedOutAt`.
     const previousCheckIn =
       stand.type === "camp" ? undefined : findOpenCheckIn(view);
     const payload = {

@@ -8,13 +8,13 @@ const AUTOMATIC_SORT_TIMEOUT_MS = 1000;
 
 interface SortOrigin {
   origin: Coordinate | null;
-  /** True when only the user's request stands between the list and an order by distance. */
+  /** True when `origin` is null and `sortByDistance` can set it. */
   canSortByDistance: boolean;
   sortByDistance(): void;
 }
 
 /**
- * Returns the position that stands are sorted by. Rows that move under a thumb cause a check-in at the
+ * Returns the position that stands are sorted by. Reordering rows during a tap causes a check-in at the
  * wrong stand, so it is set once: by a fix that arrives as the list opens, or at the user's request.
  */
 export function useSortOrigin({ fix, permission }: LocationState): SortOrigin {

@@ -55,7 +55,7 @@ export function HarvestFormScreen({
   });
   const flags = computeHarvestFlags(draft, harvests, rule, lease);
 
-  // A hunter cannot correct a flagged entry, so they get a chance to catch a typing error.
+  // Only a manager can edit a flagged harvest, so anyone else confirms the values first.
   function confirmFlags(): Promise<boolean> {
     return confirm({
       title: "Save it with a flag?",

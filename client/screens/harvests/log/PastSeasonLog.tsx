@@ -20,7 +20,7 @@ interface PastSeasonLogProps {
   seasonStepper: ReactElement;
 }
 
-/** Loads every page of the period, because its tallies and its CSV file need all of them. */
+/** Loads every page of the period, because its totals and its CSV file need all of them. */
 export function PastSeasonLog({
   period,
   cachedHarvests,

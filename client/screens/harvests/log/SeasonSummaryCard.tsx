@@ -18,7 +18,7 @@ import { useUnreviewedCount } from "@/screens/harvests/use-harvests";
 import { formatCount } from "@shared/lib/number-format";
 import type { Harvest } from "@shared/records/harvest";
 
-import { listSpeciesTallies } from "./season-tallies";
+import { listSpeciesTotals } from "./season-totals";
 import { ShareLogButton } from "./ShareLogButton";
 
 interface SeasonSummaryCardProps {
@@ -49,8 +49,8 @@ export function SeasonSummaryCard({
         <AnimalTile animal={{ species: "whitetail", sex: "m" }} isInverse />
       }
     >
-      {listSpeciesTallies(harvests).map(({ species, summary }) => (
-        <View key={species} accessible style={styles.tally}>
+      {listSpeciesTotals(harvests).map(({ species, summary }) => (
+        <View key={species} accessible style={styles.total}>
           <AnimalGlyph
             animal={{ species, sex: "m" }}
             size={24}
@@ -58,7 +58,7 @@ export function SeasonSummaryCard({
           />
           <SplitRow
             minContentWidth={72}
-            style={styles.tallyText}
+            style={styles.totalText}
             trailing={
               <AppText variant="bodyStrong" tone="onBrand">
                 {summary}
@@ -93,6 +93,6 @@ export function SeasonSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  tally: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  tallyText: { flex: 1 },
+  total: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  totalText: { flex: 1 },
 });

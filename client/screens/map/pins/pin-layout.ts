@@ -104,7 +104,9 @@ function clusterPins(
 
 /** Names each cluster, in order, whose name would overlap no pin and no earlier name. An overdue pin is always named. */
 function assignNames(clusters: PinCluster[]): PinCluster[] {
-  const obstacles = clusters.map(({ point }) => offsetFrame(PIN_BODY, point));
+  const occupiedBounds = clusters.map(({ point }) =>
+    offsetFrame(PIN_BODY, point),
+  );
   return clusters.map((cluster) => {
     const textWidth = cluster.top.stand.name.length * NAME_CHARACTER_WIDTH;
     const width = Math.min(textWidth + NAME_PADDING, MAX_NAME_WIDTH);
@@ -112,11 +114,11 @@ function assignNames(clusters: PinCluster[]): PinCluster[] {
       { ...NAME_FRAME, x: -width / 2, width },
       cluster.point,
     );
-    const isObstructed = obstacles.some((obstacle) =>
-      hasOverlap(obstacle, bounds),
+    const hasCollision = occupiedBounds.some((otherBounds) =>
+      hasOverlap(otherBounds, bounds),
     );
-    if (isObstructed && cluster.top.state !== "overdue") return cluster;
-    obstacles.push(bounds);
+    if (hasCollision && cluster.top.state !== "overdue") return cluster;
+    occupiedBounds.push(bounds);
     return { ...cluster, hasName: true };
   });
 }

@@ -8,7 +8,7 @@ import type { MapProps, Point } from "@/adapters/map";
 import type { Coordinate } from "@shared/records/base";
 
 import { unprojectFromView } from "../projection";
-import { PlainMapGround } from "./PlainMapGround";
+import { PlainMapBackground } from "./PlainMapBackground";
 import { PlainMapMarker } from "./PlainMapMarker";
 import { ScaleBar } from "./ScaleBar";
 import {
@@ -77,7 +77,7 @@ export function PlainMap({
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
         <View collapsable={false} style={styles.map}>
-          <PlainMapGround camera={camera} size={size} boundary={boundary} />
+          <PlainMapBackground camera={camera} size={size} boundary={boundary} />
           <Pressable
             role="img"
             aria-label="Plain map"

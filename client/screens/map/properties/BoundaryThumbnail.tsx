@@ -8,11 +8,14 @@ import type { Coordinate } from "@shared/records/base";
 
 import { computeFitCamera, projectToView } from "../projection";
 
-const SIZE = { width: 64, height: 64 };
-const PADDING = { top: 10, bottom: 10, horizontal: 10 };
+const THUMBNAIL_SIZE = { width: 64, height: 64 };
+const THUMBNAIL_PADDING = { top: 10, bottom: 10, horizontal: 10 };
 
 function formatPolygonPoints(boundary: Coordinate[]): string {
-  const viewport = { ...computeFitCamera(boundary, SIZE, PADDING), ...SIZE };
+  const viewport = {
+    ...computeFitCamera(boundary, THUMBNAIL_SIZE, THUMBNAIL_PADDING),
+    ...THUMBNAIL_SIZE,
+  };
   return boundary
     .map((vertex) => projectToView(vertex, viewport))
     .map(({ x, y }) => `${x},${y}`)
@@ -27,7 +30,7 @@ export function BoundaryThumbnail({
   return (
     <View aria-hidden style={styles.tile}>
       {boundary.length > 0 ? (
-        <Svg {...SIZE}>
+        <Svg {...THUMBNAIL_SIZE}>
           <Polygon
             points={formatPolygonPoints(boundary)}
             fill={MAP_COLORS.boundaryFill}
@@ -45,7 +48,7 @@ export function BoundaryThumbnail({
 
 const styles = StyleSheet.create({
   tile: {
-    ...SIZE,
+    ...THUMBNAIL_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.md,

@@ -34,7 +34,7 @@ export function MonthButton({
   const staleSinceLabel = useStaleSinceLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const month = format(parseISO(date), "MMMM");
-  // A line of its own would move the slots under the user's finger whenever the signal drops.
+  // A separate line would shift the grid during a tap whenever the connection drops.
   const subtitle = staleSinceLabel
     ? `No signal · as of ${staleSinceLabel}`
     : formatBookingWindow(bookingWindowDays);

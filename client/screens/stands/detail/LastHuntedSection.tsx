@@ -54,7 +54,7 @@ function HuntRow({
   );
 }
 
-/** Asks the server only when the cache holds no hunt at this stand. */
+/** Requests history only when the cache holds no hunt at this stand. */
 export function LastHuntedSection({
   standId,
 }: {

@@ -12,7 +12,7 @@ import { LocationCapture } from "./LocationCapture";
 import type { StandFormControl } from "./stand-form-values";
 import { useLocationCapture } from "./use-location-capture";
 
-/** Relates the position to a stand that the user knows, which exposes a mistyped digit. */
+/** Returns the distance from the nearest of `otherStands`, which exposes a mistyped digit in `text`. */
 function buildPositionHint(
   text: string,
   otherStands: Stand[],

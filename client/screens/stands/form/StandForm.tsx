@@ -75,7 +75,7 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
   }
 
   function handleCapture(capturedPosition: Coordinate): void {
-    // A new form fills this in unprompted, which alone is nothing to lose.
+    // A new form captures `position` automatically, so that must not trigger the discard guard.
     setValue("position", formatCoordinates(capturedPosition), {
       shouldDirty: stand !== undefined,
     });

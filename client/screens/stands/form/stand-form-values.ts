@@ -43,7 +43,7 @@ export type StandFormControl = Control<
   StandFormOutput
 >;
 
-/** The form keeps what was entered for other types, so that a mistaken tap on a tile loses nothing. Validation skips it. */
+/** Validates only the `attributes` of the selected `type`. The form retains the others, so a change of `type` is reversible. */
 export const resolveStandForm: Resolver<
   StandFormValues,
   unknown,

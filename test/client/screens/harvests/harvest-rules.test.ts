@@ -4,7 +4,7 @@ import {
   resolveHarvestForm,
 } from "@/screens/harvests/form/harvest-form";
 import { getLogPeriod } from "@/screens/harvests/harvest-lists";
-import { listSpeciesTallies } from "@/screens/harvests/log/season-tallies";
+import { listSpeciesTotals } from "@/screens/harvests/log/season-totals";
 import type { CheckIn } from "@shared/records/check-in";
 
 import { buildCheckIn, buildStand } from "../../../fixtures/check-in-records";
@@ -25,7 +25,7 @@ test("an earlier season's log runs until the next season starts", () => {
 });
 
 test("tallies count each species by sex and omit zero counts", () => {
-  const tallies = listSpeciesTallies([
+  const tallies = listSpeciesTotals([
     { species: "hog", sex: "f" },
     { species: "whitetail", sex: "f" },
     { species: "whitetail", sex: "f" },

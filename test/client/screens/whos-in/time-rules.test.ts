@@ -2,7 +2,7 @@ import { formatRelativeTime } from "@/lib/time-format";
 import {
   getNextOccurrence,
   isOvernightReturn,
-  listQuickChoices,
+  listPresetTimes,
 } from "@/screens/whos-in/back-by-choices";
 import { groupCheckInsByDay } from "@/screens/whos-in/check-in-log";
 
@@ -11,7 +11,7 @@ import { buildCheckIn } from "../../../fixtures/check-in-records";
 const TIME_ZONE = "America/Chicago";
 
 test("a quick Back by choice is rounded up to five minutes", () => {
-  expect(listQuickChoices(new Date("2027-11-03T14:01:20Z"))).toContainEqual({
+  expect(listPresetTimes(new Date("2027-11-03T14:01:20Z"))).toContainEqual({
     label: "In 1 hour",
     value: "2027-11-03T15:05:00.000Z",
   });

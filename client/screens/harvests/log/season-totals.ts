@@ -1,9 +1,10 @@
-import { SEX_LABELS } from "@/screens/harvests/harvest-labels";
 import { formatCount } from "@shared/lib/number-format";
 import { SEXES, SPECIES, type Species } from "@shared/records/harvest";
 import type { Animal } from "@shared/rules/harvest-flags";
 
-interface SpeciesTally {
+import { SEX_LABELS } from "../harvest-labels";
+
+interface SpeciesTotal {
   species: Species;
   /** Such as "2 bucks · 1 doe". */
   summary: string;
@@ -21,7 +22,7 @@ function formatSexCounts(animals: Animal[], species: Species): string {
 }
 
 /** Returns one tally for each species in `animals`. */
-export function listSpeciesTallies(animals: Animal[]): SpeciesTally[] {
+export function listSpeciesTotals(animals: Animal[]): SpeciesTotal[] {
   return SPECIES.map((species) => ({
     species,
     summary: formatSexCounts(animals, species),

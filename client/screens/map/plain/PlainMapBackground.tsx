@@ -17,7 +17,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const MIN_GRID_SPACING = 48;
 const EMPTY_PATH = "M0 0";
 
-interface PlainMapGroundProps {
+interface PlainMapBackgroundProps {
   camera: SharedValue<WorldCamera>;
   size: Size;
   boundary: Coordinate[];
@@ -50,11 +50,11 @@ function buildPolygonPath(
 }
 
 /** The boundary, over a grid that shows movement where there is no imagery. */
-export function PlainMapGround({
+export function PlainMapBackground({
   camera,
   size,
   boundary,
-}: PlainMapGroundProps): ReactElement {
+}: PlainMapBackgroundProps): ReactElement {
   const worldPoints = boundary.map(projectToWorld);
   const gridProps = useAnimatedProps(() => ({
     d: buildGridPath(camera.get(), size),
