@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 
 import { describeError } from "@server/lib/error-description";
 
+import { CoalescingSocket } from "./coalescing-socket";
 import { addDefaultUser } from "./connection-url";
 
 /** The pool, or the connection of one transaction. */
@@ -24,6 +25,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     ...getClientConfig(databaseUrl),
     pipeline: true,
+    stream: () => new CoalescingSocket(),
     query_timeout: 30_000,
     // Releases the lease lock of an instance that stopped in mid-transaction.
     idle_in_transaction_session_timeout: 15_000,

@@ -4,10 +4,11 @@ import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 import type { RecordSet } from "@shared/records/collections";
 
 import type { Executor } from "./database";
+import { defineStatement } from "./prepared-statements";
 import { RECORD_TABLES, SCOPED_COLLECTION_NAMES } from "./record-tables";
 import { leases } from "./schema/leases";
 import { memberships } from "./schema/memberships";
-import { awaitQueries, defineStatement } from "./transaction";
+import { awaitQueries } from "./transaction";
 
 const IMMUTABLE_COLUMN_NAMES = ["id", "leaseId", "createdVersion"];
 

@@ -60,16 +60,3 @@ export async function awaitQueries<const Queries extends unknown[]>(
   }
   return Promise.all(queries);
 }
-
-/** Returns a getter that calls `prepareStatement` once for each executor. For the check-in and reconnect paths only. */
-export function defineStatement<Statement>(
-  prepareStatement: (executor: Executor) => Statement,
-): (executor: Executor) => Statement {
-  const statementsByExecutor = new WeakMap<Executor, Statement>();
-  return (executor) => {
-    const statement =
-      statementsByExecutor.get(executor) ?? prepareStatement(executor);
-    statementsByExecutor.set(executor, statement);
-    return statement;
-  };
-}

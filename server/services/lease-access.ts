@@ -1,10 +1,10 @@
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Executor } from "@server/db/database";
+import { defineStatement } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { leases } from "@server/db/schema/leases";
 import { memberships } from "@server/db/schema/memberships";
-import { defineStatement } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
 import { MEMBERSHIP_REMOVED_CODE } from "@shared/api/sync";
 import { idSchema } from "@shared/lib/field-schemas";

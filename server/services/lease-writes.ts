@@ -2,10 +2,11 @@ import { eq, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import type { Executor } from "@server/db/database";
+import { defineStatement } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { saveRecords } from "@server/db/save-records";
 import { leases } from "@server/db/schema/leases";
-import { defineStatement, runTransaction } from "@server/db/transaction";
+import { awaitQueries, runTransaction } from "@server/db/transaction";
 import type { LeaseChanges } from "@server/sync/changes";
 import type { RecordSet } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
@@ -22,6 +23,8 @@ export interface LeaseWrite<Result> {
   /** The new and changed records. If there are none, the lease keeps its version. */
   records: RecordSet;
   result: Result;
+  /** A query already sent on the transaction. It shares a round trip with the records. */
+  pendingQuery?: Promise<void>;
 }
 
 // FOR NO KEY UPDATE serializes writers, so versions commit in order.
@@ -80,8 +83,12 @@ export async function writeLease<Result>(
     if (!row) throw createLeaseNotFoundError();
 
     const lockedLease = { transaction, ...row };
-    const { records, result } = await buildWrite(lockedLease);
-    return { changes: await saveChanges(lockedLease, records), result };
+    const { records, result, pendingQuery } = await buildWrite(lockedLease);
+    const [changes] = await awaitQueries([
+      saveChanges(lockedLease, records),
+      pendingQuery,
+    ]);
+    return { changes, result };
   });
   if (write.changes) hub.publishChanges(leaseId, write.changes);
   return write.result;

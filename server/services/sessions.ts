@@ -5,8 +5,8 @@ import { and, eq, ne, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import type { Executor } from "@server/db/database";
+import { defineStatement } from "@server/db/prepared-statements";
 import { sessions } from "@server/db/schema/accounts";
-import { defineStatement } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
 
 const SESSION_IDLE_TIMEOUT_MS = 400 * millisecondsInDay;
@@ -38,7 +38,7 @@ export function createUnauthenticatedError(): ApiError {
 
 /** Returns the new session's bearer token. Only its hash is stored. */
 export async function createSession(
-  { database, getNow }: Pick<ServerContext, "database" | "getNow">,
+  { database, getNow }: { database: Executor; getNow: () => Date },
   userId: string,
 ): Promise<string> {
   const token = randomBytes(32).toString("base64url");

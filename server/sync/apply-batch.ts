@@ -111,8 +111,11 @@ async function buildBatchWrite(
     });
   }
 
-  await saveMutationResults(transaction, userId, newResults);
-  return { records: changedRecords, result: [...storedResults, ...newResults] };
+  return {
+    records: changedRecords,
+    result: [...storedResults, ...newResults],
+    pendingQuery: saveMutationResults(transaction, userId, newResults),
+  };
 }
 
 async function commitBatch(

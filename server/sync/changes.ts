@@ -2,6 +2,7 @@ import { eq, gt, max, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import type { Executor } from "@server/db/database";
+import { defineStatement } from "@server/db/prepared-statements";
 import {
   getRecordColumns,
   RECORD_TABLES,
@@ -9,7 +10,7 @@ import {
 } from "@server/db/record-tables";
 import { leases } from "@server/db/schema/leases";
 import { selectRecords } from "@server/db/select-records";
-import { defineStatement, runReadTransaction } from "@server/db/transaction";
+import { runReadTransaction } from "@server/db/transaction";
 import {
   createLeaseNotFoundError,
   requireMember,
@@ -32,6 +33,19 @@ export interface LeaseChanges {
   /** True if older records entered the working set, so that every phone needs a snapshot. */
   isWorkingSetExtended: boolean;
 }
+
+const getLeaseVersionsStatement = defineStatement((executor) =>
+  executor
+    .select({
+      lease: getRecordColumns(leases),
+      version: leases.version,
+      latestVersion: leases.latestVersion,
+      workingSetVersion: leases.workingSetVersion,
+    })
+    .from(leases)
+    .where(eq(leases.id, sql.placeholder("leaseId")))
+    .prepare("select_lease_versions"),
+);
 
 /** Selects the newest version of each collection, so that only the changed ones are queried. */
 const getCollectionVersionsStatement = defineStatement((executor) => {
@@ -57,15 +71,9 @@ export async function loadLeaseChanges(
   leaseId: string,
   sinceVersion: number,
 ): Promise<LeaseChanges> {
-  const [row] = await transaction
-    .select({
-      lease: getRecordColumns(leases),
-      version: leases.version,
-      latestVersion: leases.latestVersion,
-      workingSetVersion: leases.workingSetVersion,
-    })
-    .from(leases)
-    .where(eq(leases.id, leaseId));
+  const [row] = await getLeaseVersionsStatement(transaction).execute({
+    leaseId,
+  });
   if (!row) throw createLeaseNotFoundError();
   const { lease, latestVersion, workingSetVersion } = row;
   const range = {

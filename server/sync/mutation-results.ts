@@ -1,8 +1,8 @@
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Executor } from "@server/db/database";
+import { defineStatement, matchAnyId } from "@server/db/prepared-statements";
 import { mutationResults } from "@server/db/schema/sync";
-import { defineStatement } from "@server/db/transaction";
 import type { SyncResult } from "@shared/api/sync";
 
 const getSelectStatement = defineStatement((executor) =>
@@ -12,7 +12,7 @@ const getSelectStatement = defineStatement((executor) =>
     .where(
       and(
         eq(mutationResults.userId, sql.placeholder("userId")),
-        sql`${mutationResults.clientId} = any(${sql.placeholder("clientIds")})`,
+        matchAnyId(mutationResults.clientId, "clientIds"),
       ),
     )
     .prepare("select_mutation_results"),

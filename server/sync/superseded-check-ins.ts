@@ -2,10 +2,10 @@ import { and, eq, gt, isNull, ne, sql, type SQL } from "drizzle-orm";
 import { alias, type PgColumn } from "drizzle-orm/pg-core";
 
 import type { ServerContext } from "@server/context";
+import { defineStatement } from "@server/db/prepared-statements";
 import { checkIns } from "@server/db/schema/check-ins";
 import { mutationResults } from "@server/db/schema/sync";
 import { selectRecords } from "@server/db/select-records";
-import { defineStatement } from "@server/db/transaction";
 import { writeLeaseRecords } from "@server/services/lease-writes";
 import { buildClosedCheckIn } from "@shared/mutations/check-in";
 

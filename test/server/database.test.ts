@@ -3,12 +3,9 @@ import { setImmediate } from "node:timers/promises";
 
 import { eq, sql } from "drizzle-orm";
 
+import { defineStatement } from "@server/db/prepared-statements";
 import { users } from "@server/db/schema/accounts";
-import {
-  awaitQueries,
-  defineStatement,
-  runTransaction,
-} from "@server/db/transaction";
+import { awaitQueries, runTransaction } from "@server/db/transaction";
 import { getUser } from "@server/services/users";
 
 import { sendAcceptedMutation, signUpUser } from "../fixtures/test-api";

@@ -1,9 +1,9 @@
 import { and, between, eq, gte, isNull, or, sql, type SQL } from "drizzle-orm";
 
+import { defineStatement, matchAnyId } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { checkIns } from "@server/db/schema/check-ins";
 import { selectRecords } from "@server/db/select-records";
-import { defineStatement } from "@server/db/transaction";
 import { addDaysToDate } from "@shared/lib/local-time";
 import { findRecord } from "@shared/lib/record-lookup";
 import { mergeRecords } from "@shared/lib/record-merge";
@@ -23,13 +23,12 @@ const getCheckInsStatement = defineStatement((executor) => {
   const isOwn = eq(checkIns.userId, sql.placeholder("userId"));
   const isTarget = and(
     eq(checkIns.leaseId, sql.placeholder("leaseId")),
-    sql`${checkIns.id} = any(${sql.placeholder("ids")})`,
+    matchAnyId(checkIns.id, "ids"),
   );
   const isOwnOpen = and(isOwn, isNull(checkIns.outAt));
-  const isOwnLater = and(
-    isOwn,
-    gte(checkIns.inAt, sql.placeholder("earliestInAt")),
-  );
+  // A subquery, for the same reason as in matchAnyId.
+  const earliestInAt = sql`(select ${sql.placeholder("earliestInAt")}::timestamptz)`;
+  const isOwnLater = and(isOwn, gte(checkIns.inAt, earliestInAt));
   return executor
     .select(columns)
     .from(checkIns)

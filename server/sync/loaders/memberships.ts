@@ -1,9 +1,9 @@
 import { and, eq, sql } from "drizzle-orm";
 
+import { defineStatement, matchAnyId } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { memberships } from "@server/db/schema/memberships";
 import { selectRecords } from "@server/db/select-records";
-import { defineStatement } from "@server/db/transaction";
 import type { Mutation } from "@shared/mutations/mutation";
 import type { Membership } from "@shared/records/membership";
 import type { Task } from "@shared/records/task";
@@ -17,7 +17,7 @@ const getMembershipsStatement = defineStatement((executor) =>
     .where(
       and(
         eq(memberships.leaseId, sql.placeholder("leaseId")),
-        sql`${memberships.userId} = any(${sql.placeholder("userIds")})`,
+        matchAnyId(memberships.userId, "userIds"),
       ),
     )
     .prepare("select_memberships"),

@@ -1,9 +1,9 @@
 import { and, eq, sql } from "drizzle-orm";
 
+import { defineStatement, matchAnyId } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { stands } from "@server/db/schema/stands";
 import { selectRecords, selectRecordsByIds } from "@server/db/select-records";
-import { defineStatement } from "@server/db/transaction";
 import { MAX_STAND_COUNT } from "@shared/mutations/stand";
 import type { Property } from "@shared/records/lease";
 import type { Stand } from "@shared/records/stand";
@@ -17,7 +17,7 @@ const getStandsStatement = defineStatement((executor) =>
     .where(
       and(
         eq(stands.leaseId, sql.placeholder("leaseId")),
-        sql`${stands.id} = any(${sql.placeholder("ids")})`,
+        matchAnyId(stands.id, "ids"),
       ),
     )
     .prepare("select_stands"),
