@@ -118,7 +118,7 @@ export async function loadWorkingSet(
       orderBy: [checkIns.userId],
     }),
     tasks: await selectRecords(scope, "tasks", isCurrentTask, {
-      orderBy: [tasks.standId],
+      orderBy: [tasks.type, tasks.standId],
     }),
     workWeekends: await selectRecords(
       scope,

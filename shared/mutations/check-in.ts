@@ -53,7 +53,12 @@ export function createCheckIn(
   { lease, actor, clientId, deviceId, createdAt }: MutationContext,
 ): MutationOutcome {
   if (!findRecord(stands, payload.standId)) return rejectMissingRecord("stand");
-  if (findRecord(checkIns, payload.id)) return rejectDuplicateId();
+  if (
+    checkIns.some(
+      ({ id, leaseId }) => id === payload.id && leaseId === lease.id,
+    )
+  )
+    return rejectDuplicateId();
 
   const ownCheckIns = checkIns.filter(
     (checkIn) => checkIn.userId === actor.userId,

@@ -10,8 +10,8 @@ export interface CheckIn extends LeaseScopedRecord {
   note: string;
   /** Id of the user who closed the check-in. */
   closedBy: string | null;
-  /** `clientId` of the mutation that created the check-in. */
-  clientId: string;
-  /** The phone that created the check-in. One phone's check-ins apply in queue order. */
-  deviceId: string;
+  /** `clientId` of the mutation that created the check-in. Null for every viewer but the hunter. */
+  clientId: string | null;
+  /** The phone that created the check-in. One phone's check-ins apply in queue order. Null like `clientId`. */
+  deviceId: string | null;
 }

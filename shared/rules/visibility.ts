@@ -1,5 +1,6 @@
 import type { Changes } from "@shared/api/sync";
 import type { Instant } from "@shared/records/base";
+import type { CheckIn } from "@shared/records/check-in";
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -29,6 +30,12 @@ function redactMembership(membership: Membership, viewer: Viewer): Membership {
     email: isManager(viewer) ? membership.email : null,
     blockedUserIds: [],
   };
+}
+
+function redactCheckIn(checkIn: CheckIn, viewer: Viewer): CheckIn {
+  return checkIn.userId === viewer.userId
+    ? checkIn
+    : { ...checkIn, clientId: null, deviceId: null };
 }
 
 function redactMessage(message: Message, viewer: Viewer): Message {
@@ -74,7 +81,9 @@ function selectVisibleRecords(
     properties: records.properties,
     stands: records.stands,
     reservations: records.reservations,
-    checkIns: records.checkIns,
+    checkIns: records.checkIns?.map((checkIn) =>
+      redactCheckIn(checkIn, viewer),
+    ),
     tasks: records.tasks,
     workWeekends: records.workWeekends,
     messages: records.messages?.map((message) =>

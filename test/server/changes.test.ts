@@ -54,6 +54,15 @@ test("a catch-up holds exactly the changed record", async () => {
   });
 });
 
+test("another hunter's check-in does not identify their phone", async () => {
+  const { lease, stand, manager, member } = await createTestLease(server);
+  const { version } = await createCheckIn(member, stand);
+
+  const { records } = await getChanges(manager, lease.id, version - 1);
+
+  expect(records.checkIns).toMatchObject([{ clientId: null, deviceId: null }]);
+});
+
 test("a deletion arrives as an id only", async () => {
   const { lease, member } = await createTestLease(server);
   const { payload } = buildMessage(lease.id);
