@@ -1,15 +1,15 @@
 import { hash as hashPassword } from "@node-rs/argon2";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import { users } from "@server/db/schema/accounts";
+import { runTransaction } from "@server/db/transaction";
 import { ApiError } from "@server/lib/api-error";
 import type {
   SessionResponse,
   SignInRequest,
   SignUpRequest,
 } from "@shared/api/auth";
-import type { User } from "@shared/records/membership";
 
 import { limitFailedAttempts } from "./failed-attempts";
 import { verifySecret } from "./passwords";
@@ -40,33 +40,48 @@ export async function signUpUser(
   return { token: await createSession(context, user.id), user };
 }
 
-async function findUserByCredentials(
-  { database }: ServerContext,
+async function createSessionForCredentials(
+  { database, getNow }: ServerContext,
   { email, password }: SignInRequest,
-): Promise<User | undefined> {
+): Promise<SessionResponse | undefined> {
   const [account] = await database
-    .select({ user: USER_COLUMNS, passwordHash: users.passwordHash })
+    .select({ passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
-  return (await verifySecret(account?.passwordHash, password))
-    ? account?.user
-    : undefined;
+  const passwordHash = account?.passwordHash;
+  const isCorrect = await verifySecret(passwordHash, password);
+  if (!passwordHash || !isCorrect) return undefined;
+
+  return runTransaction(database, async (transaction) => {
+    // With the row lock, a concurrent password change either fails this match or revokes the new session.
+    const [user] = await transaction
+      .select(USER_COLUMNS)
+      .from(users)
+      .where(and(eq(users.email, email), eq(users.passwordHash, passwordHash)))
+      .for("share");
+    if (!user) return undefined;
+    const token = await createSession(
+      { database: transaction, getNow },
+      user.id,
+    );
+    return { token, user };
+  });
 }
 
 export async function signInUser(
   context: ServerContext,
   credentials: SignInRequest,
 ): Promise<SessionResponse> {
-  const user = await limitFailedAttempts(
+  const session = await limitFailedAttempts(
     context,
     `sign-in/${credentials.email}`,
-    () => findUserByCredentials(context, credentials),
+    () => createSessionForCredentials(context, credentials),
   );
-  if (!user)
+  if (!session)
     throw new ApiError(
       401,
       "invalid_credentials",
       "That e-mail and password don't match.",
     );
-  return { token: await createSession(context, user.id), user };
+  return session;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { sendRequest, signUpUser } from "../fixtures/test-api";
 import { setUpTestServer } from "../fixtures/test-server";
+import { holdRowLock } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -151,6 +152,20 @@ describe("sign-in", () => {
     await sendSignIn(user);
 
     expect(await sendSignIn(user)).toMatchObject({ status: 200 });
+  });
+
+  test("refuses a password that is replaced while it is being verified", async () => {
+    const user = await signUpUser(server);
+    const { waitForBlockedPid, releaseLock } = await holdRowLock(
+      server,
+      "update users set password_hash = 'replaced' where id = $1",
+      [user.id],
+    );
+
+    const response = sendSignIn(user);
+    await waitForBlockedPid().finally(releaseLock);
+
+    expect(await response).toMatchObject({ status: 401 });
   });
 
   test("refuses the 601st request from one address", async () => {

@@ -66,13 +66,15 @@ export async function listItems(
   return items;
 }
 
-/** Holds the lease's row lock, so that the next write stops inside its transaction. */
-export async function holdLeaseLock(server: TestServer, leaseId: string) {
+/** Runs `statement` in a transaction that keeps its row locks until `releaseLock` commits it. */
+export async function holdRowLock(
+  server: TestServer,
+  statement: string,
+  values: unknown[],
+) {
   const client = await server.database.$client.connect();
   await client.query("begin");
-  await client.query("select 1 from leases where id = $1 for no key update", [
-    leaseId,
-  ]);
+  await client.query(statement, values);
 
   async function findBlockedPid() {
     const [row] = await server.runSql(
@@ -84,8 +86,17 @@ export async function holdLeaseLock(server: TestServer, leaseId: string) {
   return {
     waitForBlockedPid: () => waitUntil(findBlockedPid),
     async releaseLock() {
-      await client.query("rollback");
+      await client.query("commit");
       client.release();
     },
   };
+}
+
+/** Holds the lease's row lock, so that the next write stops inside its transaction. */
+export function holdLeaseLock(server: TestServer, leaseId: string) {
+  return holdRowLock(
+    server,
+    "select 1 from leases where id = $1 for no key update",
+    [leaseId],
+  );
 }
