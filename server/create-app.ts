@@ -11,7 +11,6 @@ import { setSecurityHeaders } from "./middleware/security-headers";
 import { createAccountRouter } from "./routes/account";
 import { createAuthRouter } from "./routes/auth";
 import { createHealthRouter } from "./routes/health";
-import { createLeaseDeletionRouter } from "./routes/lease-deletion";
 import { createLeasesRouter } from "./routes/leases";
 import { createMediaRouter } from "./routes/media";
 import { createRecordsRouter } from "./routes/records";
@@ -40,7 +39,6 @@ export function createApp(
   app.use(requireSession(context));
   app.use(createSyncRouter(context));
   app.use(createLeasesRouter(context));
-  app.use(createLeaseDeletionRouter(context));
   app.use(createAccountRouter(context));
   app.use(createSubscriptionRouter(context));
   app.use(createRecordsRouter(context));

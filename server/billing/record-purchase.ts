@@ -141,6 +141,8 @@ export async function recordPurchase(
     nextVerificationAt: getRetryAt(now),
   };
   await writeLeaseRecords(context, leaseId, async (lockedLease) => {
+    // The lease can have been deleted while the store was answering.
+    await requireManager(lockedLease.transaction, leaseId, userId);
     if (replacedPurchaseId)
       await deleteReplacedEntitlement(
         lockedLease,

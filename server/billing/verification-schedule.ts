@@ -74,7 +74,10 @@ async function verifyEntitlement(
       .where(
         and(
           matchEntitlement(store, purchaseId),
+          // A receipt recorded while the store was answering is newer than `purchase`.
           eq(entitlements.leaseId, leaseId),
+          eq(entitlements.plan, entitlement.plan),
+          eq(entitlements.expiresAt, entitlement.expiresAt),
         ),
       );
     return buildPlanRecords(lockedLease, context.getNow());

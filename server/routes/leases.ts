@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { ServerContext } from "@server/context";
 import { parseInput } from "@server/lib/parse-input";
+import { deleteLease } from "@server/services/delete-lease";
 import { createInvite, revokeInvite } from "@server/services/invites";
 import { joinLease } from "@server/services/join-lease";
 import { parseLeaseId } from "@server/services/lease-access";
@@ -34,6 +35,14 @@ export function createLeasesRouter(context: ServerContext): Router {
     const { userId } = response.locals.session;
     const { code } = parseInput(joinLeaseRequestSchema, request.body);
     response.json({ lease: await joinLease(context, userId, code) });
+  });
+
+  // Not DELETE, because proxies may drop the body of that method.
+  router.post("/leases/:leaseId/delete", async (request, response) => {
+    const { userId } = response.locals.session;
+    const leaseId = parseLeaseId(request.params.leaseId);
+    await deleteLease(context, leaseId, userId, request.body);
+    response.status(204).end();
   });
 
   router.post("/leases/:leaseId/invites", async (request, response) => {

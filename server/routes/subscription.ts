@@ -1,35 +1,11 @@
 import { Router } from "express";
 
-import {
-  findFundingEntitlement,
-  listSupportedStores,
-} from "@server/billing/entitlements";
+import { getSubscription } from "@server/billing/get-subscription";
 import { recordPurchase } from "@server/billing/record-purchase";
 import type { ServerContext } from "@server/context";
 import { parseInput } from "@server/lib/parse-input";
-import { parseLeaseId, requireManager } from "@server/services/lease-access";
-import {
-  recordPurchaseRequestSchema,
-  type SubscriptionResponse,
-} from "@shared/api/billing";
-
-async function getSubscription(
-  context: ServerContext,
-  leaseId: string,
-  userId: string,
-): Promise<SubscriptionResponse> {
-  await requireManager(context.database, leaseId, userId);
-  const entitlement = await findFundingEntitlement(
-    context.database,
-    leaseId,
-    context.getNow(),
-  );
-  const supportedStores = listSupportedStores(context);
-  if (!entitlement) return { supportedStores, subscription: null };
-
-  const { store, status, payerId } = entitlement;
-  return { supportedStores, subscription: { store, status, payerId } };
-}
+import { parseLeaseId } from "@server/services/lease-access";
+import { recordPurchaseRequestSchema } from "@shared/api/billing";
 
 export function createSubscriptionRouter(context: ServerContext): Router {
   const router = Router();
