@@ -38,7 +38,7 @@ test("a wrong password deletes nothing", async () => {
   expect((await fetchBody(member, "GET", "/leases")).items).toHaveLength(1);
 });
 
-test("ends access by every session and by the password", async () => {
+test("revokes every session", async () => {
   const user = await signUpUser(server);
   const secondSession = await createSecondSession(user);
 
@@ -46,6 +46,13 @@ test("ends access by every session and by the password", async () => {
 
   expect(await getSessionStatus(user)).toBe(401);
   expect(await getSessionStatus(secondSession)).toBe(401);
+});
+
+test("invalidates the password", async () => {
+  const user = await signUpUser(server);
+
+  await deleteAccount(user);
+
   expect(await getSignInStatus(user, user.password)).toBe(401);
 });
 
@@ -145,9 +152,8 @@ test("erases personal details, also from a lease that the user left earlier", as
   expect(JSON.stringify(rows)).not.toMatch(/Hutto|\(325\)|@example|argon2/);
 });
 
-test("an owner is refused with the lease's name, and leaves no other lease", async () => {
+test("an owner is refused with the lease's name", async () => {
   const { manager } = await createTestLease(server);
-  await addMember(await createTestLease(server), { user: manager });
 
   const response = await deleteAccount(manager);
 
@@ -155,6 +161,14 @@ test("an owner is refused with the lease's name, and leaves no other lease", asy
     code: "owner_required",
     message: "First hand over or delete each lease you own: Cedar Creek.",
   });
+});
+
+test("a refused owner stays on their other leases", async () => {
+  const { manager } = await createTestLease(server);
+  await addMember(await createTestLease(server), { user: manager });
+
+  await deleteAccount(manager);
+
   expect((await fetchBody(manager, "GET", "/leases")).items).toHaveLength(2);
 });
 

@@ -21,6 +21,7 @@ import {
 } from "../fixtures/test-api";
 import { createJpeg } from "../fixtures/test-images";
 import { createTestLease, type TestLease } from "../fixtures/test-lease";
+import { buildPhotoForm } from "../fixtures/test-photo-form";
 import { setUpTestServer } from "../fixtures/test-server";
 import { createCheckIn } from "./server-actions";
 
@@ -71,10 +72,10 @@ async function postPhoto({ lease, member }: TestLease): Promise<string> {
     text: "",
     mediaId,
   });
-  const form = new FormData();
-  form.append("leaseId", lease.id);
-  form.append("mediaId", mediaId);
-  form.append("file", new Blob([new Uint8Array(await createJpeg())]));
+  const form = buildPhotoForm(
+    { leaseId: lease.id, mediaId },
+    await createJpeg(),
+  );
   return (await fetchBody(member, "POST", "/media", form)).url;
 }
 

@@ -8,7 +8,7 @@ import { buildCheckIn, createCheckIn, holdLeaseLock } from "./server-actions";
 // Longer than any test, so that no heartbeat hides a missed delivery.
 const server = setUpTestServer({ heartbeatIntervalMs: 3_600_000 });
 
-/** Starts an instance whose database connections can be cut without touching the first instance's. */
+/** Starts an instance whose database connections can be terminated without affecting the first instance's. */
 async function startDisconnectableInstance() {
   const databaseUrl = new URL(server.databaseUrl);
   databaseUrl.searchParams.set("application_name", "disconnectable");
@@ -17,7 +17,7 @@ async function startDisconnectableInstance() {
   });
   return {
     url: instance.url,
-    async cutConnections() {
+    async terminateConnections() {
       await server.runSql(
         `select pg_terminate_backend(pid, 5000) from pg_stat_activity
          where datname = current_database() and application_name = 'disconnectable'`,
@@ -30,7 +30,7 @@ async function startDisconnectableInstance() {
   };
 }
 
-test("a connection cut in mid-transaction is a 503, and the retry is accepted", async () => {
+test("a connection terminated in mid-transaction is a 503, and the retry is accepted", async () => {
   const { lease, stand, member } = await createTestLease(server);
   const checkIn = buildCheckIn(stand);
   const lock = await holdLeaseLock(server, lease.id);
@@ -49,12 +49,12 @@ test("a connection cut in mid-transaction is a 503, and the retry is accepted", 
   ]);
 });
 
-test("a write made while an instance is cut off reaches its sockets once it reconnects", async () => {
+test("a write made while an instance is disconnected reaches its sockets once it reconnects", async () => {
   const { lease, stand, member, guest } = await createTestLease(server);
-  const { url, cutConnections } = await startDisconnectableInstance();
+  const { url, terminateConnections } = await startDisconnectableInstance();
   const socket = await openLeaseSocket({ ...guest, url }, lease.id);
 
-  await cutConnections();
+  await terminateConnections();
   const { id, version } = await createCheckIn(member, stand);
 
   expect(await socket.waitForVersion(version)).toMatchObject({
@@ -62,12 +62,12 @@ test("a write made while an instance is cut off reaches its sockets once it reco
   });
 });
 
-test("a session revoked while an instance is cut off receives nothing more from it", async () => {
+test("a session revoked while an instance is disconnected receives nothing more from it", async () => {
   const { lease, stand, member, guest } = await createTestLease(server);
-  const { url, cutConnections } = await startDisconnectableInstance();
+  const { url, terminateConnections } = await startDisconnectableInstance();
   const socket = await openLeaseSocket({ ...guest, url }, lease.id);
 
-  await cutConnections();
+  await terminateConnections();
   await sendRequest(guest, "POST", "/auth/sign-out");
   await createCheckIn({ ...member, url }, stand);
 

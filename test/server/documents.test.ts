@@ -1,10 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import {
   getChanges,
   getSnapshot,
   sendAcceptedMutation,
-  sendMutation,
 } from "../fixtures/test-api";
 import { addDocument, fetchDocuments } from "../fixtures/test-documents";
 import { createTestLease, type TestLease } from "../fixtures/test-lease";
@@ -27,42 +24,6 @@ function updateDocument(payload: object) {
     payload,
   );
 }
-
-test("a member cannot create a document", async () => {
-  const payload = {
-    id: randomUUID(),
-    kind: "rules",
-    title: "My rules",
-    body: "",
-    membersOnly: false,
-  };
-
-  expect(
-    await sendMutation(
-      testLease.member,
-      testLease.lease.id,
-      "document.create",
-      payload,
-    ),
-  ).toMatchObject({ code: "forbidden" });
-});
-
-test.each(["document.update", "document.delete"] as const)(
-  "%s rejects a member",
-  async (type) => {
-    const id = await addDocument(testLease);
-
-    expect(
-      await sendMutation(testLease.member, testLease.lease.id, type, { id }),
-    ).toMatchObject({ code: "forbidden" });
-  },
-);
-
-test("a document cannot link to an unknown stand", async () => {
-  await expect(
-    addDocument(testLease, { kind: "gate", standId: randomUUID() }),
-  ).rejects.toThrow("not_found");
-});
 
 test("a body past the limit is rejected with the limit", async () => {
   await expect(

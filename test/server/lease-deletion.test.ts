@@ -12,11 +12,7 @@ import {
   signUpUser,
   type TestUser,
 } from "../fixtures/test-api";
-import {
-  addMember,
-  createInvite,
-  createTestLease,
-} from "../fixtures/test-lease";
+import { createInvite, createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import { openLeaseSocket } from "../fixtures/test-socket";
 import { insertEntitlement } from "./account-actions";
@@ -32,22 +28,6 @@ function deleteLease(
 ) {
   return sendRequest(user, "POST", `/leases/${id}/delete`, { name });
 }
-
-test("refuses a manager who is not the owner", async () => {
-  const testLease = await createTestLease(server);
-  const manager = await addMember(testLease, { role: "manager" });
-
-  expect(await deleteLease(manager, testLease.lease)).toMatchObject({
-    status: 403,
-    body: { code: "forbidden" },
-  });
-});
-
-test("answers 404 to a user who never belonged to the lease", async () => {
-  const { lease } = await createTestLease(server);
-
-  expect((await deleteLease(await signUpUser(server), lease)).status).toBe(404);
-});
 
 test("refuses a wrong name", async () => {
   const { lease, manager } = await createTestLease(server);

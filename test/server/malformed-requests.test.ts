@@ -4,7 +4,8 @@ import fc from "fast-check";
 
 import { sendAcceptedMutation, sendRequest } from "../fixtures/test-api";
 import { createJpeg } from "../fixtures/test-images";
-import { createTestLease, type TestLease } from "../fixtures/test-lease";
+import { createTestLease } from "../fixtures/test-lease";
+import { buildPhotoForm } from "../fixtures/test-photo-form";
 import { setUpTestServer } from "../fixtures/test-server";
 import { openLeaseSocket } from "../fixtures/test-socket";
 import {
@@ -13,34 +14,10 @@ import {
   FUZZ_PARAMETERS,
   listEdgeCaseVariants,
 } from "./malformed-input";
-import { INPUT_BUILDERS } from "./route-inputs";
+import { encodeUrlValue, INPUT_BUILDERS, sendInput } from "./route-inputs";
 
 const server = setUpTestServer();
 const ROUTES = Object.keys(INPUT_BUILDERS);
-
-function encodeUrlValue(value: unknown) {
-  const text =
-    typeof value === "string" ? value : String(JSON.stringify(value));
-  return encodeURIComponent(text.slice(0, 1000).toWellFormed());
-}
-
-/** `leaseId` in the path defaults to the test lease. */
-function sendInput(
-  { lease, manager }: TestLease,
-  route: string,
-  input: object,
-) {
-  const [method, pattern] = route.split(" ") as [string, string];
-  const fields: Record<string, unknown> = { leaseId: lease.id, ...input };
-  const path = pattern.replace(/:(\w+)/g, (_, name) =>
-    encodeUrlValue(fields[name]),
-  );
-  if (method !== "GET") return sendRequest(manager, method, path, input);
-  const query = Object.entries(input).map(
-    ([name, value]) => `${name}=${encodeUrlValue(value)}`,
-  );
-  return sendRequest(manager, method, `${path}?${query.join("&")}`);
-}
 
 function expectNoServerError<Input>(
   arbitrary: fc.Arbitrary<Input>,
@@ -69,12 +46,12 @@ test.each(ROUTES)(
     const testLease = await createTestLease(server);
     // One instance would reach its per-address limit and answer the later /auth routes with 429 only.
     const { url, close } = await server.startInstance();
-    testLease.manager.url = url;
+    const caller = { ...testLease.manager, url };
     const validInput = INPUT_BUILDERS[route]!(testLease);
 
     await expectNoServerError<object>(
       createVariantArbitrary(validInput),
-      (input) => sendInput(testLease, route, input),
+      (input) => sendInput(caller, testLease.lease.id, route, input),
       listEdgeCaseVariants(validInput),
     ).finally(close);
   },
@@ -172,10 +149,7 @@ test("no damaged JPEG causes a 5xx", async () => {
       text: "",
       mediaId,
     });
-    const form = new FormData();
-    form.append("leaseId", lease.id);
-    form.append("mediaId", mediaId);
-    form.append("file", new Blob([new Uint8Array(file)]));
+    const form = buildPhotoForm({ leaseId: lease.id, mediaId }, file);
     return sendRequest(manager, "POST", "/media", form);
   });
 });

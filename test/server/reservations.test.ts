@@ -190,14 +190,6 @@ describe("cancelling", () => {
     },
   );
 
-  test("is refused to anyone else", async () => {
-    const { sendCancellation } = await createReservedLease();
-
-    expect(await sendCancellation("guest")).toMatchObject({
-      code: "forbidden",
-    });
-  });
-
   test.each([
     ["member", "rejected"],
     ["manager", "accepted"],

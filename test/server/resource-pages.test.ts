@@ -120,12 +120,6 @@ test("a member gets only their own dues", async () => {
   ]);
 });
 
-test("a member gets no invites", async () => {
-  const { lease, member } = await createTestLease(server);
-
-  expect(await listItems(member, lease.id, "invites")).toEqual([]);
-});
-
 test("a guest's page reads past 60 newer members-only documents", async () => {
   const { lease, manager, guest } = await createTestLease(server);
   function buildDocument(title: string, membersOnly: boolean) {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { RESOURCE_NAMES_BY_PATH } from "@server/routes/records";
 
+import { sendRequest, type Caller } from "../fixtures/test-api";
 import type { TestLease } from "../fixtures/test-lease";
 import { buildCheckIn } from "./server-actions";
 
@@ -87,3 +88,28 @@ export const INPUT_BUILDERS: Record<string, (testLease: TestLease) => object> =
       size: "full",
     }),
   };
+
+export function encodeUrlValue(value: unknown) {
+  const text =
+    typeof value === "string" ? value : String(JSON.stringify(value));
+  return encodeURIComponent(text.slice(0, 1000).toWellFormed());
+}
+
+/** `leaseId` goes in the path unless `input` has its own. */
+export function sendInput(
+  caller: Caller,
+  leaseId: string,
+  route: string,
+  input: object,
+) {
+  const [method, pattern] = route.split(" ") as [string, string];
+  const fields: Record<string, unknown> = { leaseId, ...input };
+  const path = pattern.replace(/:(\w+)/g, (_, name) =>
+    encodeUrlValue(fields[name]),
+  );
+  if (method !== "GET") return sendRequest(caller, method, path, input);
+  const query = Object.entries(input).map(
+    ([name, value]) => `${name}=${encodeUrlValue(value)}`,
+  );
+  return sendRequest(caller, method, `${path}?${query.join("&")}`);
+}

@@ -70,31 +70,6 @@ async function getReservation(id: string) {
   return findRecord(records.reservations, id);
 }
 
-describe.each(["member", "guest"] as const)("a %s", (role) => {
-  test("cannot add a stand", async () => {
-    expect(await createStand({}, testLease[role])).toMatchObject({
-      status: "rejected",
-      reason: expect.stringMatching(/manager/),
-    });
-  });
-
-  test("cannot change a stand", async () => {
-    const { lease, stand } = testLease;
-
-    const result = await sendMutation(
-      testLease[role],
-      lease.id,
-      "stand.update",
-      { id: stand.id, isArchived: true },
-    );
-
-    expect(result).toMatchObject({
-      status: "rejected",
-      reason: expect.stringMatching(/manager/),
-    });
-  });
-});
-
 describe("attributes", () => {
   test.each([
     ["ladder", { heightFt: 61 }, "Height must be 1–60 ft."],

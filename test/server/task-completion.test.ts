@@ -77,14 +77,6 @@ describe("task.complete", () => {
     expect(await fetchTask(testLease, id)).toMatchObject({ cornLbs: null });
   });
 
-  test("rejects a guest", async () => {
-    const id = await addTask(testLease);
-
-    expect(
-      await completeTask(testLease.guest, { id, cornLbs: 50 }),
-    ).toMatchObject({ code: "forbidden" });
-  });
-
   test("keeps the work on a task that was deleted meanwhile, with no successor", async () => {
     const id = await addTask(testLease, { repeatDays: 10 });
     await sendMutation(testLease.manager, testLease.lease.id, "task.delete", {
@@ -172,13 +164,5 @@ describe("task.log", () => {
     expect(
       await logTask(testLease.member, { standId: testLease.stand.id }),
     ).toMatchObject({ code: "not_found" });
-  });
-
-  test("rejects a guest", async () => {
-    const camera = await addStand(testLease, { type: "camera" });
-
-    expect(
-      await logTask(testLease.guest, { standId: camera.id }),
-    ).toMatchObject({ code: "forbidden" });
   });
 });

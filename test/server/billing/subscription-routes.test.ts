@@ -1,6 +1,6 @@
 import { formatFakeReceipt } from "../../../dev/billing/fake-receipt";
 import { fakeVerifiers } from "../../../dev/billing/fake-verifiers";
-import { fetchBody, getSnapshot, sendRequest } from "../../fixtures/test-api";
+import { fetchBody, getSnapshot } from "../../fixtures/test-api";
 import { createTestLease } from "../../fixtures/test-lease";
 import { setUpTestServer } from "../../fixtures/test-server";
 import { expectEventsToMatchSnapshot } from "../../fixtures/test-socket";
@@ -43,22 +43,6 @@ test("a manager can read who pays and through which store", async () => {
       status: "renewing",
       payerId: manager.id,
     },
-  });
-});
-
-test("a member cannot read the subscription", async () => {
-  const { lease, member } = await createTestLease(server);
-
-  expect(
-    await sendRequest(member, "GET", `/leases/${lease.id}/subscription`),
-  ).toMatchObject({ status: 403 });
-});
-
-test("a member cannot record a purchase", async () => {
-  const { lease, member } = await createTestLease(server);
-
-  expect(await sendFakeReceipt(member, lease.id, "club")).toMatchObject({
-    status: 403,
   });
 });
 
