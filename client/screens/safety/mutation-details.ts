@@ -13,7 +13,7 @@ import { CHOICE_LABELS, FIELD_LABELS } from "./mutation-labels";
 
 type LeaseState = Pick<LeaseView, "lease" | "records">;
 
-export interface MutationDetail {
+interface MutationDetail {
   label: string;
   value: string;
 }
