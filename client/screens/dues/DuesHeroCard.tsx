@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
-import { BRAND_COLORS, RADII, SPACE } from "@/constants/theme";
+import { ProgressBar } from "@/components/ProgressBar";
+import { SPACE } from "@/constants/theme";
 import { formatMoney } from "@shared/lib/number-format";
 
 import { sumAmounts, sumUnpaidCents, type Amounts } from "./balances";
@@ -33,14 +34,7 @@ export function DuesHeroCard({
     >
       {owedCents > 0 && (
         <View style={styles.progress}>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.fill,
-                { width: `${(100 * settledCents) / owedCents}%` },
-              ]}
-            />
-          </View>
+          <ProgressBar fraction={settledCents / owedCents} />
           <AppText variant="small" tone="onBrandSecondary">
             {formatMoney(settledCents)} of {formatMoney(owedCents)} paid
             {creditCents > 0 && `, plus ${formatMoney(creditCents)} extra`}
@@ -54,14 +48,4 @@ export function DuesHeroCard({
 
 const styles = StyleSheet.create({
   progress: { gap: SPACE.sm },
-  track: {
-    height: SPACE.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: BRAND_COLORS.translucent,
-  },
-  fill: {
-    height: "100%",
-    borderRadius: RADII.pill,
-    backgroundColor: BRAND_COLORS.onBrand,
-  },
 });

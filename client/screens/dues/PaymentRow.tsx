@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { PendingLabel } from "@/components/PendingLabel";
 import { useIsPending } from "@/hooks/use-lease";
 import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
@@ -57,11 +58,7 @@ export function PaymentRow({
           {payment.voidReason}
         </AppText>
       )}
-      {isPending && (
-        <AppText variant="smallStrong" tone="warning">
-          Pending
-        </AppText>
-      )}
+      {isPending && <PendingLabel />}
     </ListRow>
   );
 }

@@ -1,12 +1,9 @@
-import type { Tone } from "@/constants/theme";
+import type { StatusLabel } from "@/components/Badge";
 import { formatMoney } from "@shared/lib/number-format";
 
 import { getBalanceCents, type Amounts } from "./balances";
 
-export function getBalanceStatus(amounts: Amounts): {
-  label: string;
-  tone: Tone;
-} {
+export function getBalanceStatus(amounts: Amounts): StatusLabel {
   const balanceCents = getBalanceCents(amounts);
   if (balanceCents > 0)
     return { label: `${formatMoney(balanceCents)} due`, tone: "warning" };
