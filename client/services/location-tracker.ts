@@ -2,9 +2,12 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import type { Adapters } from "@/adapters/adapters";
+import type { CancelTimer } from "@/adapters/clock";
 import type { Unsubscribe } from "@/adapters/lifecycle";
 import type { LocationFix, LocationPermission } from "@/adapters/location";
 import type { ReadonlyStore } from "@/stores/persisted-store";
+
+const RETRY_DELAY_MS = 2000;
 
 export interface LocationState {
   /** Null until the permission is first read. */
@@ -23,6 +26,7 @@ export interface LocationTracker {
 }
 
 export function createLocationTracker({
+  clock,
   location,
   lifecycle,
 }: Adapters): LocationTracker {
@@ -34,9 +38,11 @@ export function createLocationTracker({
   const mutex = new Mutex();
   let subscriberCount = 0;
   let stopWatch: Unsubscribe | null = null;
+  let cancelRetry: CancelTimer | undefined;
 
   function updateWatch(): Promise<void> {
     return mutex.runExclusive(async () => {
+      cancelRetry?.();
       try {
         const permission = await location.getPermission();
         locationStore.setState({ permission });
@@ -54,6 +60,12 @@ export function createLocationTracker({
         }
       } catch {
         locationStore.setState({ isUnavailable: true });
+        // Turning location on from Android's Quick Settings causes no foreground event.
+        if (subscriberCount > 0)
+          cancelRetry = clock.startTimer(
+            () => void updateWatch(),
+            RETRY_DELAY_MS,
+          );
       }
     });
   }

@@ -1,6 +1,9 @@
+import { Platform } from "react-native";
 import * as Location from "expo-location";
 
 import type { LocationPermission, LocationProvider } from "@/adapters/location";
+
+const MAX_FIX_AGE_MS = 15_000;
 
 function parsePermission({
   granted,
@@ -12,6 +15,14 @@ function parsePermission({
   const isApproximate =
     android?.accuracy === "coarse" || ios?.accuracy === "reduced";
   return isApproximate ? "approximate" : "granted";
+}
+
+/**
+ * iOS starts a watch with its cached position, which can be hours old and still claim a high accuracy.
+ * Android is exempt because its `timestamp` can be satellite time, which a wrong phone clock does not match.
+ */
+function isCachedFix(timestamp: number): boolean {
+  return Platform.OS === "ios" && Date.now() - timestamp > MAX_FIX_AGE_MS;
 }
 
 export const phoneLocation: LocationProvider = {
@@ -32,12 +43,14 @@ export const phoneLocation: LocationProvider = {
         // Android otherwise asks to enable network location, and rejects if the user declines.
         mayShowUserSettingsDialog: false,
       },
-      ({ coords }) =>
+      ({ coords, timestamp }) => {
+        if (isCachedFix(timestamp)) return;
         listener({
           lat: coords.latitude,
           lng: coords.longitude,
           accuracyMeters: coords.accuracy,
-        }),
+        });
+      },
     );
     return () => subscription.remove();
   },

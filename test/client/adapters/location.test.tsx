@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import * as Location from "expo-location";
 
 import { phoneLocation } from "@/adapters/phone/location";
@@ -53,13 +54,39 @@ test("delivers a fix with its accuracy radius", async () => {
   await phoneLocation.watchPosition(listener);
   const [, emitPosition] = expoLocation.watchPositionAsync.mock.lastCall;
 
-  emitPosition({ coords: { latitude: 30.87, longitude: -99.11, accuracy: 8 } });
+  emitPosition({
+    coords: { latitude: 30.87, longitude: -99.11, accuracy: 8 },
+    timestamp: Date.now(),
+  });
 
   expect(listener).toHaveBeenCalledWith({
     lat: 30.87,
     lng: -99.11,
     accuracyMeters: 8,
   });
+});
+
+describe("a fix with a timestamp an hour old", () => {
+  async function emitOldFix() {
+    const listener = jest.fn();
+    await phoneLocation.watchPosition(listener);
+    const [, emitPosition] = expoLocation.watchPositionAsync.mock.lastCall;
+    emitPosition({
+      coords: { latitude: 30.87, longitude: -99.11, accuracy: 8 },
+      timestamp: Date.now() - 3_600_000,
+    });
+    return listener;
+  }
+
+  if (Platform.OS === "ios") {
+    test("is discarded as cached", async () => {
+      expect(await emitOldFix()).not.toHaveBeenCalled();
+    });
+  } else {
+    test("is delivered, because the phone's clock may be wrong", async () => {
+      expect(await emitOldFix()).toHaveBeenCalled();
+    });
+  }
 });
 
 test("stops the native watcher on unsubscribe", async () => {
