@@ -68,11 +68,9 @@ export function startReminderScheduler(
   }
 
   /** A trigger can be skipped by a clock change or a reboot, so a due reminder is presented once per launch. */
-  async function presentDueReminder(
-    plan: Reminder[],
-    earliestTrigger: Date,
-  ): Promise<void> {
-    const dueReminders = plan.filter(
+  async function presentDueReminder(earliestTrigger: Date): Promise<void> {
+    // The "Check out" action opens the app, so the check-in can end while the plan is being scheduled.
+    const dueReminders = getPlan().filter(
       ({ id, at, checkOutTarget }) =>
         checkOutTarget && at < earliestTrigger && !presentedIds.has(id),
     );
@@ -120,8 +118,7 @@ export function startReminderScheduler(
         await notifications.scheduleNotification(reminder);
     }
     await presentLateWatchReminders(plan, earliestTrigger);
-    if (lifecycle.isForeground())
-      await presentDueReminder(plan, earliestTrigger);
+    if (lifecycle.isForeground()) await presentDueReminder(earliestTrigger);
   }
 
   const job = createRetryingJob(

@@ -26,6 +26,8 @@ async function createChannel(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Check-out reminders",
     importance: ExpoNotifications.AndroidImportance.HIGH,
+    // The default is false, and Android ignores a change once the channel exists.
+    enableVibrate: true,
   });
 }
 

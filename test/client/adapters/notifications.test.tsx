@@ -121,14 +121,17 @@ if (Platform.OS === "android") {
       expect(calls).toEqual(["channel", "prompt"]);
     });
 
-    test("schedules on a channel of high importance", async () => {
+    test("schedules on a vibrating channel of high importance", async () => {
       const { trigger } = await scheduleReminder({});
 
       expect(
         expoNotifications.setNotificationChannelAsync,
       ).toHaveBeenCalledWith(
         trigger.channelId,
-        expect.objectContaining({ importance: AndroidImportance.HIGH }),
+        expect.objectContaining({
+          importance: AndroidImportance.HIGH,
+          enableVibrate: true,
+        }),
       );
     });
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 
 import { getInstant, getLocalTime } from "@shared/lib/local-time";
 
@@ -171,6 +172,29 @@ describe('the "Check out" action', () => {
     );
   });
 
+  test("presents no further reminder when it opens the app after dark", async () => {
+    const { phone, lease, id } = await createCheckedInPhone();
+    phone.network.setOffline(true);
+    phone.clock.advanceBy(hoursToMilliseconds(12));
+    // On a phone, scheduling the series takes longer than storing the check-out.
+    const scheduleNotification = jest
+      .spyOn(phone.notifications, "scheduleNotification")
+      .mockImplementation(async () => {
+        await waitUntil(() => getOwnCheckIn(phone) === null);
+      });
+
+    phone.lifecycle.setForeground(true);
+    phone.notifications.pressCheckOutAction({
+      leaseId: lease.id,
+      checkInId: id,
+    });
+    await phone.getUserServices().rescheduleReminders();
+
+    expect(scheduleNotification).not.toHaveBeenCalledWith(
+      expect.objectContaining({ at: null }),
+    );
+  });
+
   test("never closes a later check-in", async () => {
     const { phone, lease, stand, id } = await createCheckedInPhone();
     const laterId = await queueCheckIn(phone, stand);
@@ -243,11 +267,9 @@ describe("a reminder to check on a hunter", () => {
     const { phone, lease, member, stand } = context;
     const { id } = await sendCheckIn(member, stand);
     await phone.getUserServices().syncNow();
-    await phone
-      .getUserServices()
-      .preferencesStore.updateState(() => ({
-        [lease.id]: { watchedCheckInIds: [id] },
-      }));
+    await phone.getUserServices().preferencesStore.updateState(() => ({
+      [lease.id]: { watchedCheckInIds: [id] },
+    }));
     await waitUntil(() => listScheduledTimes(phone).length === 1);
     server.setNow(getTestInstant("10:00"));
     return { ...context, id };
