@@ -12,6 +12,7 @@ import { BOX_SHADOWS, MIN_TOUCH_SIZE, RADII, SPACE } from "@/constants/theme";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
+const HEADER_BUTTON_CLEARANCE = MIN_TOUCH_SIZE + SPACE.lg;
 
 interface ToastProps {
   toast: ToastOptions;
@@ -21,8 +22,8 @@ export function Toast({ toast }: ToastProps): ReactElement {
   const store = useOverlayStore();
   const safeAreaInsets = useSafeAreaInsets();
   const { message, tone = "success", action } = toast;
-  const durationMs =
-    action || tone !== "success" ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const isDismissible = action !== undefined || tone !== "success";
+  const durationMs = isDismissible ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
   useEffect(() => {
     const timeout = setTimeout(
@@ -46,7 +47,7 @@ export function Toast({ toast }: ToastProps): ReactElement {
       style={[
         styles.container,
         { top: safeAreaInsets.top + SPACE.sm },
-        action ? styles.belowHeader : styles.nonInteractive,
+        isDismissible ? styles.belowHeader : styles.overTitle,
       ]}
     >
       <Animated.View entering={FadeInUp.duration(180)} style={styles.toast}>
@@ -55,7 +56,7 @@ export function Toast({ toast }: ToastProps): ReactElement {
           tone={tone}
           title={message}
           action={action && { label: action.label, onPress: handleAction }}
-          onDismiss={action && handleDismiss}
+          onDismiss={isDismissible ? handleDismiss : undefined}
         />
       </Animated.View>
     </View>
@@ -63,9 +64,16 @@ export function Toast({ toast }: ToastProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: SPACE.md, right: SPACE.md },
-  // Either way, the header's Back and Emergency buttons stay usable.
-  belowHeader: { marginTop: MIN_TOUCH_SIZE + SPACE.lg },
-  nonInteractive: { pointerEvents: "none" },
+  container: { position: "absolute", left: 0, right: 0 },
+  // Either way, Back, Emergency and a photo's Close button stay visible.
+  belowHeader: {
+    marginTop: HEADER_BUTTON_CLEARANCE,
+    marginHorizontal: SPACE.md,
+  },
+  overTitle: {
+    marginLeft: HEADER_BUTTON_CLEARANCE - SPACE.md,
+    marginRight: HEADER_BUTTON_CLEARANCE + SPACE.sm,
+    pointerEvents: "none",
+  },
   toast: { borderRadius: RADII.md, boxShadow: BOX_SHADOWS.floating },
 });

@@ -42,6 +42,16 @@ function ToastButton({ onUndo }) {
   );
 }
 
+function FailingButton() {
+  const showToast = useToast();
+  return (
+    <Button
+      label="Save"
+      onPress={() => showToast({ message: "Not saved", tone: "danger" })}
+    />
+  );
+}
+
 test.each([
   ["Delete", true],
   ["Cancel", false],
@@ -88,4 +98,13 @@ test("a toast's action runs once and dismisses the toast", async () => {
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Saved")).toBeNull();
+});
+
+test("an error toast can be dismissed", async () => {
+  await renderComponent(<FailingButton />);
+  await pressControl("button", "Save");
+
+  await pressControl("button", "Dismiss");
+
+  expect(screen.queryByText("Not saved")).toBeNull();
 });
