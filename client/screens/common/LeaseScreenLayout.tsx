@@ -4,15 +4,23 @@ import { useNavigationState, useRoute } from "@react-navigation/native";
 
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useLeaseView } from "@/hooks/use-lease";
-import { useStackNavigation } from "@/navigation/stack";
+import { useStackNavigation, type Routes } from "@/navigation/stack";
 import { PlanBanner } from "@/screens/subscription/PlanBanner";
+import { OverdueBanner } from "@/screens/whos-in/OverdueBanner";
+
+/** The screens that show an overdue hunter themselves. */
+const PRESENCE_ROUTE_NAMES: string[] = [
+  "WhosIn",
+  "Hunter",
+  "BackBy",
+] satisfies (keyof Routes)[];
 
 interface LeaseScreenLayoutProps {
   title: string;
   children: ReactNode;
 }
 
-/** The frame of every screen inside a lease: its name, the back button, the Emergency button and the plan banner. */
+/** The frame of every screen inside a lease: its name, the back button, the Emergency button and the overdue and plan banners. */
 export function LeaseScreenLayout({
   title,
   children,
@@ -35,6 +43,7 @@ export function LeaseScreenLayout({
         onPress: () => navigation.navigate("Emergency"),
       }}
     >
+      {!PRESENCE_ROUTE_NAMES.includes(route.name) && <OverdueBanner />}
       <PlanBanner />
       <View style={styles.body}>{children}</View>
     </ScreenLayout>
