@@ -79,6 +79,8 @@ export function MessageList({ channel }: { channel: Channel }): ReactElement {
         maintainVisibleContentPosition={
           isScrolledBack ? { minIndexForVisible: 0 } : undefined
         }
+        // Android would detach a row that scrolls away, which closes its photo viewer without unmounting it.
+        removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={<FailedMessages channel={channel} />}
