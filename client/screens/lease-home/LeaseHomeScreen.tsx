@@ -25,7 +25,6 @@ import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 import { LeaseSettingsMenuRow } from "@/screens/settings/LeaseSettingsMenuRow";
-import { SubscriptionMenuRow } from "@/screens/subscription/SubscriptionMenuRow";
 import { WorkWeekendsMenuRow } from "@/screens/work-weekends/WorkWeekendsMenuRow";
 
 export function LeaseHomeScreen({
@@ -82,15 +81,7 @@ export function LeaseHomeScreen({
             <GroupLabel title="Manage" />
             <RowGroup>
               <LeaseSettingsMenuRow />
-              <MenuRow
-                icon="key"
-                tone="info"
-                title="Invite codes"
-                summary="Bring in a member or a guest"
-                onPress={() => navigation.navigate("Invites")}
-              />
               <PropertiesMenuRow />
-              <SubscriptionMenuRow />
             </RowGroup>
           </>
         )}

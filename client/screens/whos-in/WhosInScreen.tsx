@@ -5,6 +5,7 @@ import { SPACE } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-services";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
+import { SetupSteps } from "@/screens/lease-home/SetupSteps";
 import { CancellationBanners } from "@/screens/reservations/CancellationBanners";
 import { SyncBanners } from "@/screens/safety/SyncBanners";
 import type { Stand } from "@shared/records/stand";
@@ -50,6 +51,7 @@ export function WhosInScreen(): ReactElement {
             <OtherPendingBanners />
             <CancellationBanners />
             <SyncBanners />
+            <SetupSteps />
           </View>
         }
       />

@@ -3,12 +3,11 @@ import { addDays } from "date-fns/addDays";
 import { addYears } from "date-fns/addYears";
 
 import { formatFakeReceipt } from "../../billing/fake-receipt";
+import { openLeaseMenu } from "../lease-menu";
 import type { Scenario } from "../scenario";
 
-async function openSubscription(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  await page.getByRole("button", { name: /^Subscription/ }).click();
-  await page.getByText("$59.99").waitFor();
+function openSubscription(page: Page): Promise<void> {
+  return openLeaseMenu(page, "Lease Settings", "Subscription");
 }
 
 /** The phone computes expiry from its own clock. */

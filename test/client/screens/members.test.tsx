@@ -117,6 +117,7 @@ describe("Invite codes", () => {
     const invite = await createInvite(testLease, "guest");
     const app = await renderLease(testLease.manager, testLease.lease.id);
     await app.openTab("Lease");
+    await app.pressButton(/^Lease Settings/);
     await app.pressButton(/^Invite codes/);
     return { app, code: formatInviteCode(invite.code) };
   }

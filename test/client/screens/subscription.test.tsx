@@ -23,6 +23,7 @@ async function renderAsManager(plan?: Plan) {
 
 async function openSubscription(app: RenderedApp) {
   await app.openTab("Lease");
+  await app.pressButton(/^Lease Settings/);
   await app.pressButton(/^Subscription/);
 }
 
