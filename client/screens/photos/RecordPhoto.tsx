@@ -12,6 +12,9 @@ import { PhotoViewer } from "./PhotoViewer";
 import { UPLOAD_LABELS, UploadBadge } from "./UploadBadge";
 import { usePhotoSource, useUploadStatus } from "./use-photo";
 
+// Another phone cannot tell a delayed upload from a refused one, so the label promises nothing.
+const MISSING_PHOTO_LABEL = "Photo hasn't arrived";
+
 interface RecordPhotoProps extends PhotoFields {
   /** `thumbnail` is a 56-point square for rows. `card` and `hero` fill the width at 4:3, and only `hero` downloads the full photo. */
   variant?: "thumbnail" | "card" | "hero";
@@ -46,12 +49,12 @@ export function RecordPhoto({
       <View
         accessible
         role="img"
-        aria-label="Photo on its way"
+        aria-label={MISSING_PHOTO_LABEL}
         style={frameStyle}
       >
         <PhotoPlaceholder
           icon={{ material: "image-sync-outline" }}
-          message="Photo on its way"
+          message={MISSING_PHOTO_LABEL}
           isCompact={isCompact}
         />
       </View>

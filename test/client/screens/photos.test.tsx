@@ -88,7 +88,7 @@ test("reports a photo that the phone cannot store", async () => {
   expect(await app.findByText(/couldn't save that photo/)).toBeOnTheScreen();
 });
 
-test("replaces 'Photo on its way' with the thumbnail after the upload", async () => {
+test("replaces the placeholder with the thumbnail after the upload", async () => {
   const { phone, completeTask, openDoneListAsManager } = await createTask();
   phone.network.interceptRequests((request, sendRequest) =>
     request.url === "/media"
@@ -97,7 +97,7 @@ test("replaces 'Photo on its way' with the thumbnail after the upload", async ()
   );
   await completeTask();
   const app = await openDoneListAsManager();
-  await app.findByRole("img", { name: "Photo on its way" });
+  await app.findByRole("img", { name: "Photo hasn't arrived" });
 
   phone.network.interceptRequests(null);
   await phone.getUserServices().uploadPhotos();
