@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { DialogCard } from "@/components/overlay/DialogCard";
 import type { Confirmation } from "@/components/overlay/overlay-store";
 import { Scrim } from "@/components/overlay/Scrim";
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 
 export function ConfirmOverlay({
   title,
@@ -14,21 +15,11 @@ export function ConfirmOverlay({
   isDestructive = false,
   onAnswer,
 }: Confirmation): ReactElement {
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        onAnswer(false);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onAnswer]);
-
   function handleCancel(): void {
     onAnswer(false);
   }
+
+  useAndroidBackButton(handleCancel);
 
   return (
     <View style={StyleSheet.absoluteFill}>

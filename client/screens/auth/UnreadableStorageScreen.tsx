@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -6,7 +6,14 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { useServices } from "@/hooks/use-services";
 
 export function UnreadableStorageScreen(): ReactElement {
-  const { restoreSession } = useServices();
+  const { adapters, restoreSession } = useServices();
+
+  // A background launch can find the keychain locked, and it is unlocked by the time the user opens the app.
+  useEffect(
+    () => adapters.lifecycle.subscribeToForeground(() => void restoreSession()),
+    [adapters, restoreSession],
+  );
+
   return (
     <ScreenLayout title="Standboard">
       <ScrollContent>

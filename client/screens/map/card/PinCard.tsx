@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useIsFocused } from "@react-navigation/native";
 
 import { AppText } from "@/components/AppText";
@@ -11,6 +11,7 @@ import { MetadataRow } from "@/components/MetadataRow";
 import { PressableScale } from "@/components/PressableScale";
 import { StandTile } from "@/components/StandTile";
 import { SPACE } from "@/constants/theme";
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { useCanReserve } from "@/screens/reservations/use-reservations";
@@ -37,21 +38,6 @@ interface PinCardProps {
   onClose: () => void;
 }
 
-function useAndroidBackButton(onBack: () => void): void {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS !== "android" || !isFocused) return;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isFocused, onBack]);
-}
-
 export function PinCard({
   stand,
   onCoveredHeightChange,
@@ -64,7 +50,7 @@ export function PinCard({
   const inspectionWarning = formatInspectionWarning(stand, useToday());
   const staleSinceLabel = useStaleSinceLabel();
   const canReserve = useCanReserve();
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(onClose, { isEnabled: useIsFocused() });
 
   return (
     <MapCard
