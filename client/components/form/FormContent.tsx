@@ -10,6 +10,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { FieldMessage } from "@/components/form/FieldMessage";
 import { SPACE, type ButtonVariant } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBottomInset } from "@/hooks/use-content-inset";
 import { usePalette } from "@/hooks/use-palette";
 
@@ -43,7 +44,10 @@ export function FormContent<TValues extends FieldValues, TOutput>({
   const [footerHeight, setFooterHeight] = useState(0);
   const { errors, isSubmitting } = useFormState({ control });
   const formError = error ?? errors.root?.message;
-  const hasFieldError = Object.keys(errors).some((name) => name !== "root");
+  const fieldErrorSummary = Object.keys(errors).some((name) => name !== "root")
+    ? "Check the marked fields above."
+    : undefined;
+  useAnnouncement(formError ?? fieldErrorSummary);
 
   return (
     <>
@@ -64,9 +68,7 @@ export function FormContent<TValues extends FieldValues, TOutput>({
           style={[styles.footer, { borderTopColor: palette.border }]}
         >
           {formError ? <Banner tone="danger" message={formError} /> : null}
-          {hasFieldError && (
-            <FieldMessage error="Check the marked fields above." />
-          )}
+          <FieldMessage error={fieldErrorSummary} />
           <Button
             label={submitLabel}
             size="large"

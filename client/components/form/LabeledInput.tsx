@@ -67,6 +67,10 @@ export function LabeledInput({
           editable={!isDisabled}
           placeholderTextColor={palette.placeholder}
           cursorColor={palette.primary}
+          // The default blurs the input, which closes the keyboard just before the next field opens it.
+          submitBehavior={
+            inputProps.returnKeyType === "next" ? "submit" : undefined
+          }
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: "none",

@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { TextField } from "@/components/form/TextField";
 import { TextLink } from "@/components/TextLink";
 import { SPACE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices, useSession } from "@/hooks/use-services";
 import { useSignOut } from "@/hooks/use-sign-out";
 import { createRequestSubmitHandler } from "@/lib/request-form";
@@ -34,6 +35,7 @@ export function SignInScreen({
     values: { email: expiredUser?.email ?? "", password: "" },
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  useAnnouncement((errors.root ?? errors.email ?? errors.password)?.message);
   const handleSubmit = createRequestSubmitHandler(form, (values) =>
     requestSession("/auth/sign-in", values),
   );

@@ -25,6 +25,8 @@ export function PhotoModal({
       <View
         role="dialog"
         aria-label={label}
+        // VoiceOver's escape gesture does not reach a view whose children are flattened out of it.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.dialog, { paddingTop: top, paddingBottom: bottom }]}
       >

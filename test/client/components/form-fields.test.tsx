@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from "react-native";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
@@ -11,6 +12,7 @@ import { MoneyField } from "@/components/form/MoneyField";
 import { NumberField } from "@/components/form/NumberField";
 import { SelectField } from "@/components/form/SelectField";
 import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
 
 import { pressControl, renderComponent } from "./render-component";
 
@@ -180,3 +182,21 @@ test("a form shows its root error", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save.");
 });
+
+test("a text field's Next key leaves the keyboard open", async () => {
+  await renderField(TextField, { returnKeyType: "next" });
+
+  expect(screen.getByLabelText("Value")).toHaveProp("submitBehavior", "submit");
+});
+
+if (Platform.OS === "ios") {
+  test("a failed save is announced to VoiceOver", async () => {
+    await renderField(TextField);
+
+    await pressControl("button", "Fail");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Couldn't save.",
+    );
+  });
+}
