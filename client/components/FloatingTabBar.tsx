@@ -34,11 +34,8 @@ export function FloatingTabBar({
       <View style={styles.shadow}>
         <BrandGradient role="tablist" style={styles.bar}>
           {state.routes.map((route, index) => {
-            const {
-              title = route.name,
-              tabBarIcon,
-              tabBarBadge,
-            } = descriptors[route.key]?.options ?? {};
+            const { title, tabBarIcon, tabBarBadge } =
+              descriptors[route.key]?.options ?? {};
             const isFocused = index === state.index;
             const color = isFocused
               ? BRAND_COLORS.onBrand

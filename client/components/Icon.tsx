@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from "react";
-import { View } from "react-native";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
@@ -30,18 +29,14 @@ export function Icon({
   color,
 }: IconProps): ReactElement {
   const palette = usePalette();
-  const glyphColor = color ?? getTextColor(palette, tone);
-  return (
-    <View aria-hidden>
-      {typeof name === "string" ? (
-        <Ionicons name={name} size={size} color={glyphColor} />
-      ) : (
-        <MaterialCommunityIcons
-          name={name.material}
-          size={size}
-          color={glyphColor}
-        />
-      )}
-    </View>
+  const glyphProps = {
+    "aria-hidden": true,
+    size,
+    color: color ?? getTextColor(palette, tone),
+  };
+  return typeof name === "string" ? (
+    <Ionicons {...glyphProps} name={name} />
+  ) : (
+    <MaterialCommunityIcons {...glyphProps} name={name.material} />
   );
 }

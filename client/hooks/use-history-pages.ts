@@ -36,10 +36,12 @@ export function useHistoryPages<Item>(
     isRequestInFlight.current = true;
     setIsLoading(true);
     setErrorMessage(null);
+    // The React Compiler skips a hook with `??` inside `try`.
+    const pageParams = { ...params, cursor: cursor ?? params.cursor };
     try {
       const { data } = await api.get<Page<Item>>(
         `/leases/${leaseId}/${resource}`,
-        { params: { ...params, cursor: cursor ?? params.cursor } },
+        { params: pageParams },
       );
       setPages([...pages, data]);
     } catch (error) {
