@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { SearchInput } from "@/components/SearchInput";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-content-inset";
 import { matchesSearchQuery } from "@/lib/text-search";
@@ -86,6 +87,7 @@ export function SelectSheet<TValue>({
         renderItem={({ item }) => renderOption(item)}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={{
           paddingTop: SPACE.sm,
           paddingBottom: bottomInset + SPACE.lg,

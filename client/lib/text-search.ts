@@ -10,6 +10,7 @@ function normalizeSearchText(text: string): string {
 
 /** Whether `text` contains every word of `query`, ignoring case, accents and apostrophes. */
 export function matchesSearchQuery(text: string, query: string): boolean {
+  if (query === "") return true;
   const normalizedText = normalizeSearchText(text);
   return normalizeSearchText(query)
     .split(/\s+/)

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { memoizeByIdentity } from "@/lib/memoize";
 import { findMembership } from "@shared/lib/record-lookup";
 import {
   listTombstoneIds,
@@ -65,6 +66,27 @@ export function applyMutationLocally(
   );
 }
 
+// Memoized, so that a new mutation does not apply the whole queue again. Null if the mutation fails.
+const applyQueuedMutation = memoizeByIdentity(
+  (
+    mutation: LeaseMutation,
+    records: LeaseRecords,
+    identity: DeviceIdentity,
+  ): { records: LeaseRecords; changedIds: string[] } | null => {
+    const outcome = applyMutationLocally(records, mutation, identity);
+    if (outcome.status === "rejected") return null;
+    return {
+      records: removeRecords(
+        mergeRecords(records, outcome.records),
+        listTombstoneIds(outcome.records),
+      ),
+      changedIds: Object.values(outcome.records)
+        .flat()
+        .map(({ id }) => id),
+    };
+  },
+);
+
 function buildLeaseView(
   leaseId: string,
   confirmed: ConfirmedLease,
@@ -78,16 +100,12 @@ function buildLeaseView(
     const isConfirmed =
       acceptedVersion !== null && acceptedVersion <= confirmed.version;
     if (mutation.leaseId !== leaseId || isConfirmed) continue;
-    const outcome = applyMutationLocally(records, mutation, identity);
+    const result = applyQueuedMutation(mutation, records, identity);
     // Only the server's rejection is final, so a mutation that fails here stays queued.
-    if (outcome.status === "rejected") continue;
-    records = removeRecords(
-      mergeRecords(records, outcome.records),
-      listTombstoneIds(outcome.records),
-    );
+    if (!result) continue;
+    records = result.records;
     if (acceptedVersion !== null) continue;
-    for (const record of Object.values(outcome.records).flat())
-      pendingIds.add(record.id);
+    for (const id of result.changedIds) pendingIds.add(id);
   }
 
   const [lease] = records.leases;

@@ -6,9 +6,8 @@ import { SelectField } from "@/components/form/SelectField";
 import { StandTile } from "@/components/StandTile";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useRecords } from "@/hooks/use-lease";
+import { sortStandsByName } from "@/lib/name-order";
 import type { StandType } from "@shared/records/stand";
-
-const nameCollator = new Intl.Collator("en-US", { numeric: true });
 
 interface StandFieldProps<
   TValues extends FieldValues,
@@ -28,13 +27,12 @@ export function StandField<TValues extends FieldValues, TOutput>({
     control: fieldProps.control,
     name: fieldProps.name,
   });
-  const options = useRecords("stands")
+  const options = sortStandsByName(useRecords("stands"))
     .filter(
       ({ id, type, isArchived }) =>
         id === selectedId ||
         (!isArchived && (!standType || type === standType)),
     )
-    .sort((first, second) => nameCollator.compare(first.name, second.name))
     .map(({ id, name, type }) => ({
       value: id,
       label: name,

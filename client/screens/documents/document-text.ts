@@ -1,3 +1,4 @@
+import { compareNames } from "@/lib/name-order";
 import type { LeaseDocument } from "@shared/records/document";
 
 const MAX_GATE_CODE_LENGTH = 24;
@@ -46,7 +47,7 @@ export function compareDocuments(
   first: LeaseDocument,
   second: LeaseDocument,
 ): number {
-  return first.title.localeCompare(second.title);
+  return compareNames(first.title, second.title);
 }
 
 /** Returns the documents linked to the gate `standId`, the most recently updated first. */

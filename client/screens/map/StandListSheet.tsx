@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomSheet } from "@/components/BottomSheet";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchInput } from "@/components/SearchInput";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { SPACE } from "@/constants/theme";
+import { compareNames } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
 import { getFirstName } from "@/screens/whos-in/hunter-names";
 import type { Stand } from "@shared/records/stand";
@@ -15,8 +17,6 @@ import type { PinStatus } from "./pins/pin-status";
 import { StandListRow } from "./StandListRow";
 
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 6;
-// `numeric` sorts "Stand 2" before "Stand 10".
-const nameCollator = new Intl.Collator("en-US", { numeric: true });
 
 interface StandListSheetProps {
   title: string;
@@ -32,7 +32,7 @@ function compareStatuses(
 ): number {
   return (
     Number(first.isArchived) - Number(second.isArchived) ||
-    nameCollator.compare(first.name, second.name)
+    compareNames(first.name, second.name)
   );
 }
 
@@ -103,6 +103,7 @@ export function StandListSheet({
         renderItem={({ item }) => renderRow(item)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={{
           paddingTop: SPACE.sm,
           paddingBottom: safeAreaInsets.bottom + SPACE.lg,

@@ -1,11 +1,12 @@
 import { useRecords } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
+import { compareNames } from "@/lib/name-order";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Property } from "@shared/records/lease";
 
 export function useSortedProperties(): Property[] {
   return [...useRecords("properties")].sort((first, second) =>
-    first.name.localeCompare(second.name),
+    compareNames(first.name, second.name),
   );
 }
 

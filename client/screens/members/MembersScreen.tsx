@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchInput } from "@/components/SearchInput";
 import { SectionHeader } from "@/components/SectionHeader";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
@@ -53,6 +54,8 @@ export function MembersScreen({
       <FlatList
         data={listRoster(memberships, ownerId, query)}
         renderItem={renderMember}
+        initialNumToRender={8}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { ROLE_BADGES } from "@/constants/roles";
 import type { Tone } from "@/constants/theme";
+import { sortMembershipsByName } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
 import { ROLES, type Membership, type Role } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
@@ -24,7 +25,9 @@ export function getPresenceLabel(stand: Stand, isOverdue: boolean): string {
   return stand.type === "camp" ? "At camp" : "Out now";
 }
 
-export function listActiveMemberships(memberships: Membership[]): Membership[] {
+export function listActiveMemberships(
+  memberships: readonly Membership[],
+): Membership[] {
   return memberships.filter(({ status }) => status === "active");
 }
 
@@ -38,7 +41,7 @@ export function listRoster(
     return userId === ownerId ? -1 : ROLES.indexOf(role);
   }
 
-  return listActiveMemberships(memberships)
+  return listActiveMemberships(sortMembershipsByName(memberships))
     .filter((membership) =>
       matchesSearchQuery(
         [
@@ -49,9 +52,5 @@ export function listRoster(
         query,
       ),
     )
-    .sort(
-      (first, second) =>
-        getRank(first) - getRank(second) ||
-        first.displayName.localeCompare(second.displayName),
-    );
+    .sort((first, second) => getRank(first) - getRank(second));
 }

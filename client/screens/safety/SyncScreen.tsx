@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { SectionHeader } from "@/components/SectionHeader";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -30,6 +31,7 @@ export function SyncScreen(): ReactElement {
         data={unsentMutations}
         keyExtractor={({ clientId }) => clientId}
         renderItem={({ item }) => <UnsentMutationCard mutation={item} />}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <View style={styles.section}>

@@ -4,6 +4,7 @@ import { FlatList } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { RowCard } from "@/components/RowCard";
 import { StandTile } from "@/components/StandTile";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useLease, useRecords } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
@@ -67,6 +68,8 @@ export function FeedersScreen(): ReactElement {
             seasonLbs={sumCornLbs(listServiceTasks(seasonFills, item))}
           />
         )}
+        initialNumToRender={7}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         ListEmptyComponent={
           <EmptyState

@@ -17,6 +17,7 @@ import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
+import { sortMembershipsByName } from "@/lib/name-order";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { StandField } from "@/screens/common/StandField";
@@ -44,11 +45,8 @@ function getDefaultTaskType(stand: Stand | undefined): TaskType {
 }
 
 function listAssigneeOptions(memberships: Membership[]): SelectOption[] {
-  return memberships
+  return sortMembershipsByName(memberships)
     .filter(({ status, role }) => status === "active" && role !== "guest")
-    .sort((first, second) =>
-      first.displayName.localeCompare(second.displayName),
-    )
     .map(({ userId, displayName }) => ({
       value: userId,
       label: displayName,

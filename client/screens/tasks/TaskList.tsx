@@ -3,6 +3,7 @@ import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import type { LocalDate } from "@shared/records/base";
 
@@ -43,6 +44,8 @@ export function TaskList({
         <GroupLabel title={`${section.key} · ${section.data.length}`} />
       )}
       stickySectionHeadersEnabled={false}
+      initialNumToRender={6}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { compareNames } from "@/lib/name-order";
 import { addDaysToDate, getInstant } from "@shared/lib/local-time";
 import type { Lease } from "@shared/records/lease";
 import type { Stand } from "@shared/records/stand";
@@ -99,7 +100,7 @@ export function listFeedersByUrgency(
     .sort(
       (first, second) =>
         first.dayCount - second.dayCount ||
-        first.feeder.name.localeCompare(second.feeder.name),
+        compareNames(first.feeder.name, second.feeder.name),
     )
     .map(({ feeder }) => feeder);
 }

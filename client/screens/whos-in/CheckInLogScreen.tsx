@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useHistoryPages, type HistoryPages } from "@/hooks/use-history-pages";
 import { useLease, useLeaseView, useRecords } from "@/hooks/use-lease";
@@ -63,6 +64,8 @@ export function CheckInLogScreen(): ReactElement {
           <GroupLabel title={formatRelativeDay(section.key, today)} />
         )}
         stickySectionHeadersEnabled={false}
+        initialNumToRender={9}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         onEndReached={history.errorMessage ? undefined : history.loadNextPage}
         ListEmptyComponent={

@@ -3,6 +3,7 @@ import { SectionList } from "react-native";
 
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
@@ -45,6 +46,8 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
         section.data.length === 0 ? <PresenceEmptyState /> : null
       }
       stickySectionHeadersEnabled={false}
+      initialNumToRender={7}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={header}
       ListFooterComponent={

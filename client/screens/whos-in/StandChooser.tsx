@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
 import { SearchInput } from "@/components/SearchInput";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { SPACE } from "@/constants/theme";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
@@ -49,11 +50,12 @@ export function StandChooser({
 }: StandChooserProps): ReactElement {
   const { userId } = useOwnMembership();
   const stands = useRecords("stands");
-  const checkIns = useRecords("checkIns");
   const reservations = useRecords("reservations");
   const memberships = useRecords("memberships");
   const properties = useRecords("properties");
-  const currentStandId = useOwnCheckIn()?.stand.id;
+  // Deferred, so that the user's check-in closes the sheet without rendering its list once more.
+  const checkIns = useDeferredValue(useRecords("checkIns"));
+  const currentStandId = useDeferredValue(useOwnCheckIn()?.stand.id);
   const currentSlot = useCurrentSlot();
   const staleSinceLabel = useStaleSinceLabel();
   const location = useLocation();
@@ -140,8 +142,7 @@ export function StandChooser({
           <GroupLabel title={section.title} />
         )}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={12}
-        windowSize={5}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.list,

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "@/lib/memoize";
 import { getLocalDateTime } from "@shared/lib/local-time";
 import type { LocalDate } from "@shared/records/base";
 import type { Reservation } from "@shared/records/reservation";
@@ -11,13 +12,15 @@ export interface CurrentSlot {
   slot: "am" | "pm";
 }
 
-export function getCurrentSlot(now: Date, timeZone: string): CurrentSlot {
-  const dateTime = getLocalDateTime(now, timeZone);
-  return {
-    date: dateTime.slice(0, 10),
-    slot: dateTime.slice(11) < SLOT_BOUNDARY_TIME ? "am" : "pm",
-  };
-}
+export const getCurrentSlot = memoizeByIdentity(
+  (now: Date, timeZone: string): CurrentSlot => {
+    const dateTime = getLocalDateTime(now, timeZone);
+    return {
+      date: dateTime.slice(0, 10),
+      slot: dateTime.slice(11) < SLOT_BOUNDARY_TIME ? "am" : "pm",
+    };
+  },
+);
 
 /** Returns the user's reservations for the rest of the day, the current one first. */
 export function listRemainingReservations(

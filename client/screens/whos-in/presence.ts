@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "@/lib/memoize";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { Instant } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
@@ -21,21 +22,39 @@ export interface Presence extends CheckInDetails {
   isOverdue: boolean;
 }
 
+type OpenCheckIn = Omit<Presence, "isOverdue">;
+
+// A due time takes four sunset calculations, so one hunter's change must not recompute the others.
+const buildOpenCheckIn = memoizeByIdentity(
+  (
+    checkIn: CheckIn,
+    stands: Stand[],
+    memberships: Membership[],
+    lease: Lease,
+  ): OpenCheckIn | null => {
+    const stand = findRecord(stands, checkIn.standId);
+    const membership = findMembership(memberships, checkIn.userId);
+    if (!stand || !membership) return null;
+    const dueAt = computeDueAt(checkIn, stand, lease)?.toISOString() ?? null;
+    return { checkIn, stand, membership, dueAt };
+  },
+);
+
 /** Returns the part of each presence that does not depend on the current time, earliest check-in first. */
 export function listOpenCheckIns(
-  records: Pick<LeaseRecords, "checkIns" | "stands" | "memberships">,
+  {
+    checkIns,
+    stands,
+    memberships,
+  }: Pick<LeaseRecords, "checkIns" | "stands" | "memberships">,
   lease: Lease,
-): Omit<Presence, "isOverdue">[] {
-  return records.checkIns
+): OpenCheckIn[] {
+  return checkIns
     .filter((checkIn) => checkIn.outAt === null)
     .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt))
-    .flatMap((checkIn) => {
-      const stand = findRecord(records.stands, checkIn.standId);
-      const membership = findMembership(records.memberships, checkIn.userId);
-      if (!stand || !membership) return [];
-      const dueAt = computeDueAt(checkIn, stand, lease)?.toISOString() ?? null;
-      return [{ checkIn, stand, membership, dueAt }];
-    });
+    .flatMap(
+      (checkIn) => buildOpenCheckIn(checkIn, stands, memberships, lease) ?? [],
+    );
 }
 
 export function isOverdueAt(dueAt: Instant | Date | null, now: Date): boolean {

@@ -1,5 +1,6 @@
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
-import { computeDistanceMeters } from "@/lib/geo";
+import { sortByDistance } from "@/lib/geo";
+import { sortStandsByName } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
@@ -8,8 +9,6 @@ import type { Stand } from "@shared/records/stand";
 import { isHuntingStandType } from "@shared/rules/stand-types";
 
 const MAX_RECENT_STAND_COUNT = 2;
-
-const nameCollator = new Intl.Collator("en-US", { numeric: true });
 
 interface StandSection {
   key: "reserved" | "recent" | "hunting" | "other";
@@ -28,18 +27,12 @@ export function sortActiveStands(
   stands: Stand[],
   origin: Coordinate | null,
 ): Stand[] {
-  return stands
-    .filter((stand) => !stand.isArchived)
-    .map((stand) => ({
-      stand,
-      meters: origin ? computeDistanceMeters(origin, stand) : 0,
-    }))
-    .sort(
-      (first, second) =>
-        first.meters - second.meters ||
-        nameCollator.compare(first.stand.name, second.stand.name),
-    )
-    .map(({ stand }) => stand);
+  const activeStands = sortStandsByName(stands).filter(
+    (stand) => !stand.isArchived,
+  );
+  return origin
+    ? sortByDistance(origin, activeStands).map(({ point }) => point)
+    : activeStands;
 }
 
 /** Returns the stands that the user last checked out of, latest first. */
