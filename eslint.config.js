@@ -66,6 +66,38 @@ module.exports = defineConfig([
     "node:*",
   ]),
   {
+    // These type-check and run in Chromium or Node, but Hermes and React Native lack them.
+    files: ["{client,shared}/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "Buffer",
+        "crypto",
+        "document",
+        "localStorage",
+        "location",
+      ],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted" },
+        { property: "throwIfAborted" },
+        { object: "Array", property: "fromAsync" },
+        { object: "Map", property: "groupBy" },
+        { object: "Object", property: "groupBy" },
+        {
+          object: "Intl",
+          allowProperties: [
+            "Collator",
+            "DateTimeFormat",
+            "Locale",
+            "NumberFormat",
+            "PluralRules",
+          ],
+        },
+      ],
+    },
+  },
+  {
     // It must load only one platform's adapters, synchronously.
     files: ["dev/index.ts"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
