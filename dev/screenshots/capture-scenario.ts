@@ -21,6 +21,7 @@ export interface ScenarioResult {
   name: string;
   /** False if `open` threw. The screenshots then show where it stopped. */
   isComplete: boolean;
+  hasGoneOffline: boolean;
   errors: string[];
 }
 
@@ -44,9 +45,15 @@ export async function captureScenario(
     viewport,
     permissions,
   });
-  const { page, setOffline } = phone;
+  const { page } = phone;
   const errors = collectPageErrors(page);
   let isComplete = true;
+  let hasGoneOffline = false;
+
+  function setOffline(isOffline: boolean): Promise<void> {
+    hasGoneOffline ||= isOffline;
+    return phone.setOffline(isOffline);
+  }
 
   try {
     await phone.openApp(login);
@@ -72,5 +79,5 @@ export async function captureScenario(
   } finally {
     await phone.close();
   }
-  return { name, isComplete, errors: [...errors] };
+  return { name, isComplete, hasGoneOffline, errors: [...errors] };
 }

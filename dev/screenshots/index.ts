@@ -49,8 +49,9 @@ async function captureFeature(
       );
       printResult(feature.name, result);
       results.push(result);
-      // Scenarios share a database until one of them writes to it.
-      if (server.isModified()) {
+      // Scenarios share a database until one of them writes to it. Closing a page ends its request
+      // blocking, so a write that it queued offline can reach the server after this check.
+      if (server.isModified() || result.hasGoneOffline) {
         await server.close();
         server = undefined;
       }
