@@ -3,11 +3,8 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
 import type { Demo } from "../../demo/demo";
+import { pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function openChannel(page: Page, name = "Camp"): Promise<void> {
   await page.getByRole("tab", { name: "Chat" }).click();
@@ -16,7 +13,7 @@ async function openChannel(page: Page, name = "Camp"): Promise<void> {
 
 async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole("textbox").fill(text);
-  await pressButton(page, "Send");
+  await pressButtons(page, "Send");
 }
 
 async function addReportedMessage(demo: Demo): Promise<void> {
@@ -49,7 +46,7 @@ export const scenarios: Scenario[] = [
       await setOffline(true);
       await sendMessage(page, "Hogs at the north feeder.");
       for (const name of ["Take photo", "Shutter", "Use photo"])
-        await pressButton(page, name);
+        await pressButtons(page, name);
       await page.getByText("Photo attached").waitFor();
       await page.getByRole("textbox").fill("They bent a leg on it");
     },
@@ -75,7 +72,7 @@ export const scenarios: Scenario[] = [
     async open(page, { demo }) {
       await addReportedMessage(demo);
       await openChannel(page);
-      await pressButton(page, /Gave my buddies/);
+      await pressButtons(page, /Gave my buddies/);
     },
   },
   {
@@ -98,7 +95,7 @@ export const scenarios: Scenario[] = [
         "Block",
         "Blocked people",
       ])
-        await pressButton(page, name);
+        await pressButtons(page, name);
     },
   },
 ];

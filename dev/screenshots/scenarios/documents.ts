@@ -1,15 +1,11 @@
 import type { Page } from "@playwright/test";
 
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 /** Opens Documents, then presses each of `buttonNames` in order. */
-async function openDocuments(
-  page: Page,
-  ...buttonNames: string[]
-): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  for (const name of ["Documents", ...buttonNames])
-    await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
+function openDocuments(page: Page, ...buttonNames: string[]): Promise<void> {
+  return openLeaseMenu(page, "Documents", ...buttonNames);
 }
 
 export const scenarios: Scenario[] = [

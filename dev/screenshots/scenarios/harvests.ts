@@ -1,14 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-async function pressButtons(
-  page: Page,
-  ...names: (string | RegExp)[]
-): Promise<void> {
-  for (const name of names)
-    await page.getByRole("button", { name, exact: true }).first().click();
-}
 
 /** Opens the harvest log, then presses each of `buttonNames`. */
 async function openHarvests(

@@ -1,4 +1,4 @@
-import { openLeaseMenu } from "../lease-menu";
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 export const scenarios: Scenario[] = [

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 async function openLeasePicker(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  await page.getByRole("button", { name: /^Switch lease/ }).click();
+  await openLeaseMenu(page, "Switch lease");
   await page.getByText("Your leases").waitFor();
 }
 

@@ -5,11 +5,9 @@ import { STAND_TYPES } from "@shared/records/stand";
 
 import { getInstantFromNow } from "../../demo/dates";
 import type { Demo } from "../../demo/demo";
+import { addStands } from "../add-stands";
+import { pressTopmostButton } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name }).last().click();
-}
 
 async function openMap(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Map" }).click();
@@ -35,23 +33,6 @@ async function addOverdueHunter(demo: Demo): Promise<void> {
   );
 }
 
-/** Spreads the stands over the property on a sunflower spiral. */
-async function addStands(demo: Demo, standCount: number): Promise<void> {
-  const [property] = (await demo.fetchRecords(demo.users.owner)).properties;
-  if (!property) throw new Error(`Lease ${demo.lease.id} has no property`);
-  for (let index = 0; index < standCount; index++) {
-    const radius = 0.008 * Math.sqrt(index / standCount);
-    await demo.sendMutation(demo.users.owner, "stand.create", {
-      id: randomUUID(),
-      propertyId: property.id,
-      name: `Stand ${index + 1}`,
-      type: STAND_TYPES[index % 6] ?? "ladder",
-      lat: 30.869 + radius * Math.sin(index * 2.4),
-      lng: -99.11 + radius * Math.cos(index * 2.4),
-    });
-  }
-}
-
 export const scenarios: Scenario[] = [
   {
     name: "pins",
@@ -66,7 +47,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openMap(page);
-      await pressButton(page, /^Oat Patch, /);
+      await pressTopmostButton(page, /^Oat Patch, /);
     },
   },
   {
@@ -75,7 +56,7 @@ export const scenarios: Scenario[] = [
     async open(page, { demo }) {
       await addOverdueHunter(demo);
       await openMap(page);
-      await pressButton(page, /^Mesquite Flat, .*overdue/);
+      await pressTopmostButton(page, /^Mesquite Flat, .*overdue/);
     },
   },
   {
@@ -84,9 +65,9 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await openMap(page);
       await setOffline(true);
-      await pressButton(page, "List stands");
-      await pressButton(page, /Oat Patch/);
-      await pressButton(page, "Check out");
+      await pressTopmostButton(page, "List stands");
+      await pressTopmostButton(page, /Oat Patch/);
+      await pressTopmostButton(page, "Check out");
       await page.getByText("Check in here").waitFor();
     },
   },
@@ -100,14 +81,14 @@ export const scenarios: Scenario[] = [
       await page.mouse.down();
       await page.mouse.move(280, 330, { steps: 8 });
       await page.mouse.up();
-      await pressButton(page, "Zoom in");
+      await pressTopmostButton(page, "Zoom in");
     },
   },
   {
     name: "large-lease",
     login: "member",
     async open(page, { demo }) {
-      await addStands(demo, 236);
+      await addStands(demo, 236, "Stand", STAND_TYPES.slice(0, 6));
       await openMap(page);
     },
   },
@@ -116,7 +97,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openMap(page);
-      await pressButton(page, "List stands");
+      await pressTopmostButton(page, "List stands");
     },
   },
   {
@@ -124,7 +105,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openMap(page);
-      await pressButton(page, "Map options");
+      await pressTopmostButton(page, "Map options");
       await page.getByRole("checkbox", { name: "Feeder" }).click();
     },
   },
@@ -134,8 +115,8 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openMap(page);
-      await pressButton(page, "Draw boundary");
-      await pressButton(page, "Corner 3");
+      await pressTopmostButton(page, "Draw boundary");
+      await pressTopmostButton(page, "Corner 3");
     },
   },
   {
@@ -143,7 +124,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openMap(page);
-      await pressButton(page, "Draw boundary");
+      await pressTopmostButton(page, "Draw boundary");
       await pressMap(page, 290, 100);
       await page.getByText("The boundary crosses itself").waitFor();
     },
@@ -153,10 +134,10 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openMap(page);
-      await pressButton(page, "List stands");
-      await pressButton(page, /Crossing/);
-      await pressButton(page, /^Open Crossing/);
-      await pressButton(page, /Move/);
+      await pressTopmostButton(page, "List stands");
+      await pressTopmostButton(page, /Crossing/);
+      await pressTopmostButton(page, /^Open Crossing/);
+      await pressTopmostButton(page, /Move/);
       await pressMap(page, 250, 160);
     },
   },
@@ -165,7 +146,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await page.getByRole("tab", { name: "Lease" }).click();
-      await pressButton(page, /Properties/);
+      await pressTopmostButton(page, /Properties/);
     },
   },
 ];

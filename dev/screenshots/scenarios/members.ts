@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 async function openMembers(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  await page.getByRole("button", { name: /^Members/ }).click();
+  await openLeaseMenu(page, "Members");
 }
 
 async function openProfile(page: Page, name: string): Promise<void> {

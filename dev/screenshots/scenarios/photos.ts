@@ -2,31 +2,25 @@ import type { Page } from "@playwright/test";
 
 import { PHOTO_REFUSAL_CODES } from "@shared/api/media";
 
+import { openLeaseMenu, pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-async function pressButtons(
-  page: Page,
-  names: (string | RegExp)[],
-): Promise<void> {
-  for (const name of names)
-    await page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function takePhoto(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Tasks" }).click();
-  await pressButtons(page, [
+  await pressButtons(
+    page,
     /^Fill the tank feeder/,
     "Complete",
     "Take photo",
     "Shutter",
-  ]);
+  );
 }
 
 async function completeTask(page: Page): Promise<void> {
   await takePhoto(page);
-  await pressButtons(page, ["Use photo"]);
+  await pressButtons(page, "Use photo");
   await page.getByRole("radio", { name: "4 bags" }).click();
-  await pressButtons(page, ["Mark done"]);
+  await pressButtons(page, "Mark done");
 }
 
 export const scenarios: Scenario[] = [
@@ -36,7 +30,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await completeTask(page);
-      await pressButtons(page, ["Photo of Fill the tank feeder"]);
+      await pressButtons(page, "Photo of Fill the tank feeder");
       await page.getByLabel("Loading photo").waitFor({ state: "hidden" });
     },
   },
@@ -52,7 +46,7 @@ export const scenarios: Scenario[] = [
       if (!task)
         throw new Error('The demo has no open task "Fill the tank feeder"');
       await page.getByRole("tab", { name: "Tasks" }).click();
-      await pressButtons(page, [/^Fill the tank feeder/]);
+      await pressButtons(page, /^Fill the tank feeder/);
       await demo.sendMutation(demo.users.member, "task.complete", {
         id: task.id,
         mediaId: crypto.randomUUID(),
@@ -75,8 +69,7 @@ export const scenarios: Scenario[] = [
         }),
       );
       await completeTask(page);
-      await page.getByRole("tab", { name: "Lease" }).click();
-      await pressButtons(page, [/^Sync/]);
+      await openLeaseMenu(page, "Sync");
       await page.getByText("A photo can be at most 10 MB.").waitFor();
     },
   },

@@ -6,31 +6,12 @@ import { STAND_TYPES } from "@shared/records/stand";
 
 import { getDemoDate, getInstantFromNow } from "../../demo/dates";
 import type { Demo } from "../../demo/demo";
+import { addStands } from "../add-stands";
+import { openLeaseMenu, pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name }).click();
-}
-
 async function openGrid(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  await pressButton(page, /^Reservations/);
-}
-
-async function addStands(demo: Demo, standCount: number): Promise<void> {
-  const { owner } = demo.users;
-  const [stand] = (await demo.fetchRecords(owner)).stands;
-  if (!stand) throw new Error(`Lease ${demo.lease.id} has no stand`);
-  const { propertyId, lat, lng } = stand;
-  for (let index = 0; index < standCount; index++)
-    await demo.sendMutation(owner, "stand.create", {
-      id: randomUUID(),
-      propertyId,
-      name: `Big Cottonwood Crossing ${index + 1}`,
-      type: STAND_TYPES[index % 4] ?? "ladder",
-      lat,
-      lng,
-    });
+  await openLeaseMenu(page, "Reservations");
 }
 
 /** Displaces one of the member's reservations, and has a manager cancel another. */
@@ -80,7 +61,12 @@ export const scenarios: Scenario[] = [
     name: "many-stands",
     login: "member",
     async open(page, { demo }) {
-      await addStands(demo, 12);
+      await addStands(
+        demo,
+        12,
+        "Big Cottonwood Crossing",
+        STAND_TYPES.slice(0, 4),
+      );
       await openGrid(page);
       await page.getByRole("searchbox").fill("blind");
     },
@@ -90,7 +76,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openGrid(page);
-      await pressButton(page, /^Creek Bottom, Today, All day/);
+      await pressButtons(page, /^Creek Bottom, Today, All day/);
       await page.getByText("Cancel reservation").waitFor();
     },
   },
@@ -99,7 +85,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await pressButton(page, "My reservations");
+      await pressButtons(page, /My reservations/);
     },
   },
   {
@@ -110,7 +96,7 @@ export const scenarios: Scenario[] = [
         canGuestsReserve: true,
       });
       await openGrid(page);
-      await pressButton(page, "My reservations");
+      await pressButtons(page, /My reservations/);
     },
   },
   {
@@ -118,7 +104,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await pressButton(page, "Live Oak, Ladder stand");
+      await pressButtons(page, /Live Oak, Ladder stand/);
       await page.getByText("See 1 more").scrollIntoViewIfNeeded();
     },
   },
@@ -127,9 +113,9 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await pressButton(page, "Live Oak, Ladder stand");
-      await pressButton(page, /^Reserve$/);
-      await pressButton(page, "Next day");
+      await pressButtons(page, /Live Oak, Ladder stand/);
+      await pressButtons(page, /^Reserve$/);
+      await pressButtons(page, "Next day");
     },
   },
   {
@@ -146,7 +132,7 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await openGrid(page);
       await setOffline(true);
-      await pressButton(page, "Live Oak, Today, Evening, open");
+      await pressButtons(page, /Live Oak, Today, Evening, open/);
       await page.getByLabel("Live Oak, Today, Evening, pending").waitFor();
     },
   },

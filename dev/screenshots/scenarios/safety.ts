@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 async function openEmergency(page: Page): Promise<void> {
@@ -7,13 +8,8 @@ async function openEmergency(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Call 911", exact: true }).waitFor();
 }
 
-async function openLeaseMenuRow(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole("tab", { name: "Lease" }).click();
-  await page.getByRole("button", { name }).click();
-}
-
-async function makeWadeGuest(page: Page): Promise<void> {
-  await openLeaseMenuRow(page, /^Members/);
+async function demoteMemberToGuest(page: Page): Promise<void> {
+  await openLeaseMenu(page, "Members");
   await page.getByRole("button", { name: /Wade Sutton/ }).click();
   await page.getByRole("button", { name: /^Change role/ }).click();
   await page.getByRole("radio", { name: "Guest" }).click();
@@ -44,15 +40,15 @@ export const scenarios: Scenario[] = [
   {
     name: "sync-empty",
     login: "member",
-    open: (page) => openLeaseMenuRow(page, /^Sync/),
+    open: (page) => openLeaseMenu(page, "Sync"),
   },
   {
     name: "sync-waiting",
     login: "manager",
     async open(page, { setOffline }) {
       await setOffline(true);
-      await makeWadeGuest(page);
-      await openLeaseMenuRow(page, /^Sync/);
+      await demoteMemberToGuest(page);
+      await openLeaseMenu(page, "Sync");
     },
   },
   {
@@ -60,12 +56,12 @@ export const scenarios: Scenario[] = [
     login: "manager",
     async open(page, { demo, setOffline }) {
       await setOffline(true);
-      await makeWadeGuest(page);
+      await demoteMemberToGuest(page);
       await demo.sendMutation(demo.users.owner, "membership.changeRole", {
         userId: demo.users.manager.id,
         role: "member",
       });
-      await openLeaseMenuRow(page, /^Sync/);
+      await openLeaseMenu(page, "Sync");
       await setOffline(false);
       await page
         .getByRole("button", { name: "Dismiss: Role change" })
@@ -75,12 +71,12 @@ export const scenarios: Scenario[] = [
   {
     name: "reminders",
     login: "dale",
-    open: (page) => openLeaseMenuRow(page, /^Reminders/),
+    open: (page) => openLeaseMenu(page, "Reminders"),
   },
   {
     name: "reminders-off",
     login: "member",
     permissions: ["geolocation"],
-    open: (page) => openLeaseMenuRow(page, /^Reminders/),
+    open: (page) => openLeaseMenu(page, "Reminders"),
   },
 ];

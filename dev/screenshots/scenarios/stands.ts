@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { StandType } from "@shared/records/stand";
 
 import type { DemoStandName } from "../../demo/stand-list";
+import { pressTopmostButton } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 const EXAMPLE_STANDS: Record<StandType, DemoStandName> = {
@@ -16,25 +17,18 @@ const EXAMPLE_STANDS: Record<StandType, DemoStandName> = {
   camp: "Main Camp",
 };
 
-async function pressButton(page: Page, namePrefix: string): Promise<void> {
-  await page
-    .getByRole("button", { name: new RegExp(`^${namePrefix}`) })
-    .last()
-    .click();
-}
-
 async function openStandDetail(page: Page, name: DemoStandName): Promise<void> {
   await page.getByRole("tab", { name: "Map" }).click();
-  await pressButton(page, "List stands");
+  await pressTopmostButton(page, "List stands");
   await page.getByLabel("Search stands").fill(name);
-  await pressButton(page, name);
-  await pressButton(page, `Open ${name}`);
+  await pressTopmostButton(page, name);
+  await pressTopmostButton(page, `Open ${name}`);
   await page.getByRole("heading", { name: "Location" }).waitFor();
 }
 
 async function openStandForm(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Map" }).click();
-  await pressButton(page, "Add stand");
+  await pressTopmostButton(page, "Add stand");
 }
 
 function createEditScenario(type: StandType): Scenario {
@@ -43,7 +37,7 @@ function createEditScenario(type: StandType): Scenario {
     login: "owner",
     async open(page) {
       await openStandDetail(page, EXAMPLE_STANDS[type]);
-      await pressButton(page, "Edit");
+      await pressTopmostButton(page, "Edit");
       await page
         .getByRole("heading", { name: / details$/ })
         .evaluate((heading) => heading.scrollIntoView());
@@ -63,7 +57,7 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await openStandDetail(page, "Main Camp");
       await setOffline(true);
-      await pressButton(page, "Check in here");
+      await pressTopmostButton(page, "Check in here");
       await page.getByText("Camp can't see you yet").last().waitFor();
     },
   },
@@ -82,7 +76,7 @@ export const scenarios: Scenario[] = [
     permissions: ["notifications"],
     async open(page) {
       await openStandForm(page);
-      await pressButton(page, "Save stand");
+      await pressTopmostButton(page, "Save stand");
       await page.getByText("Choose a type.").waitFor();
     },
   },
@@ -94,8 +88,8 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openStandDetail(page, "Sendero");
-      await pressButton(page, "Archive");
-      await pressButton(page, "Archive stand");
+      await pressTopmostButton(page, "Archive");
+      await pressTopmostButton(page, "Archive stand");
       await page
         .getByRole("button", { name: "Restore" })
         .last()

@@ -3,7 +3,7 @@ import { addDays } from "date-fns/addDays";
 import { addYears } from "date-fns/addYears";
 
 import { formatFakeReceipt } from "../../billing/fake-receipt";
-import { openLeaseMenu } from "../lease-menu";
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 function openSubscription(page: Page): Promise<void> {

@@ -1,10 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function openTasks(page: Page, filter = "Open"): Promise<void> {
   await page.getByRole("tab", { name: "Tasks" }).click();
@@ -13,14 +10,13 @@ async function openTasks(page: Page, filter = "Open"): Promise<void> {
 
 async function openCompletionForm(page: Page): Promise<void> {
   await openTasks(page);
-  await pressButton(page, /^Fill the tank feeder/);
-  await pressButton(page, "Complete");
+  await pressButtons(page, /^Fill the tank feeder/);
+  await pressButtons(page, "Complete");
 }
 
 async function fillCompletionForm(page: Page): Promise<void> {
   await openCompletionForm(page);
-  for (const name of ["Take photo", "Shutter", "Use photo"])
-    await pressButton(page, name);
+  await pressButtons(page, "Take photo", "Shutter", "Use photo");
   await page.getByRole("radio", { name: "4 bags" }).click();
 }
 
@@ -38,7 +34,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, /^Fill the tank feeder/);
+      await pressButtons(page, /^Fill the tank feeder/);
     },
   },
   {
@@ -46,7 +42,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, "Add task");
+      await pressButtons(page, "Add task");
     },
   },
   {
@@ -54,7 +50,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openCompletionForm(page);
-      await pressButton(page, "Mark done");
+      await pressButtons(page, "Mark done");
       await page.getByText("Enter the pounds of corn.").waitFor();
     },
   },
@@ -63,7 +59,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openCompletionForm(page);
-      await pressButton(page, "Take photo");
+      await pressButtons(page, "Take photo");
       await page.getByRole("button", { name: "Shutter" }).waitFor();
     },
   },
@@ -74,7 +70,7 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await setOffline(true);
       await fillCompletionForm(page);
-      await pressButton(page, "Mark done");
+      await pressButtons(page, "Mark done");
       await page.getByText("Done by").waitFor();
     },
   },
@@ -83,7 +79,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await fillCompletionForm(page);
-      await pressButton(page, "View photo");
+      await pressButtons(page, "View photo");
     },
   },
   {
@@ -91,8 +87,8 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await fillCompletionForm(page);
-      await pressButton(page, "Mark done");
-      await pressButton(page, "Correct");
+      await pressButtons(page, "Mark done");
+      await pressButtons(page, "Correct");
     },
   },
   {
@@ -100,7 +96,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, "Feeders");
+      await pressButtons(page, "Feeders");
     },
   },
   {
@@ -108,7 +104,7 @@ export const scenarios: Scenario[] = [
     login: "emptyLeaseManager",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, "Feeders");
+      await pressButtons(page, "Feeders");
     },
   },
   {
@@ -116,8 +112,8 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, "Feeders");
-      await pressButton(page, /^North Feeder/);
+      await pressButtons(page, "Feeders");
+      await pressButtons(page, /^North Feeder/);
       await page
         .getByText("This season", { exact: true })
         .scrollIntoViewIfNeeded();
@@ -128,8 +124,8 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openTasks(page);
-      await pressButton(page, /^Swap the card/);
-      await pressButton(page, /^Crossing/);
+      await pressButtons(page, /^Swap the card/);
+      await pressButtons(page, /^Crossing/);
       await page
         .getByRole("button", { name: "Log a card pull" })
         .scrollIntoViewIfNeeded();

@@ -4,11 +4,8 @@ import type { Page } from "@playwright/test";
 import type { DemoLogin } from "../../demo/accounts";
 import { getDemoDate, getInstantFromNow } from "../../demo/dates";
 import type { Demo } from "../../demo/demo";
+import { pressButtons } from "../page-actions";
 import type { Scenario } from "../scenario";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text, { exact: true }).last().waitFor();
@@ -16,14 +13,14 @@ function waitForText(page: Page, text: string | RegExp): Promise<void> {
 
 /** Also leaves the Back by screen, which a check-in opens at night. */
 async function checkInAtFreeStand(page: Page): Promise<void> {
-  await pressButton(page, "Check in");
-  await pressButton(page, /^Mesquite Flat/);
+  await pressButtons(page, "Check in");
+  await pressButtons(page, /^Mesquite Flat/);
   await page.getByRole("searchbox").waitFor({ state: "hidden" });
   if (await page.getByText("Out after dark?").isVisible())
-    await pressButton(page, "Save");
+    await pressButtons(page, "Save");
 }
 
-async function makeOverdue(demo: Demo, login: DemoLogin): Promise<void> {
+async function makeCheckInOverdue(demo: Demo, login: DemoLogin): Promise<void> {
   const user = demo.users[login];
   const { checkIns } = await demo.fetchRecords(user);
   for (const { id, userId, outAt } of checkIns) {
@@ -71,7 +68,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page, { demo }) {
       await reserveStandsToday(demo);
-      await pressButton(page, "Check in");
+      await pressButtons(page, "Check in");
       await waitForText(page, "Held by Ray");
     },
   },
@@ -79,9 +76,9 @@ export const scenarios: Scenario[] = [
     name: "chooser-occupied",
     login: "member",
     async open(page) {
-      await pressButton(page, "Check in");
+      await pressButtons(page, "Check in");
       await page.getByRole("searchbox").fill("creek");
-      await pressButton(page, /^Creek Bottom/);
+      await pressButtons(page, /^Creek Bottom/);
       await waitForText(page, "Check in anyway");
     },
   },
@@ -90,7 +87,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     permissions: ["notifications"],
     async open(page) {
-      await pressButton(page, "Check in");
+      await pressButtons(page, "Check in");
       await page.getByRole("searchbox").fill("swamp");
     },
   },
@@ -98,7 +95,7 @@ export const scenarios: Scenario[] = [
     name: "pending-check-in",
     login: "owner",
     async open(page, { demo, setOffline }) {
-      await makeOverdue(demo, "dale");
+      await makeCheckInOverdue(demo, "dale");
       await waitForText(page, /^Overdue/);
       await setOffline(true);
       await checkInAtFreeStand(page);
@@ -109,7 +106,7 @@ export const scenarios: Scenario[] = [
     login: "dale",
     async open(page, { setOffline }) {
       await setOffline(true);
-      await pressButton(page, "Check out");
+      await pressButtons(page, "Check out");
       await waitForText(page, "Camp still sees you as in.");
     },
   },
@@ -118,7 +115,7 @@ export const scenarios: Scenario[] = [
     login: "dale",
     permissions: ["geolocation"],
     async open(page, { demo }) {
-      await makeOverdue(demo, "dale");
+      await makeCheckInOverdue(demo, "dale");
       await waitForText(page, "You're overdue");
     },
   },
@@ -131,34 +128,34 @@ export const scenarios: Scenario[] = [
     name: "back-by",
     login: "marisol",
     async open(page) {
-      await pressButton(page, "Back by");
+      await pressButtons(page, "Back by");
       await page.getByRole("radio", { name: "In 2 hours" }).click();
     },
   },
   {
     name: "hunter",
     login: "owner",
-    open: (page) => pressButton(page, /^Travis Boone/),
+    open: (page) => pressButtons(page, /^Travis Boone/),
   },
   {
     name: "hunter-overdue",
     login: "owner",
     async open(page, { demo, setOffline }) {
-      await makeOverdue(demo, "dale");
-      await pressButton(page, /^Dale Walker.*Overdue/);
+      await makeCheckInOverdue(demo, "dale");
+      await pressButtons(page, /^Dale Walker.*Overdue/);
       await setOffline(true);
     },
   },
   {
     name: "log",
     login: "member",
-    open: (page) => pressButton(page, /^Sign-in log/),
+    open: (page) => pressButtons(page, /^Sign-in log/),
   },
   {
     name: "log-empty",
     login: "emptyLeaseManager",
     async open(page) {
-      await pressButton(page, /^Sign-in log/);
+      await pressButtons(page, /^Sign-in log/);
       await waitForText(page, /^No .*check-ins/);
     },
   },

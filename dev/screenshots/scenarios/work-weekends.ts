@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openLeaseMenu } from "../lease-menu";
+import { openLeaseMenu } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 /** Opens Work Weekends and then presses each of `buttonNames`. */
