@@ -21,8 +21,8 @@ const RECOVERY_TIMEOUT_MS = 30_000;
 // Each test compiles and starts the server, and one does so twice.
 jest.setTimeout(120_000);
 
-// Provides the database and the fixtures. The phones talk only to the child process.
-const server = setUpTestServer();
+// Provides the database and the fixtures. The phones talk only to the child process, which uses the system clock.
+const server = setUpTestServer({ getNow: () => new Date() });
 let serverProcess: ChildProcess | undefined;
 
 /** Runs the production entry point and returns its port. */
