@@ -1,4 +1,4 @@
-import { renderApps, type RenderedApp } from "../fixtures/render-app";
+import { renderTwoApps } from "../fixtures/render-app";
 import { signUpUser } from "../fixtures/test-api";
 import { createTestLease } from "../fixtures/test-lease";
 import { createSignedInPhone } from "../fixtures/test-phone";
@@ -13,13 +13,12 @@ test("a user who enters a manager's member code appears in Members as a member",
   // The fixture's own codes have expired by this date.
   server.setNow("2027-10-20T15:00:00.000Z");
   const newUser = await signUpUser(server, { displayName: "June Keller" });
-  const [managerApp, newUserApp] = (await renderApps(
+  const [managerApp, newUserApp] = await renderTwoApps(
     await createSignedInPhone(manager, lease.id),
     await createSignedInPhone(newUser),
-  )) as [RenderedApp, RenderedApp];
+  );
 
-  await managerApp.openTab("Lease");
-  await managerApp.pressButton(/^Members/);
+  await managerApp.openLeaseMenu("Members");
   await managerApp.pressButton("Invite");
   await managerApp.pressButton("Create member code");
   const code = await managerApp.findByText(/^\w{4}-\w{4}$/);

@@ -1,5 +1,6 @@
 import { renderGrid } from "../client/screens/reservations/reservation-actions";
 import { createTestLease } from "../fixtures/test-lease";
+import { listActiveReservations } from "../fixtures/test-reservations";
 import { setUpTestServer } from "../fixtures/test-server";
 
 const server = setUpTestServer();
@@ -19,4 +20,5 @@ test("a reservation 9 days out is refused when the booking window is 7 days", as
       "That day is outside the booking window. You can book up to 7 days ahead.",
     ),
   ).toBeOnTheScreen();
+  expect(await listActiveReservations(member, lease.id)).toEqual([]);
 });

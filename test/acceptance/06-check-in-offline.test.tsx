@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { renderApps } from "../fixtures/render-app";
+import { renderTwoApps } from "../fixtures/render-app";
 import { createTestLease } from "../fixtures/test-lease";
 import { createSignedInPhone } from "../fixtures/test-phone";
 import { setUpTestServer } from "../fixtures/test-server";
@@ -11,12 +11,10 @@ test("an offline check-in is pending, and reaches a second phone within 10 secon
   const { lease, member, manager } = await createTestLease(server, {
     today: "2027-11-03",
   });
-  const [hunterApp, campApp] = await renderApps(
+  const [hunterApp, campApp] = await renderTwoApps(
     await createSignedInPhone(member, lease.id),
     await createSignedInPhone(manager, lease.id),
   );
-  if (!hunterApp || !campApp)
-    throw new Error("renderApps returned fewer than 2 apps");
   await campApp.findByText("Live");
   hunterApp.phone.network.setOffline(true);
 

@@ -6,7 +6,7 @@ import { addDoneTask, addTask } from "../fixtures/test-tasks";
 
 const server = setUpTestServer();
 
-test("completing a 10-day feeder task with 50 lb schedules the next one and adds 50 lb to the total", async () => {
+test("completing a 10-day feeder task with a photo and 50 lb opens a task due 10 days later and adds 50 lb to the corn total", async () => {
   const testLease = await createTestLease(server, { today: "2027-11-01" });
   await addDoneTask(testLease, { cornLbs: 200 });
   await addTask(testLease, {

@@ -1,4 +1,4 @@
-import { renderApps } from "../fixtures/render-app";
+import { renderTwoApps } from "../fixtures/render-app";
 import { createTestLease } from "../fixtures/test-lease";
 import { createSignedInPhone } from "../fixtures/test-phone";
 import { setUpTestServer } from "../fixtures/test-server";
@@ -9,21 +9,17 @@ test("with minPoints 8, a 6-point whitetail buck is flagged and appears in the m
   const { lease, member, manager } = await createTestLease(server, {
     today: "2027-11-20",
   });
-  const [hunterApp, managerApp] = await renderApps(
+  const [hunterApp, managerApp] = await renderTwoApps(
     await createSignedInPhone(member, lease.id),
     await createSignedInPhone(manager, lease.id),
   );
-  if (!hunterApp || !managerApp)
-    throw new Error("renderApps returned fewer than 2 apps");
-  await managerApp.openTab("Lease");
-  await managerApp.pressButton(/^Harvests/);
+  await managerApp.openLeaseMenu("Harvests");
   await managerApp.pressButton("Review");
   await managerApp.pressButton(/^Harvest rules/);
   await managerApp.enterText("Minimum points", "8");
   await managerApp.pressButton("Save rules");
 
-  await hunterApp.openTab("Lease");
-  await hunterApp.pressButton(/^Harvests/);
+  await hunterApp.openLeaseMenu("Harvests");
   await hunterApp.pressButton("Log harvest");
   await hunterApp.findByText("Whitetail bucks need 8 or more points.");
   await hunterApp.pressControl("radio", "Buck");

@@ -11,8 +11,7 @@ const server = setUpTestServer();
 
 async function openDues(user: TestUser, leaseId: string) {
   const app = await renderLease(user, leaseId);
-  await app.openTab("Lease");
-  await app.pressButton(/Dues/);
+  await app.openLeaseMenu("Dues");
   return app;
 }
 

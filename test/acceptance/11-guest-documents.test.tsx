@@ -10,8 +10,7 @@ async function openDocuments(role: "guest" | "member") {
   await addDocument(testLease, { title: "Club rules", membersOnly: false });
   await addDocument(testLease, { title: "Cabin key", membersOnly: true });
   const app = await renderLease(testLease[role], testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Documents/);
+  await app.openLeaseMenu("Documents");
   await app.findByText("Club rules");
   return app;
 }

@@ -8,7 +8,7 @@ import {
   isNightCheckIn,
 } from "@shared/rules/due-time";
 
-import { buildCheckIn, buildStand } from "../fixtures/check-in-records";
+import { buildCheckIn, buildStand } from "../fixtures/test-records";
 
 const TIME_ZONE = "America/Chicago";
 const TEXAS = { lat: 30.7489, lng: -99.2306 };

@@ -1,4 +1,5 @@
 import { createStorageFault } from "../../fixtures/phone/fake-storage";
+import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import {
   addMember,
   createInvite,
@@ -13,7 +14,6 @@ import { waitForAssertion } from "../../fixtures/wait-for-assertion";
 import { waitUntil } from "../../fixtures/wait-until";
 import {
   createLeaseWithPhone,
-  listServerCheckIns,
   queueCheckIn,
   queueMutation,
   removeMember,
@@ -33,11 +33,9 @@ function expectLeasePurged(phone: TestPhone, leaseId: string) {
 test("a 403 on catch-up leaves nothing of the lease in storage", async () => {
   const { phone, ...testLease } = await createLeaseWithPhone(server);
   const { lease, property } = testLease;
-  await phone
-    .getUserServices()
-    .preferencesStore.updateState(() => ({
-      [lease.id]: { selectedPropertyId: property.id },
-    }));
+  await phone.getUserServices().preferencesStore.updateState(() => ({
+    [lease.id]: { selectedPropertyId: property.id },
+  }));
   await removeMember(testLease);
 
   await phone.getUserServices().syncNow();
@@ -81,7 +79,9 @@ test("a purge cancels the reminders", async () => {
 
   await phone.getUserServices().syncNow();
 
-  await waitUntil(() => phone.notifications.listScheduled().length === 0);
+  await waitForAssertion(() =>
+    expect(phone.notifications.listScheduled()).toEqual([]),
+  );
 });
 
 test.each(["cache", "queue", "leases", "account"])(
@@ -117,9 +117,9 @@ test("a purge keeps the check-in that is queued for another lease", async () => 
   phone.network.setOffline(false);
   await waitUntilQueueIsEmpty(phone);
 
-  expect(await listServerCheckIns(other.manager, other.lease.id)).toMatchObject(
-    [{ id, outAt: null }],
-  );
+  expect(await fetchCheckIns(other.manager, other.lease.id)).toMatchObject([
+    { id, outAt: null },
+  ]);
 });
 
 test("a purged lease is cached again after the user rejoins", async () => {

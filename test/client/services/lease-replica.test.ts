@@ -1,10 +1,12 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { addCheckIn } from "../../fixtures/test-check-ins";
 import { setUpTestServer } from "../../fixtures/test-server";
+import { waitForAssertion } from "../../fixtures/wait-for-assertion";
 import { waitUntil } from "../../fixtures/wait-until";
 import { createLivePhone } from "./live-phone";
-import { holdNextResponse, sendCheckIn } from "./phone-actions";
+import { holdNextResponse } from "./phone-actions";
 
 const server = setUpTestServer();
 
@@ -18,7 +20,7 @@ test("the next version is applied with no request", async () => {
     buildChangesEvent,
     listCheckIns,
   } = await createLivePhone(server);
-  const { id } = await sendCheckIn(guest, stand);
+  const { id } = await addCheckIn(guest, stand);
 
   connection.sendEvent(await buildChangesEvent(version));
   await yieldToEventLoop();
@@ -38,9 +40,9 @@ test("a frame that overlaps the cached version is applied with no request", asyn
     buildChangesEvent,
     listCheckIns,
   } = await createLivePhone(server);
-  await sendCheckIn(guest, stand);
+  await addCheckIn(guest, stand);
   connection.sendEvent(await buildChangesEvent(version));
-  await sendCheckIn(manager, stand);
+  await addCheckIn(manager, stand);
 
   connection.sendEvent(await buildChangesEvent(version));
   await yieldToEventLoop();
@@ -60,7 +62,7 @@ test("a duplicate does not reopen a closed check-in", async () => {
     buildChangesEvent,
     listCheckIns,
   } = await createLivePhone(server);
-  const { id } = await sendCheckIn(guest, stand);
+  const { id } = await addCheckIn(guest, stand);
   const checkInEvent = await buildChangesEvent(version);
   await sendAcceptedMutation(guest, lease.id, "checkIn.close", { id });
   connection.sendEvent(checkInEvent);
@@ -83,8 +85,8 @@ test("after a gap the phone is not live until a catch-up fills it", async () => 
     isLive,
     listCheckIns,
   } = await createLivePhone(server);
-  const missed = await sendCheckIn(guest, stand);
-  await sendCheckIn(manager, stand);
+  const missed = await addCheckIn(guest, stand);
+  await addCheckIn(manager, stand);
 
   connection.sendEvent(await buildChangesEvent(missed.version));
 
@@ -96,7 +98,7 @@ test("after a gap the phone is not live until a catch-up fills it", async () => 
 test("a heartbeat ahead of the cache starts a catch-up", async () => {
   const { connection, guest, stand, isLive, listCheckIns } =
     await createLivePhone(server);
-  const { id, version } = await sendCheckIn(guest, stand);
+  const { id, version } = await addCheckIn(guest, stand);
 
   connection.sendEvent({ type: "heartbeat", version });
   await waitUntil(isLive);
@@ -115,7 +117,7 @@ test("a response older than the cached version is ignored", async () => {
     buildChangesEvent,
     listCheckIns,
   } = await createLivePhone(server);
-  const { id } = await sendCheckIn(guest, stand);
+  const { id } = await addCheckIn(guest, stand);
   const { waitForResponse, releaseResponse } = holdNextResponse(
     phone,
     "/changes",
@@ -145,7 +147,9 @@ test("a heartbeat behind the cache, as after a database restore, brings a snapsh
 
   connection.sendEvent({ type: "heartbeat", version });
 
-  await waitUntil(
-    () => phone.getView(lease.id)?.records.stands[0]?.name === stand.name,
+  await waitForAssertion(() =>
+    expect(phone.getView(lease.id)?.records.stands).toMatchObject([
+      { name: stand.name },
+    ]),
   );
 });

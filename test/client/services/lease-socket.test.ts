@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
+import { addCheckIn } from "../../fixtures/test-check-ins";
 import { setUpTestServer } from "../../fixtures/test-server";
 import { waitUntil } from "../../fixtures/wait-until";
 import { createLivePhone } from "./live-phone";
@@ -7,7 +8,6 @@ import {
   createLeaseWithPhone,
   listSyncRequests,
   queueCheckIn,
-  sendCheckIn,
 } from "./phone-actions";
 
 const server = setUpTestServer();
@@ -64,7 +64,7 @@ test("a reconnect brings what was written while disconnected", async () => {
   connection.closeFromServer();
   phone.clock.advanceBy(500);
   await phone.getUserServices().syncNow();
-  const { id, version } = await sendCheckIn(guest, stand);
+  const { id, version } = await addCheckIn(guest, stand);
 
   socket.getLastConnection().sendEvent({ type: "heartbeat", version });
   await waitUntil(isLive);

@@ -1,14 +1,14 @@
 import { millisecondsInHour } from "date-fns/constants";
 
+import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
-import { waitUntil } from "../../fixtures/wait-until";
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { waitForAssertion } from "../../fixtures/wait-for-assertion";
 import {
   createLeaseWithPhone,
   getOwnCheckIn,
-  listServerCheckIns,
   queueCheckIn,
   queueMutation,
 } from "./phone-actions";
@@ -46,9 +46,9 @@ test("a check-out on another lease is sent and confirmed", async () => {
   });
   await waitUntilQueueIsEmpty(phone);
 
-  expect(await listServerCheckIns(other.manager, other.lease.id)).toMatchObject(
-    [{ closedBy: member.id }],
-  );
+  expect(await fetchCheckIns(other.manager, other.lease.id)).toMatchObject([
+    { closedBy: member.id },
+  ]);
 });
 
 test("a new check-in closes the cached one on another lease", async () => {
@@ -56,8 +56,10 @@ test("a new check-in closes the cached one on another lease", async () => {
 
   await queueCheckIn(phone, stand);
 
-  await waitUntil(
-    () => phone.getView(other.lease.id)?.records.checkIns[0]?.outAt,
+  await waitForAssertion(() =>
+    expect(phone.getView(other.lease.id)?.records.checkIns).toMatchObject([
+      { outAt: expect.any(String) },
+    ]),
   );
 });
 
@@ -69,7 +71,7 @@ test("foregrounding brings a manager's check-out on another lease", async () => 
 
   phone.lifecycle.setForeground(true);
 
-  await waitUntil(() => getOwnCheckIn(phone) === null);
+  await waitForAssertion(() => expect(getOwnCheckIn(phone)).toBeNull());
 });
 
 test.each([-3, 0, 3])(

@@ -5,11 +5,7 @@ import type { MutationPayload, MutationType } from "@shared/mutations/mutation";
 import type { Role } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 
-import {
-  getSnapshot,
-  sendAcceptedMutation,
-  type TestUser,
-} from "../../fixtures/test-api";
+import { sendAcceptedMutation, type TestUser } from "../../fixtures/test-api";
 import { createTestLease, type TestLease } from "../../fixtures/test-lease";
 import { createSignedInPhone, type TestPhone } from "../../fixtures/test-phone";
 import type { TestServer } from "../../fixtures/test-server";
@@ -67,22 +63,6 @@ export async function queueCheckIn(phone: TestPhone, stand: Stand) {
     standId: stand.id,
   });
   return id;
-}
-
-/** Checks in without a phone. */
-export async function sendCheckIn(user: TestUser, stand: Stand) {
-  const id = randomUUID();
-  const { version } = await sendAcceptedMutation(
-    user,
-    stand.leaseId,
-    "checkIn.create",
-    { id, standId: stand.id },
-  );
-  return { id, version };
-}
-
-export async function listServerCheckIns(user: TestUser, leaseId: string) {
-  return (await getSnapshot(user, leaseId)).records.checkIns;
 }
 
 export function removeMember({

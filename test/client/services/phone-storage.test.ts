@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createStorageFault } from "../../fixtures/phone/fake-storage";
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { addCheckIn } from "../../fixtures/test-check-ins";
 import type { TestPhone } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import {
@@ -11,7 +12,6 @@ import {
   getQueue,
   queueCheckIn,
   queueMutation,
-  sendCheckIn,
 } from "./phone-actions";
 
 const server = setUpTestServer();
@@ -57,7 +57,7 @@ describe("failures", () => {
   test("a cache write that fails at its last key leaves storage unchanged", async () => {
     const { phone, stand, guest } = await createLeaseWithPhone(server);
     const contents = phone.storage.dumpContents();
-    await sendCheckIn(guest, stand);
+    await addCheckIn(guest, stand);
     phone.storage.onWrite = createStorageFault(/manifest/);
 
     await phone.getUserServices().syncNow();
@@ -67,7 +67,7 @@ describe("failures", () => {
 
   test("a failed cache write does not keep a check-in off the screen", async () => {
     const { phone, lease, stand, guest } = await createLeaseWithPhone(server);
-    const { id } = await sendCheckIn(guest, stand);
+    const { id } = await addCheckIn(guest, stand);
     phone.storage.onWrite = createStorageFault(/cache/);
 
     await phone.getUserServices().syncNow();
@@ -131,11 +131,11 @@ describe("working set", () => {
   test("a launch drops closed check-ins older than 14 days and keeps open ones", async () => {
     const { phone, lease, stand, manager, guest } =
       await createLeaseWithPhone(server);
-    const openCheckIn = await sendCheckIn(manager, stand);
-    const { id } = await sendCheckIn(guest, stand);
+    const openCheckIn = await addCheckIn(manager, stand);
+    const { id } = await addCheckIn(guest, stand);
     await sendAcceptedMutation(guest, lease.id, "checkIn.close", { id });
     server.setNow("2027-11-20T12:00:00Z");
-    const recentCheckIn = await sendCheckIn(guest, stand);
+    const recentCheckIn = await addCheckIn(guest, stand);
     await phone.getUserServices().syncNow();
 
     await phone.restartApp();

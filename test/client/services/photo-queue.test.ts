@@ -15,6 +15,7 @@ import {
 } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import { waitUntil } from "../../fixtures/wait-until";
+import { queueCheckIn } from "./phone-actions";
 
 const server = setUpTestServer();
 
@@ -74,18 +75,6 @@ async function attemptUploads(phone: TestPhone) {
   await phone.getUserServices().uploadPhotos();
 }
 
-function enqueueCheckIn(
-  phone: TestPhone,
-  stand: { id: string; leaseId: string },
-) {
-  return phone
-    .getUserServices()
-    .enqueueMutation(stand.leaseId, "checkIn.create", {
-      id: randomUUID(),
-      standId: stand.id,
-    });
-}
-
 describe("uploading", () => {
   test("a photo attached offline survives a restart and reaches a second phone", async () => {
     const { lease, manager, phone, postPhotoMessage } =
@@ -142,7 +131,7 @@ describe("uploading", () => {
       postPhotoMessage(),
     ]);
 
-    await enqueueCheckIn(phone, stand);
+    await queueCheckIn(phone, stand);
     await waitUntilQueueIsEmpty(phone);
 
     const { records } = await getSnapshot(manager, lease.id);
@@ -155,7 +144,7 @@ describe("uploading", () => {
       await createMemberPhone();
     await Promise.all([stallNextUpload(phone), postPhotoMessage()]);
 
-    await enqueueCheckIn(phone, stand);
+    await queueCheckIn(phone, stand);
 
     await waitUntil(() => phone.photos.files.size === 0);
     expect(await fetchMessages()).toMatchObject([

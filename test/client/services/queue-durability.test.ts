@@ -7,6 +7,7 @@ import { createServices } from "@/services/create-services";
 import { createStorageFault } from "../../fixtures/phone/fake-storage";
 import { createNetworkError } from "../../fixtures/phone/test-network";
 import { getSnapshot, sendAcceptedMutation } from "../../fixtures/test-api";
+import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import {
   waitUntilQueueIsEmpty,
   type TestPhone,
@@ -17,7 +18,6 @@ import {
   createLeaseWithPhone,
   getOwnCheckIn,
   getQueue,
-  listServerCheckIns,
   listSyncRequests,
   queueCheckIn,
   queueMutation,
@@ -84,7 +84,7 @@ test("a check-in queued before a restart is applied once when the network return
   phone.network.setOffline(false);
   await waitUntilQueueIsEmpty(phone);
 
-  expect(await listServerCheckIns(manager, lease.id)).toMatchObject([
+  expect(await fetchCheckIns(manager, lease.id)).toMatchObject([
     { id, outAt: null },
   ]);
 });
@@ -98,7 +98,7 @@ test("a check-in whose response is lost is applied once and not rejected", async
   phone.network.interceptRequests(null);
   await waitUntilQueueIsEmpty(phone);
 
-  expect(await listServerCheckIns(manager, lease.id)).toMatchObject([
+  expect(await fetchCheckIns(manager, lease.id)).toMatchObject([
     { id, outAt: null },
   ]);
   expect(getQueue(phone).rejections).toEqual([]);
@@ -133,7 +133,7 @@ test("a check-in whose acceptance cannot be stored is sent again and applied onc
   phone.storage.onWrite = () => {};
   await waitUntilQueueIsEmpty(phone);
 
-  expect(await listServerCheckIns(manager, lease.id)).toMatchObject([
+  expect(await fetchCheckIns(manager, lease.id)).toMatchObject([
     { id, outAt: null },
   ]);
   expect(getQueue(phone).rejections).toEqual([]);
@@ -194,7 +194,7 @@ test("the background task sends the queue of an app that is not open", async () 
 
   await phone.services.syncInBackground();
 
-  expect(await listServerCheckIns(manager, lease.id)).toMatchObject([{ id }]);
+  expect(await fetchCheckIns(manager, lease.id)).toMatchObject([{ id }]);
 });
 
 test("the background task and the open app send a check-in once between them", async () => {

@@ -10,6 +10,7 @@ import {
   createResponseError,
 } from "../../fixtures/phone/test-network";
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import {
@@ -18,7 +19,6 @@ import {
   getOwnCheckIn,
   getQueue,
   holdNextResponse,
-  listServerCheckIns,
   listSyncRequests,
   queueCheckIn,
   queueMutation,
@@ -65,7 +65,7 @@ describe("retries", () => {
     phone.clock.advanceBy(5000);
     await waitUntilQueueIsEmpty(phone);
 
-    expect(await listServerCheckIns(manager, lease.id)).toMatchObject([{ id }]);
+    expect(await fetchCheckIns(manager, lease.id)).toMatchObject([{ id }]);
   });
 
   test("attempts are at most 5 s apart while a check-in is queued", async () => {

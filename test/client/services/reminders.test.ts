@@ -4,6 +4,7 @@ import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 import { getInstant, getLocalTime } from "@shared/lib/local-time";
 
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { addCheckIn, fetchCheckIns } from "../../fixtures/test-check-ins";
 import { addStand } from "../../fixtures/test-lease";
 import {
   createSignedInPhone,
@@ -16,11 +17,9 @@ import { waitUntil } from "../../fixtures/wait-until";
 import {
   createLeaseWithPhone,
   getOwnCheckIn,
-  listServerCheckIns,
   queueCheckIn,
   queueMutation,
   removeMember,
-  sendCheckIn,
 } from "./phone-actions";
 
 const TIME_ZONE = "America/Chicago";
@@ -166,7 +165,7 @@ describe('the "Check out" action', () => {
     phone.notifications.pressCheckOutAction(target);
 
     await waitForAssertion(async () =>
-      expect(await listServerCheckIns(member, lease.id)).toMatchObject([
+      expect(await fetchCheckIns(member, lease.id)).toMatchObject([
         { closedBy: member.id },
       ]),
     );
@@ -265,7 +264,7 @@ describe("a reminder to check on a hunter", () => {
   async function createWatchingPhone() {
     const context = await createLeaseWithPhone(server, "manager");
     const { phone, lease, member, stand } = context;
-    const { id } = await sendCheckIn(member, stand);
+    const { id } = await addCheckIn(member, stand);
     await phone.getUserServices().syncNow();
     await phone.getUserServices().preferencesStore.updateState(() => ({
       [lease.id]: { watchedCheckInIds: [id] },
@@ -296,7 +295,7 @@ describe("a reminder to check on a hunter", () => {
   test("follows the hunter to another stand", async () => {
     const context = await createWatchingPhone();
 
-    await sendCheckIn(
+    await addCheckIn(
       context.member,
       await addStand(context, { name: "Oat Patch" }),
     );
@@ -315,12 +314,9 @@ describe("a reminder to check on a hunter", () => {
   test("does not resume when the hunter leaves camp again", async () => {
     const context = await createWatchingPhone();
 
-    await sendCheckIn(
-      context.member,
-      await addStand(context, { type: "camp" }),
-    );
+    await addCheckIn(context.member, await addStand(context, { type: "camp" }));
     server.setNow(getTestInstant("15:00"));
-    await sendCheckIn(context.member, context.stand);
+    await addCheckIn(context.member, context.stand);
     await context.phone.getUserServices().syncNow();
 
     await expectNextTimes(context.phone, []);

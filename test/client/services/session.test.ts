@@ -1,5 +1,6 @@
 import { createStorageFault } from "../../fixtures/phone/fake-storage";
 import { sendRequest } from "../../fixtures/test-api";
+import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import { waitUntil } from "../../fixtures/wait-until";
@@ -8,7 +9,6 @@ import {
   getOwnCheckIn,
   getQueue,
   holdNextResponse,
-  listServerCheckIns,
   queueCheckIn,
   revokeSessions,
   signInUser,
@@ -119,7 +119,7 @@ describe("a 401", () => {
     await signInUser(phone, member);
     await waitUntilQueueIsEmpty(phone);
 
-    expect(await listServerCheckIns(manager, lease.id)).toMatchObject([
+    expect(await fetchCheckIns(manager, lease.id)).toMatchObject([
       { id, userId: member.id },
     ]);
   });

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { addCheckIn } from "../../fixtures/test-check-ins";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import {
   createLeaseWithPhone,
   getOwnCheckIn,
   queueCheckIn,
-  sendCheckIn,
 } from "./phone-actions";
 
 const server = setUpTestServer();
@@ -46,7 +46,7 @@ test("the later of two check-ins stays open when the clock moves back between th
 
 test("on a slow clock, a pending check-in replaces the one from the user's other phone", async () => {
   const { phone, member, stand } = await createLeaseWithPhone(server);
-  await sendCheckIn(member, stand);
+  await addCheckIn(member, stand);
   await phone.getUserServices().syncNow();
   phone.network.setOffline(true);
   phone.clock.advanceBy(-3 * millisecondsInHour);

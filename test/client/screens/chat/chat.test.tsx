@@ -7,6 +7,7 @@ import {
   sendAcceptedMutation,
   type TestUser,
 } from "../../../fixtures/test-api";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import {
   addMember,
   createTestLease,
@@ -19,7 +20,6 @@ import {
 } from "../../../fixtures/test-messages";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
-import { addCheckIn } from "../whos-in/whos-in-actions";
 
 const server = setUpTestServer();
 let testLease: TestLease;

@@ -23,8 +23,7 @@ beforeEach(async () => {
 
 async function openDues(user = testLease.manager) {
   const app = await renderLease(user, testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Dues/);
+  await app.openLeaseMenu("Dues");
   return app;
 }
 

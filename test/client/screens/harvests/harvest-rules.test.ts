@@ -7,7 +7,7 @@ import { getLogPeriod } from "@/screens/harvests/harvest-lists";
 import { listSpeciesTotals } from "@/screens/harvests/log/season-totals";
 import type { CheckIn } from "@shared/records/check-in";
 
-import { buildCheckIn, buildStand } from "../../../fixtures/check-in-records";
+import { buildCheckIn, buildStand } from "../../../fixtures/test-records";
 import { buildHarvest } from "../../../fixtures/test-harvests";
 
 const SEASON = {

@@ -150,8 +150,7 @@ test("a tap above a stand's pin moves the stand north", async () => {
 test("a manager on the Ranch plan adds a property", async () => {
   const { lease, manager } = await createTestLease(server, { plan: "ranch" });
   const app = await renderLease(manager, lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Properties/);
+  await app.openLeaseMenu("Properties");
 
   await app.pressButton("Add property");
   await app.enterText("Property name", "River Tract");

@@ -12,7 +12,7 @@ import {
   formatWeek,
 } from "@/screens/reservations/reservation-labels";
 
-import { buildStand } from "../../../fixtures/check-in-records";
+import { buildStand } from "../../../fixtures/test-records";
 
 describe("listMountedDays", () => {
   const range = {

@@ -5,7 +5,6 @@ import type { TestUser } from "../../../fixtures/test-api";
 export async function renderGrid(user: TestUser, leaseId: string) {
   const app = await renderLease(user, leaseId);
   await app.findByText("Live");
-  await app.openTab("Lease");
-  await app.pressButton(/^Reservations/);
+  await app.openLeaseMenu("Reservations");
   return app;
 }

@@ -11,7 +11,7 @@ import {
   type TestLease,
 } from "../../../fixtures/test-lease";
 import { setUpTestServer } from "../../../fixtures/test-server";
-import { openStandDetail } from "./stand-navigation";
+import { openStandDetail } from "./stand-actions";
 import { STAND_TYPE_CASES } from "./stand-type-cases";
 
 const server = setUpTestServer();

@@ -17,7 +17,7 @@ import {
 } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import { waitUntil } from "../../../fixtures/wait-until";
-import { openStandDetail, openStandForm } from "./stand-navigation";
+import { openStandDetail, openStandForm } from "./stand-actions";
 import { STAND_TYPE_CASES } from "./stand-type-cases";
 
 const POSITION = { lat: 30.7491, lng: -99.2304 };

@@ -3,6 +3,7 @@ import { act } from "@testing-library/react-native";
 
 import { renderLease, type RenderedApp } from "../../../fixtures/render-app";
 import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import {
   addMember,
   addStand,
@@ -11,10 +12,9 @@ import {
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import {
-  addCheckIn,
   expectOpenCheckIns,
   getTodayInstant,
-  setTime,
+  setLeaseTime,
   today,
 } from "./whos-in-actions";
 
@@ -61,7 +61,7 @@ describe("the stand chooser", () => {
   test("keeps its order for a late position until the user asks for the nearest", async () => {
     const { app, otherStand } = await renderCheckedInMember();
     await app.pressButton("Move stand");
-    await setTime(server, app, "09:00:02");
+    await setLeaseTime(server, app, "09:00:02");
 
     await act(async () =>
       app.phone.location.setFix({
@@ -156,7 +156,7 @@ describe("with no signal", () => {
     await app.pressButton("Check in");
     await app.pressButton(/^Creek Bottom,/);
     await app.findByText("Camp can't see you yet.");
-    await setTime(server, app, "09:01");
+    await setLeaseTime(server, app, "09:01");
     return app;
   }
 

@@ -2,15 +2,15 @@ import * as leaseHooks from "@/hooks/use-lease";
 
 import { renderApp, renderLease } from "../../../fixtures/render-app";
 import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import { addStand, createTestLease } from "../../../fixtures/test-lease";
 import { createSignedInPhone } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
 import {
-  addCheckIn,
   expectOpenCheckIns,
   getTodayInstant,
-  setTime,
+  setLeaseTime,
   today,
 } from "./whos-in-actions";
 
@@ -57,10 +57,10 @@ describe("the live list", () => {
       app.getAllByRole("button", { name: /^(You|Dale Hutto)$/ })[0];
     app.phone.network.setOffline(true);
 
-    await setTime(server, app, "11:29");
+    await setLeaseTime(server, app, "11:29");
     expect(getFirstRow()).toHaveTextContent(/You.*2h 29m/);
 
-    await setTime(server, app, "11:30");
+    await setLeaseTime(server, app, "11:30");
     expect(getFirstRow()).toHaveTextContent(/Dale Hutto.*Overdue 30m/);
   });
 
@@ -71,7 +71,7 @@ describe("the live list", () => {
 
     app.phone.network.setOffline(true);
     await app.findByText(/^No signal/);
-    await setTime(server, app, "10:00");
+    await setLeaseTime(server, app, "10:00");
 
     expect(app.getByText("No signal · as of 9:00 AM")).toBeOnTheScreen();
     expect(app.getByText(/^As of 9:00 AM/)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe("the live list", () => {
     // Each render of a row calls this hook once, with its check-in's id.
     const rowHookSpy = jest.spyOn(leaseHooks, "useIsPending");
 
-    const id = await addCheckIn(guest, stand);
+    const { id } = await addCheckIn(guest, stand);
     await app.findByText("Tess Moreno");
 
     expect(rowHookSpy.mock.calls).toEqual([[id]]);
@@ -199,7 +199,7 @@ describe("the sign-in log", () => {
     const { lease, manager, member, stand } = await createTestLease(server, {
       today,
     });
-    const id = await addCheckIn(member, stand);
+    const { id } = await addCheckIn(member, stand);
     server.setNow(getTodayInstant("11:15"));
     await sendAcceptedMutation(manager, lease.id, "checkIn.close", { id });
     server.setNow("2027-11-25T09:00:00-06:00");

@@ -5,6 +5,7 @@ import {
 } from "@/screens/whos-in/pending-check-in";
 import { listUnsentMutations } from "@/stores/queue-store";
 
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import { addStand } from "../../../fixtures/test-lease";
 import type { TestPhone } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
@@ -13,7 +14,6 @@ import {
   getQueue,
   queueCheckIn,
   queueMutation,
-  sendCheckIn,
 } from "../../services/phone-actions";
 
 const server = setUpTestServer();
@@ -37,7 +37,7 @@ function getPendingTexts(phone: TestPhone, leaseId: string) {
 async function createOfflineHunter() {
   const context = await createLeaseWithPhone(server);
   const otherStand = await addStand(context, { name: "Oat Patch" });
-  const { id } = await sendCheckIn(context.member, context.stand);
+  const { id } = await addCheckIn(context.member, context.stand);
   await context.phone.getUserServices().syncNow();
   context.phone.network.setOffline(true);
   server.setNow("2027-11-03T10:30:00-05:00");

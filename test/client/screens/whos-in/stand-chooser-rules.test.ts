@@ -17,7 +17,7 @@ import type { Membership } from "@shared/records/membership";
 import type { Reservation } from "@shared/records/reservation";
 import type { Stand } from "@shared/records/stand";
 
-import { buildCheckIn, buildStand } from "../../../fixtures/check-in-records";
+import { buildCheckIn, buildStand } from "../../../fixtures/test-records";
 
 const MORNING = { date: "2027-11-03", slot: "am" } as const;
 

@@ -6,7 +6,7 @@ import {
 } from "@/screens/whos-in/back-by-choices";
 import { groupCheckInsByDay } from "@/screens/whos-in/check-in-log";
 
-import { buildCheckIn } from "../../../fixtures/check-in-records";
+import { buildCheckIn } from "../../../fixtures/test-records";
 
 const TIME_ZONE = "America/Chicago";
 

@@ -1,15 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { act } from "@testing-library/react-native";
 
-import type { MutationPayload } from "@shared/mutations/mutation";
-import type { Stand } from "@shared/records/stand";
-
 import type { RenderedApp } from "../../../fixtures/render-app";
-import {
-  getSnapshot,
-  sendAcceptedMutation,
-  type TestUser,
-} from "../../../fixtures/test-api";
+import { getSnapshot } from "../../../fixtures/test-api";
 import type { TestLease } from "../../../fixtures/test-lease";
 import type { TestServer } from "../../../fixtures/test-server";
 import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
@@ -21,27 +13,13 @@ export function getTodayInstant(time: string) {
   return new Date(`${today}T${time}-05:00`).toISOString();
 }
 
-export async function setTime(
+export async function setLeaseTime(
   server: TestServer,
   app: RenderedApp,
   time: string,
 ) {
   server.setNow(getTodayInstant(time));
   await act(async () => app.phone.clock.fireDueTimers());
-}
-
-export async function addCheckIn(
-  user: TestUser,
-  stand: Stand,
-  fields: Partial<MutationPayload<"checkIn.create">> = {},
-) {
-  const id = randomUUID();
-  await sendAcceptedMutation(user, stand.leaseId, "checkIn.create", {
-    id,
-    standId: stand.id,
-    ...fields,
-  });
-  return id;
 }
 
 /** Waits until the server's open check-ins match `expected`. */

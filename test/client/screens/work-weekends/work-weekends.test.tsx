@@ -18,8 +18,7 @@ beforeEach(async () => {
 
 async function openWorkWeekends(user: TestUser) {
   const app = await renderLease(user, testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Work Weekends/);
+  await app.openLeaseMenu("Work Weekends");
   return app;
 }
 

@@ -3,11 +3,11 @@ import { subDays } from "date-fns/subDays";
 
 import type { Plan } from "@shared/records/lease";
 
-import { fakeVerifiers } from "../../../dev/billing/fake-verifiers";
-import { renderLease, type RenderedApp } from "../../fixtures/render-app";
-import { createTestLease } from "../../fixtures/test-lease";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { disconnectDuringPurchase } from "../../fixtures/test-subscription";
+import { fakeVerifiers } from "../../../../dev/billing/fake-verifiers";
+import { renderLease, type RenderedApp } from "../../../fixtures/render-app";
+import { createTestLease } from "../../../fixtures/test-lease";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { disconnectDuringPurchase } from "../../../fixtures/test-subscription";
 
 const READ_ONLY_TEXT = "Check-in and check-out still work.";
 
@@ -22,9 +22,7 @@ async function renderAsManager(plan?: Plan) {
 }
 
 async function openSubscription(app: RenderedApp) {
-  await app.openTab("Lease");
-  await app.pressButton(/^Lease Settings/);
-  await app.pressButton(/^Subscription/);
+  await app.openLeaseMenu("Lease Settings", "Subscription");
 }
 
 async function renderSubscription() {

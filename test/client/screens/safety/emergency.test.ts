@@ -3,29 +3,12 @@ import {
   listEmergencyStands,
   resolveEmergencyPosition,
 } from "@/screens/safety/emergency";
-import type { Stand } from "@shared/records/stand";
+import { buildStand } from "../../../fixtures/test-records";
 
 const FIX = { lat: 30.75, lng: -99.23, accuracyMeters: 5 };
 
-function buildStand(fields: Partial<Stand> = {}): Stand {
-  return {
-    id: "stand",
-    leaseId: "lease",
-    propertyId: "property",
-    name: "Creek Bottom",
-    type: "ladder",
-    lat: 30.7489,
-    lng: -99.2306,
-    notes: "",
-    reservable: false,
-    attributes: {},
-    isArchived: false,
-    ...fields,
-  };
-}
-
 describe("resolveEmergencyPosition", () => {
-  const stand = buildStand();
+  const stand = buildStand("Creek Bottom");
 
   test("prefers a GPS fix to the checked-in stand", () => {
     const position = resolveEmergencyPosition(
@@ -70,8 +53,8 @@ describe("resolveEmergencyPosition", () => {
 
 describe("listEmergencyStands", () => {
   test("lists the nearest camp first", () => {
-    const farCamp = buildStand({ type: "camp", lat: 31.5 });
-    const nearCamp = buildStand({ type: "camp", lat: 30.76 });
+    const farCamp = buildStand("North Camp", { type: "camp", lat: 31.5 });
+    const nearCamp = buildStand("South Camp", { type: "camp", lat: 30.76 });
 
     expect(listEmergencyStands([farCamp, nearCamp], FIX).camps).toEqual([
       nearCamp,
@@ -80,7 +63,7 @@ describe("listEmergencyStands", () => {
   });
 
   test("omits an archived emergency entrance", () => {
-    const gate = buildStand({
+    const gate = buildStand("North Gate", {
       type: "gate",
       isArchived: true,
       attributes: { isEmergencyEntrance: true },
@@ -98,8 +81,10 @@ test("the emergency message gives the position, the camp's address and the entra
   };
 
   const message = buildEmergencyMessage("Dale Hutto", position, {
-    camps: [buildStand({ attributes: { streetAddress: "4180 CR 412" } })],
-    entrances: [buildStand({ name: "North Gate", lat: 30.76, lng: -99.24 })],
+    camps: [
+      buildStand("Main Camp", { attributes: { streetAddress: "4180 CR 412" } }),
+    ],
+    entrances: [buildStand("North Gate", { lat: 30.76, lng: -99.24 })],
     signalGates: [],
   });
 

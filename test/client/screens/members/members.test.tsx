@@ -2,20 +2,20 @@ import { randomUUID } from "node:crypto";
 
 import { formatInviteCode } from "@/screens/members/invites";
 
-import { renderLease } from "../../fixtures/render-app";
+import { renderLease } from "../../../fixtures/render-app";
 import {
   getSnapshot,
   sendAcceptedMutation,
   type TestUser,
-} from "../../fixtures/test-api";
+} from "../../../fixtures/test-api";
 import {
   addMember,
   createInvite,
   createTestLease,
-} from "../../fixtures/test-lease";
-import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { waitUntil } from "../../fixtures/wait-until";
+} from "../../../fixtures/test-lease";
+import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitUntil } from "../../../fixtures/wait-until";
 
 const server = setUpTestServer();
 
@@ -25,8 +25,7 @@ async function renderProfile(
   { displayName }: TestUser,
 ) {
   const app = await renderLease(viewer, leaseId);
-  await app.openTab("Lease");
-  await app.pressButton(/^Members/);
+  await app.openLeaseMenu("Members");
   await app.pressButton(new RegExp(displayName));
   return app;
 }
@@ -116,9 +115,7 @@ describe("Invite codes", () => {
     const testLease = await createTestLease(server, { today: "2027-11-01" });
     const invite = await createInvite(testLease, "guest");
     const app = await renderLease(testLease.manager, testLease.lease.id);
-    await app.openTab("Lease");
-    await app.pressButton(/^Lease Settings/);
-    await app.pressButton(/^Invite codes/);
+    await app.openLeaseMenu("Lease Settings", "Invite codes");
     return { app, code: formatInviteCode(invite.code) };
   }
 

@@ -4,15 +4,15 @@ import {
 } from "@/screens/subscription/purchase-flow";
 import type { PaidPlan } from "@shared/records/lease";
 
-import { fakeVerifiers } from "../../../dev/billing/fake-verifiers";
-import { addMember, createTestLease } from "../../fixtures/test-lease";
-import { createSignedInPhone } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { fakeVerifiers } from "../../../../dev/billing/fake-verifiers";
+import { addMember, createTestLease } from "../../../fixtures/test-lease";
+import { createSignedInPhone } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
 import {
   disconnectDuringPurchase,
   sendFakeReceipt,
-} from "../../fixtures/test-subscription";
-import { waitUntil } from "../../fixtures/wait-until";
+} from "../../../fixtures/test-subscription";
+import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
 
 const server = setUpTestServer({ receiptVerifiers: fakeVerifiers });
 
@@ -28,8 +28,10 @@ async function createManagerPhone(apiUrl = server.url) {
     phone,
     buyPlan: (planId: PaidPlan) =>
       purchasePlan(phone.getUserServices(), leaseId, planId),
-    waitForPlan: (planId: PaidPlan) =>
-      waitUntil(() => phone.getView(leaseId)?.lease.plan === planId),
+    expectPlan: (planId: PaidPlan) =>
+      waitForAssertion(() =>
+        expect(phone.getView(leaseId)?.lease.plan).toBe(planId),
+      ),
   };
 }
 
@@ -74,7 +76,7 @@ test("restoring records a purchase made on another phone", async () => {
 });
 
 test("records a pending purchase when the store reports its approval", async () => {
-  const { phone, leaseId, waitForPlan } = await createManagerPhone();
+  const { phone, leaseId, expectPlan } = await createManagerPhone();
   const subscribeSpy = jest.spyOn(phone.billing, "subscribeToPurchases");
   await phone.restartApp();
   await phone.getUserServices().syncNow();
@@ -83,7 +85,7 @@ test("records a pending purchase when the store reports its approval", async () 
   await phone.billing.purchase("club", leaseId);
   for (const [listener] of subscribeSpy.mock.calls) listener();
 
-  await waitForPlan("club");
+  await expectPlan("club");
 });
 
 describe("a purchase that completes while the server is unreachable", () => {
@@ -105,22 +107,22 @@ describe("a purchase that completes while the server is unreachable", () => {
   });
 
   test("is recorded when the connection returns", async () => {
-    const { phone, waitForPlan } = await createUnrecordedPurchase();
+    const { phone, expectPlan } = await createUnrecordedPurchase();
 
     phone.network.setOffline(false);
 
-    await waitForPlan("club");
+    await expectPlan("club");
   });
 
   test("is recorded by the first sync after a restart", async () => {
-    const { phone, waitForPlan } = await createUnrecordedPurchase();
+    const { phone, expectPlan } = await createUnrecordedPurchase();
     phone.stopApp();
     phone.network.setOffline(false);
 
     await phone.restartApp();
     await phone.getUserServices().syncNow();
 
-    await waitForPlan("club");
+    await expectPlan("club");
   });
 });
 

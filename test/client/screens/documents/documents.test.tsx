@@ -1,13 +1,13 @@
-import { relaunchApp, renderLease } from "../../fixtures/render-app";
-import { sendAcceptedMutation } from "../../fixtures/test-api";
-import { addDocument, fetchDocuments } from "../../fixtures/test-documents";
+import { relaunchApp, renderLease } from "../../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { addDocument, fetchDocuments } from "../../../fixtures/test-documents";
 import {
   addStand,
   createTestLease,
   type TestLease,
-} from "../../fixtures/test-lease";
-import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+} from "../../../fixtures/test-lease";
+import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -18,8 +18,7 @@ beforeEach(async () => {
 
 async function openDocumentsAsManager() {
   const app = await renderLease(testLease.manager, testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Documents/);
+  await app.openLeaseMenu("Documents");
   return app;
 }
 
@@ -42,16 +41,22 @@ test("a gate code saved offline shows on its gate", async () => {
   expect(app.getByText("0826")).toBeOnTheScreen();
 });
 
-test("a new gate code defaults to members-only, and emergency information to everyone", async () => {
-  const app = await openDocumentsAsManager();
-  await app.pressButton("Add document");
+test.each([
+  ["Gate code", true],
+  ["Emergency", false],
+])(
+  "choosing the kind %j sets Members only to %s",
+  async (kindLabel, checked) => {
+    const app = await openDocumentsAsManager();
+    await app.pressButton("Add document");
 
-  await app.pressControl("radio", "Gate code");
-  expect(app.getByRole("switch", { name: "Members only" })).toBeChecked();
+    await app.pressControl("radio", kindLabel);
 
-  await app.pressControl("radio", "Emergency");
-  expect(app.getByRole("switch", { name: "Members only" })).not.toBeChecked();
-});
+    expect(
+      app.getByRole("switch", { name: "Members only", checked }),
+    ).toBeOnTheScreen();
+  },
+);
 
 test("an edit keeps a field that someone else changed while the form was open", async () => {
   const id = await addDocument(testLease, {

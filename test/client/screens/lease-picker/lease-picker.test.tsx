@@ -1,12 +1,12 @@
-import { renderApp, type RenderedApp } from "../../fixtures/render-app";
-import { signUpUser } from "../../fixtures/test-api";
+import { renderApp, type RenderedApp } from "../../../fixtures/render-app";
+import { signUpUser } from "../../../fixtures/test-api";
 import {
   addMember,
   createInvite,
   createTestLease,
-} from "../../fixtures/test-lease";
-import { createSignedInPhone } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+} from "../../../fixtures/test-lease";
+import { createSignedInPhone } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
 

@@ -4,23 +4,14 @@ import { Linking, Platform } from "react-native";
 
 import type { PermissionStatus } from "@/adapters/permission";
 
-import { createNetworkError } from "../../fixtures/phone/test-network";
-import {
-  renderApp,
-  renderLease,
-  type RenderedApp,
-} from "../../fixtures/render-app";
-import { sendAcceptedMutation } from "../../fixtures/test-api";
-import { addStand, createTestLease } from "../../fixtures/test-lease";
-import { createSignedInPhone } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { createNetworkError } from "../../../fixtures/phone/test-network";
+import { renderApp, renderLease } from "../../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { addStand, createTestLease } from "../../../fixtures/test-lease";
+import { createSignedInPhone } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
-
-async function openLeaseMenuRow(app: RenderedApp, name: RegExp) {
-  await app.openTab("Lease");
-  await app.pressButton(name);
-}
 
 describe("Emergency", () => {
   test("calls 911 with no signal on an expired plan", async () => {
@@ -116,7 +107,7 @@ describe("Sync", () => {
         id: randomUUID(),
         standId: stand.id,
       });
-    await openLeaseMenuRow(app, /1 change waiting/);
+    await app.openLeaseMenu("1 change waiting");
     await app.findByText("Creek Bottom · Just now");
     return app;
   }
@@ -143,7 +134,7 @@ describe("Sync", () => {
       id: randomUUID(),
     });
     app.phone.network.setOffline(false);
-    await openLeaseMenuRow(app, /1 refused/);
+    await app.openLeaseMenu("1 refused");
     return app;
   }
 
@@ -192,7 +183,7 @@ describe("Reminders", () => {
     phone.notifications.permission = permission;
     await phone.restartApp();
     const app = await renderApp(phone);
-    await openLeaseMenuRow(app, /^Reminders/);
+    await app.openLeaseMenu("Reminders");
     return app;
   }
 

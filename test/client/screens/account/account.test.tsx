@@ -1,22 +1,18 @@
 import { findMembership } from "@shared/lib/record-lookup";
 
-import {
-  renderApp,
-  renderLease,
-  type RenderedApp,
-} from "../../fixtures/render-app";
+import { renderApp, renderLease } from "../../../fixtures/render-app";
 import {
   fetchBody,
   getSnapshot,
   signUpUser,
   type TestUser,
-} from "../../fixtures/test-api";
-import { addMember, createTestLease } from "../../fixtures/test-lease";
-import { createSignedInPhone } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { waitForAssertion } from "../../fixtures/wait-for-assertion";
-import { getSignInStatus } from "../../server/account-actions";
-import { createCheckIn } from "../../server/server-actions";
+} from "../../../fixtures/test-api";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
+import { addMember, createTestLease } from "../../../fixtures/test-lease";
+import { createSignedInPhone } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
+import { getSignInStatus } from "../../../server/account-actions";
 
 const server = setUpTestServer();
 
@@ -24,11 +20,6 @@ async function renderAccountWithoutLease(user: TestUser) {
   const app = await renderApp(await createSignedInPhone(user));
   await app.pressButton("Account");
   return app;
-}
-
-async function openAccount(app: RenderedApp) {
-  await app.openTab("Lease");
-  await app.pressButton(/^Account/);
 }
 
 test("a saved phone number and emergency contact reach the lease", async () => {
@@ -87,14 +78,14 @@ test("a changed password signs in", async () => {
 
 test("signing out warns that camp has not received a check-out", async () => {
   const { lease, stand, member } = await createTestLease(server);
-  const { id } = await createCheckIn(member, stand);
+  const { id } = await addCheckIn(member, stand);
   const phone = await createSignedInPhone(member, lease.id);
   phone.network.setOffline(true);
   await phone
     .getUserServices()
     .enqueueMutation(lease.id, "checkIn.close", { id });
   const app = await renderApp(phone);
-  await openAccount(app);
+  await app.openLeaseMenu("Account");
 
   await app.pressButton("Sign out");
 
@@ -107,9 +98,9 @@ test("signing out warns that camp has not received a check-out", async () => {
 
 test("signing out warns about an open check-in", async () => {
   const { lease, stand, member } = await createTestLease(server);
-  await createCheckIn(member, stand);
+  await addCheckIn(member, stand);
   const app = await renderLease(member, lease.id);
-  await openAccount(app);
+  await app.openLeaseMenu("Account");
 
   await app.pressButton("Sign out");
 
@@ -120,9 +111,9 @@ test("signing out warns about an open check-in", async () => {
 
 test("deleting a checked-in account leaves no session or notification on the phone", async () => {
   const { lease, stand, member } = await createTestLease(server);
-  await createCheckIn(member, stand);
+  await addCheckIn(member, stand);
   const app = await renderLease(member, lease.id);
-  await openAccount(app);
+  await app.openLeaseMenu("Account");
   await app.pressButton("Delete account");
   await app.findByText("You're checked in at Creek Bottom");
 
@@ -137,7 +128,7 @@ test("deleting a checked-in account leaves no session or notification on the pho
 test("Delete account leads an owner to give up the lease first", async () => {
   const { lease, manager } = await createTestLease(server);
   const app = await renderLease(manager, lease.id);
-  await openAccount(app);
+  await app.openLeaseMenu("Account");
   await app.pressButton("Delete account");
   await app.findByText("You own 1 lease");
 
@@ -148,14 +139,22 @@ test("Delete account leads an owner to give up the lease first", async () => {
   ).toBeOnTheScreen();
 });
 
-test("deleting a lease warns about a hunter, then purges it from both phones", async () => {
+test("Delete lease warns about a checked-in hunter", async () => {
   const { lease, stand, manager, member } = await createTestLease(server);
-  await createCheckIn(member, stand);
+  await addCheckIn(member, stand);
+  const app = await renderLease(manager, lease.id);
+
+  await app.openLeaseMenu("Delete lease");
+
+  expect(await app.findByText(/^Dale Hutto at Creek Bottom/)).toBeOnTheScreen();
+});
+
+test("deleting a lease purges it from both phones", async () => {
+  const { lease, stand, manager, member } = await createTestLease(server);
+  await addCheckIn(member, stand);
   const memberPhone = await createSignedInPhone(member, lease.id);
   const app = await renderLease(manager, lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/^Delete lease/);
-  await app.findByText(/^Dale Hutto at Creek Bottom/);
+  await app.openLeaseMenu("Delete lease");
 
   await app.enterText("Lease name", "Cedar Creek");
   await app.pressButton("Delete for everyone");

@@ -7,7 +7,7 @@ import { sendAcceptedMutation } from "../../../fixtures/test-api";
 import { addStand, createTestLease } from "../../../fixtures/test-lease";
 import { addReservation } from "../../../fixtures/test-reservations";
 import { setUpTestServer } from "../../../fixtures/test-server";
-import { openStandDetail } from "../stands/stand-navigation";
+import { openStandDetail } from "../stands/stand-actions";
 import { renderGrid } from "./reservation-actions";
 
 const TODAY = "2027-11-01";

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { renderLease } from "../../../fixtures/render-app";
 import { sendMutations } from "../../../fixtures/test-api";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import {
   addFlaggedBuck,
   addHarvest,
@@ -13,7 +14,6 @@ import {
 import { createTestLease, type TestLease } from "../../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
-import { createCheckIn } from "../../../server/server-actions";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -24,13 +24,12 @@ beforeEach(async () => {
 
 async function openHarvests(role: "manager" | "member") {
   const app = await renderLease(testLease[role], testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/^Harvests/);
+  await app.openLeaseMenu("Harvests");
   return app;
 }
 
 test("a harvest logged offline reaches the server with today's date and the hunter's stand", async () => {
-  await createCheckIn(testLease.member, testLease.stand);
+  await addCheckIn(testLease.member, testLease.stand);
   const app = await openHarvests("member");
   app.phone.network.setOffline(true);
 

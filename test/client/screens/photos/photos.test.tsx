@@ -2,17 +2,17 @@ import { randomUUID } from "node:crypto";
 
 import { fireEvent } from "@testing-library/react-native";
 
-import { CAMERA_URI } from "../../fixtures/phone/fake-photos";
-import { createNetworkError } from "../../fixtures/phone/test-network";
-import { renderApp, renderLease } from "../../fixtures/render-app";
-import { sendAcceptedMutation } from "../../fixtures/test-api";
-import { createTestLease } from "../../fixtures/test-lease";
+import { CAMERA_URI } from "../../../fixtures/phone/fake-photos";
+import { createNetworkError } from "../../../fixtures/phone/test-network";
+import { renderApp, renderLease } from "../../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { createTestLease } from "../../../fixtures/test-lease";
 import {
   createSignedInPhone,
   waitUntilQueueIsEmpty,
-} from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { waitUntil } from "../../fixtures/wait-until";
+} from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitUntil } from "../../../fixtures/wait-until";
 
 const server = setUpTestServer();
 
@@ -145,8 +145,7 @@ test("shows why a photo was refused until the member discards it", async () => {
   phone.photos.readSource = async () => Buffer.from("not an image");
   await completeTask();
   const app = await renderApp(phone);
-  await app.openTab("Lease");
-  await app.pressButton(/^Sync/);
+  await app.openLeaseMenu("Sync");
   await app.findByText(/That file isn't a JPEG photo/);
 
   await app.pressButton("Discard");

@@ -1,10 +1,10 @@
 import { BackHandler, Platform } from "react-native";
 import { act } from "@testing-library/react-native";
 
-import { renderApp } from "../../fixtures/render-app";
-import { createTestLease } from "../../fixtures/test-lease";
-import { createSignedInPhone } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { renderApp } from "../fixtures/render-app";
+import { createTestLease } from "../fixtures/test-lease";
+import { createSignedInPhone } from "../fixtures/test-phone";
+import { setUpTestServer } from "../fixtures/test-server";
 
 const server = setUpTestServer();
 

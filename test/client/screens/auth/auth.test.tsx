@@ -1,14 +1,14 @@
-import { renderApp, type RenderedApp } from "../../fixtures/render-app";
-import { signUpUser } from "../../fixtures/test-api";
-import { createTestLease } from "../../fixtures/test-lease";
-import { createTestMailer } from "../../fixtures/test-mailer";
+import { renderApp, type RenderedApp } from "../../../fixtures/render-app";
+import { signUpUser } from "../../../fixtures/test-api";
+import { createTestLease } from "../../../fixtures/test-lease";
+import { createTestMailer } from "../../../fixtures/test-mailer";
 import {
   createSignedInPhone,
   createTestPhone,
-} from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { waitForAssertion } from "../../fixtures/wait-for-assertion";
-import { revokeSessions } from "../services/phone-actions";
+} from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
+import { revokeSessions } from "../../services/phone-actions";
 
 const mailer = createTestMailer();
 const server = setUpTestServer({ mailer });
