@@ -1,3 +1,4 @@
+import type { LeaseDocument } from "@shared/records/document";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 
@@ -24,3 +25,10 @@ export const sortMembershipsByName = memoizeByIdentity(
       compareNames(first.displayName, second.displayName),
     ),
 );
+
+export function compareDocuments(
+  first: LeaseDocument,
+  second: LeaseDocument,
+): number {
+  return compareNames(first.title, second.title);
+}

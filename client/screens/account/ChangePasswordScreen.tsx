@@ -4,6 +4,10 @@ import { useForm, useFormState } from "react-hook-form";
 
 import { Banner } from "@/components/Banner";
 import { FormContent } from "@/components/form/FormContent";
+import {
+  CURRENT_PASSWORD_INPUT_OPTIONS,
+  NEW_PASSWORD_INPUT_OPTIONS,
+} from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
@@ -11,10 +15,6 @@ import { useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
-import {
-  CURRENT_PASSWORD_INPUT_OPTIONS,
-  NEW_PASSWORD_INPUT_OPTIONS,
-} from "@/screens/auth/input-options";
 import { changePasswordRequestSchema } from "@shared/api/account";
 
 export function ChangePasswordScreen({

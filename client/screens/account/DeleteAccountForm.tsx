@@ -5,12 +5,12 @@ import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
 import { FormContent } from "@/components/form/FormContent";
+import { CURRENT_PASSWORD_INPUT_OPTIONS } from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { RowGroup } from "@/components/RowGroup";
 import { useServices, useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { createRequestSubmitHandler } from "@/lib/request-form";
-import { CURRENT_PASSWORD_INPUT_OPTIONS } from "@/screens/auth/input-options";
 import { findOwnCheckIn } from "@/stores/own-check-in";
 import {
   deleteAccountRequestSchema,

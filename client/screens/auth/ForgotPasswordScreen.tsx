@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { AppText } from "@/components/AppText";
 import { FormContent } from "@/components/form/FormContent";
+import { EMAIL_INPUT_OPTIONS } from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { TextLink } from "@/components/TextLink";
@@ -11,8 +12,6 @@ import { useServices } from "@/hooks/use-services";
 import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { resetCodeRequestSchema } from "@shared/api/auth";
-
-import { EMAIL_INPUT_OPTIONS } from "./input-options";
 
 export function ForgotPasswordScreen({
   navigation,

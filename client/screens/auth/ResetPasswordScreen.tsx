@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { FormContent } from "@/components/form/FormContent";
+import { NEW_PASSWORD_INPUT_OPTIONS } from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useServices } from "@/hooks/use-services";
@@ -17,8 +18,6 @@ import {
   RESET_CODE_LIFETIME_MINUTES,
   resetPasswordRequestSchema,
 } from "@shared/api/auth";
-
-import { NEW_PASSWORD_INPUT_OPTIONS } from "./input-options";
 
 function ResendCodeButton({ email }: { email: string }): ReactElement {
   const { publicApi } = useServices();

@@ -5,6 +5,10 @@ import { useForm, useFormState } from "react-hook-form";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import {
+  CURRENT_PASSWORD_INPUT_OPTIONS,
+  EMAIL_INPUT_OPTIONS,
+} from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { TextLink } from "@/components/TextLink";
 import { SPACE } from "@/constants/theme";
@@ -15,10 +19,6 @@ import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { signInRequestSchema } from "@shared/api/auth";
 
-import {
-  CURRENT_PASSWORD_INPUT_OPTIONS,
-  EMAIL_INPUT_OPTIONS,
-} from "./input-options";
 import { WelcomeLayout } from "./WelcomeLayout";
 
 export function SignInScreen({

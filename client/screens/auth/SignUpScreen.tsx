@@ -3,6 +3,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
 
 import { FormContent } from "@/components/form/FormContent";
+import {
+  EMAIL_INPUT_OPTIONS,
+  NEW_PASSWORD_INPUT_OPTIONS,
+} from "@/components/form/input-options";
 import { TextField } from "@/components/form/TextField";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
@@ -11,11 +15,6 @@ import { createRequestSubmitHandler } from "@/lib/request-form";
 import type { ScreenProps } from "@/navigation/stack";
 import { LegalLinks } from "@/screens/common/LegalLinks";
 import { signUpRequestSchema } from "@shared/api/auth";
-
-import {
-  EMAIL_INPUT_OPTIONS,
-  NEW_PASSWORD_INPUT_OPTIONS,
-} from "./input-options";
 
 export function SignUpScreen({
   navigation,

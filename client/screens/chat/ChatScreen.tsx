@@ -8,8 +8,8 @@ import { SPACE } from "@/constants/theme";
 import { useIsLive, useOwnMembership } from "@/hooks/use-lease";
 import { usePalette } from "@/hooks/use-palette";
 import type { ScreenProps } from "@/navigation/stack";
+import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
 import { formatCount } from "@shared/lib/number-format";
 import type { Channel } from "@shared/records/message";
 

@@ -10,8 +10,8 @@ import { SPACE } from "@/constants/theme";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useLeaseId } from "@/hooks/use-services";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
-import { useSyncQueue } from "@/screens/safety/use-sync-queue";
 import type { MutationPayload } from "@shared/mutations/mutation";
 import type { Channel } from "@shared/records/message";
 

@@ -9,10 +9,11 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SPACE } from "@/constants/theme";
 import { useSharing } from "@/hooks/use-sharing";
+import { parseGateText } from "@/lib/gate-codes";
 import type { LeaseDocument } from "@shared/records/document";
 
-import { listPhoneEntries, parseGateText } from "./document-text";
 import { GateCode } from "./GateCode";
+import { listPhoneEntries } from "./phone-entries";
 
 const MAX_PHONE_ROW_COUNT = 20;
 

@@ -7,11 +7,11 @@ import { IconTile } from "@/components/IconTile";
 import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { useIsPending } from "@/hooks/use-lease";
+import { parseGateText } from "@/lib/gate-codes";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LeaseDocument } from "@shared/records/document";
 
 import { DOCUMENT_KIND_STYLES } from "./document-kinds";
-import { parseGateText } from "./document-text";
 
 const PREVIEW_LENGTH = 160;
 

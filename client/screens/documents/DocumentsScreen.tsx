@@ -7,13 +7,13 @@ import { GroupLabel } from "@/components/GroupLabel";
 import { SearchInput } from "@/components/SearchInput";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
+import { compareDocuments } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { DOCUMENT_KINDS } from "@shared/records/document";
 
 import { DOCUMENT_KIND_STYLES } from "./document-kinds";
-import { compareDocuments } from "./document-text";
 import { DocumentRow } from "./DocumentRow";
 
 export function DocumentsScreen({

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { GroupLabel } from "@/components/GroupLabel";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
+import { compareDocuments } from "@/lib/name-order";
 import { useStackNavigation } from "@/navigation/stack";
 
-import { compareDocuments } from "./document-text";
 import { DocumentRow } from "./DocumentRow";
 
 export function EmergencyDocumentsSection(): ReactElement | null {

@@ -5,9 +5,8 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { SPACE } from "@/constants/theme";
 import { useRecords } from "@/hooks/use-lease";
+import { listGateDocuments, parseGateText } from "@/lib/gate-codes";
 import type { Stand } from "@shared/records/stand";
-
-import { listGateDocuments, parseGateText } from "./document-text";
 
 /** The newest code of the gate `stand`, for its map pin's card. */
 export function GateCodeRow({ stand }: { stand: Stand }): ReactElement | null {

@@ -14,11 +14,11 @@ import {
   useOwnMembership,
   useRecords,
 } from "@/hooks/use-lease";
+import { listGateDocuments, parseGateText } from "@/lib/gate-codes";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LeaseDocument } from "@shared/records/document";
 import type { Stand } from "@shared/records/stand";
 
-import { listGateDocuments, parseGateText } from "./document-text";
 import { GateCode } from "./GateCode";
 
 function GateCodeCard({ document }: { document: LeaseDocument }): ReactElement {

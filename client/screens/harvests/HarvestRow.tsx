@@ -9,11 +9,11 @@ import { ListRow } from "@/components/ListRow";
 import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useRecord } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
 import { formatPounds } from "@/screens/tasks/task-labels";
-import { useMemberName } from "@/screens/tasks/use-member-name";
 import type { LocalDate } from "@shared/records/base";
 import type { Harvest } from "@shared/records/harvest";
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
-import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import type { StandType } from "@shared/records/stand";
 
 import { MapNotice } from "./MapNotice";

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, type ReactElement } from "react";
 
 import { useRecord } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
+import { useSelectedProperty } from "@/hooks/use-properties";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 
 import { PropertyMap } from "./PropertyMap";
-import { useSelectedProperty } from "./use-selected-property";
 
 export function MapScreen({
   route: { params },

@@ -8,12 +8,12 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useLeaseView } from "@/hooks/use-lease";
 import { useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
+import { useUnsentPhotos } from "@/hooks/use-unsent-photos";
 import type { LocalPhoto } from "@/stores/photo-store";
 import type { PhotoFields } from "@shared/records/base";
 import type { LeaseRecords } from "@shared/records/collections";
 
 import { RecordPhoto } from "./RecordPhoto";
-import { useWaitingPhotos } from "./use-photo";
 
 function getPhotoTitle(records: LeaseRecords, mediaId: string): string {
   const hasPhoto = (record: PhotoFields): boolean => record.mediaId === mediaId;
@@ -64,7 +64,7 @@ function WaitingPhotoRow({ photo }: { photo: LocalPhoto }): ReactElement {
 
 /** Lists the open lease's photos that are waiting or were refused; nothing if there are none. */
 export function WaitingPhotosSection(): ReactElement | null {
-  const photos = useWaitingPhotos();
+  const photos = useUnsentPhotos();
   if (photos.length === 0) return null;
   const hasWaitingPhoto = photos.some(({ status }) => status !== "refused");
   return (

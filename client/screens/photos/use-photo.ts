@@ -1,7 +1,7 @@
 import type { ImageSource } from "expo-image";
 import { useStore } from "zustand";
 
-import { useLeaseId, useSession, useUserServices } from "@/hooks/use-services";
+import { useSession, useUserServices } from "@/hooks/use-services";
 import { getPhotoFileName } from "@/services/local-photos";
 import { isPhotoUnsent, type LocalPhoto } from "@/stores/photo-store";
 import type { PhotoSize } from "@shared/api/media";
@@ -46,16 +46,4 @@ export function useUploadStatus(mediaId: string | null): UploadStatus | null {
   );
   if (photo?.status === "refused") return "refused";
   return isWaiting ? "waiting" : null;
-}
-
-/** Returns the open lease's submitted photos that the server does not have, refused ones included. */
-export function useWaitingPhotos(): LocalPhoto[] {
-  const { photoStore, queueStore } = useUserServices();
-  const leaseId = useLeaseId();
-  const queue = useStore(queueStore);
-  return useStore(photoStore).filter(
-    (photo) =>
-      photo.leaseId === leaseId &&
-      (photo.status === "refused" || isPhotoUnsent(photo, queue)),
-  );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
+import { useCurrentSlot } from "@/hooks/use-current-slot";
 import { useRecords } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
-import { useCurrentSlot } from "@/screens/whos-in/use-current-slot";
 
 import { formatReservation } from "./reservation-labels";
 import { listUpcomingReservations } from "./upcoming-reservations";

@@ -7,12 +7,13 @@ import { SearchInput } from "@/components/SearchInput";
 import { SPACE } from "@/constants/theme";
 import { useCanManage, useRecord, useRecords } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
+import { useSelectedProperty } from "@/hooks/use-properties";
+import { searchStands } from "@/lib/stand-search";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { PropertySwitcher } from "@/screens/map/properties/PropertySwitcher";
-import { useSelectedProperty } from "@/screens/map/use-selected-property";
 
-import { listGridStands, searchStands } from "./grid/grid-stands";
+import { listGridStands } from "./grid/grid-stands";
 import { ReservationGrid } from "./grid/ReservationGrid";
 
 const MAX_STAND_COUNT_WITHOUT_SEARCH = 10;

@@ -1,8 +1,8 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
+import { SLOT_LABELS } from "@/constants/slots";
 import { formatRelativeDay } from "@/lib/time-format";
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import { countDaysBetween, getWeekStart } from "@shared/lib/local-time";
 import { formatCount } from "@shared/lib/number-format";
 import { findRecord } from "@shared/lib/record-lookup";

@@ -1,4 +1,4 @@
-import type { CurrentSlot } from "@/screens/whos-in/current-reservations";
+import type { CurrentSlot } from "@/lib/current-slot";
 import { getWeekStart } from "@shared/lib/local-time";
 import type { LocalDate } from "@shared/records/base";
 import { SLOTS, type Reservation } from "@shared/records/reservation";

@@ -1,8 +1,8 @@
+import { SLOT_LABELS } from "@/constants/slots";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useAdapters, useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 import { formatDay } from "@/lib/time-format";
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import type { LocalDate } from "@shared/records/base";
 import type { Slot } from "@shared/records/reservation";
 import type { Stand } from "@shared/records/stand";

@@ -7,10 +7,10 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { SplitRow } from "@/components/SplitRow";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useLocation } from "@/hooks/use-location";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
 import { useSharing } from "@/hooks/use-sharing";
 import type { ScreenProps } from "@/navigation/stack";
 import { EmergencyDocumentsSection } from "@/screens/documents/EmergencyDocumentsSection";
-import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
 
 import {
   buildEmergencyMessage,

@@ -9,11 +9,8 @@ import { RowCard } from "@/components/RowCard";
 import { RowGroup } from "@/components/RowGroup";
 import { StandTile } from "@/components/StandTile";
 import { useRecords } from "@/hooks/use-lease";
+import { listGateDocuments, parseGateText } from "@/lib/gate-codes";
 import { formatCoordinates, formatDistanceAndDirection } from "@/lib/geo";
-import {
-  listGateDocuments,
-  parseGateText,
-} from "@/screens/documents/document-text";
 import type { Coordinate } from "@shared/records/base";
 import type { Stand } from "@shared/records/stand";
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useIsLive, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useStackNavigation } from "@/navigation/stack";
 import { formatReservation } from "@/screens/reservations/reservation-labels";
 import { isCheckInMutation } from "@/stores/queue-store";
@@ -10,7 +11,6 @@ import { formatCount } from "@shared/lib/number-format";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";
 
 import { MUTATION_LABELS } from "./mutation-labels";
-import { useSyncQueue } from "./use-sync-queue";
 
 // More banners than this would push Check in off a small screen.
 const MAX_REJECTION_BANNER_COUNT = 2;

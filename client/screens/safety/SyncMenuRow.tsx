@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
-
-import { useSyncQueue } from "./use-sync-queue";
 
 export function SyncMenuRow(): ReactElement {
   const navigation = useStackNavigation();

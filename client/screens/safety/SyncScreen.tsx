@@ -6,12 +6,12 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { WaitingPhotosSection } from "@/screens/photos/WaitingPhotosSection";
 
 import { RejectionCard, UnsentMutationCard } from "./MutationCards";
 import { SyncStatusCard } from "./SyncStatusCard";
-import { useSyncQueue } from "./use-sync-queue";
 
 export function SyncScreen(): ReactElement {
   const {

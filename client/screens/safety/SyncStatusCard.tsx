@@ -5,10 +5,9 @@ import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { useIsLive } from "@/hooks/use-lease";
 import { useUserServices } from "@/hooks/use-services";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useToast } from "@/hooks/use-toast";
 import { listUnsentMutations } from "@/stores/queue-store";
-
-import { useSyncQueue } from "./use-sync-queue";
 
 function SendNowButton(): ReactElement {
   const { syncNow, queueStore } = useUserServices();

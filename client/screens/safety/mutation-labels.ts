@@ -1,5 +1,5 @@
+import { SLOT_LABELS } from "@/constants/slots";
 import { SEX_LABELS, SPECIES_LABELS } from "@/screens/harvests/harvest-labels";
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import type { MutationType } from "@shared/mutations/mutation";
 
 /** What users call each kind of change. */

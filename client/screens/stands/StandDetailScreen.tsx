@@ -5,6 +5,8 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { TextLink } from "@/components/TextLink";
 import { useCanManage, useRecord } from "@/hooks/use-lease";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
+import { CoordinatesCard } from "@/screens/common/CoordinatesCard";
+import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MissingRecordState } from "@/screens/common/MissingRecordState";
 import { GateCodeSection } from "@/screens/documents/GateCodeSection";
@@ -13,14 +15,12 @@ import { StandReservationsSection } from "@/screens/reservations/StandReservatio
 import { CameraSection } from "@/screens/tasks/CameraSection";
 import { FeederSection } from "@/screens/tasks/FeederSection";
 import { StandTasksSection } from "@/screens/tasks/StandTasksSection";
-import { FreshnessBadge } from "@/screens/whos-in/FreshnessBadge";
 import { PresenceRow } from "@/screens/whos-in/PresenceRow";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";
 import { isHuntingStandType } from "@shared/rules/stand-types";
 
-import { CoordinatesCard } from "./CoordinatesCard";
 import { LastHuntedSection } from "./detail/LastHuntedSection";
 import { ManageSection } from "./detail/ManageSection";
 import { StandBanners } from "./detail/StandBanners";

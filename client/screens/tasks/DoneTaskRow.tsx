@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ListRow";
 import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
@@ -17,7 +18,6 @@ import type { LocalDate } from "@shared/records/base";
 import { formatPounds } from "./task-labels";
 import type { DoneTask } from "./task-lists";
 import { TaskTile } from "./TaskTile";
-import { useMemberName } from "./use-member-name";
 
 interface DoneTaskRowProps {
   task: DoneTask;

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useIsPending, useLease } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { useToday } from "@/hooks/use-now";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
@@ -13,7 +14,6 @@ import type { Task } from "@shared/records/task";
 
 import { formatPounds, getDueStatus } from "./task-labels";
 import { listDoneTasks, listOpenTasks, type DoneTask } from "./task-lists";
-import { useMemberName } from "./use-member-name";
 
 function LastServiceRow({
   title,

@@ -4,12 +4,12 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useRecord } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { formatDayWithYear } from "@/lib/time-format";
 import { StandLinkRow } from "@/screens/common/StandLinkRow";
 import type { Task } from "@shared/records/task";
 
 import { formatPounds, formatRepeat } from "./task-labels";
-import { useMemberName } from "./use-member-name";
 
 const MEMBER_LABELS: Record<Task["status"], string> = {
   open: "Assigned to",

@@ -7,6 +7,7 @@ import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useRecord } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LocalDate } from "@shared/records/base";
 import type { Task } from "@shared/records/task";
@@ -14,7 +15,6 @@ import type { Task } from "@shared/records/task";
 import { formatRepeat, getDueStatus } from "./task-labels";
 import { TASK_TYPE_STYLES } from "./task-types";
 import { TaskTile } from "./TaskTile";
-import { useMemberName } from "./use-member-name";
 
 interface TaskRowProps {
   task: Task;

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
 import { useLeaseId } from "@/hooks/use-services";
 
 import { CheckedInCard } from "./CheckedInCard";
 import { CheckedOutCard } from "./CheckedOutCard";
 import { useCheckOut } from "./use-check-out";
-import { useOwnCheckIn } from "./use-own-check-in";
 
 interface CheckInPanelProps {
   onChooseStand: () => void;

@@ -6,6 +6,7 @@ import { IconTile } from "@/components/IconTile";
 import { MetadataRow } from "@/components/MetadataRow";
 import { SplitRow } from "@/components/SplitRow";
 import { StandTile } from "@/components/StandTile";
+import { useCurrentSlot } from "@/hooks/use-current-slot";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { formatClockTime } from "@/lib/time-format";
 import { ReserveLink } from "@/screens/reservations/ReserveLink";
@@ -13,9 +14,8 @@ import { findRecord } from "@shared/lib/record-lookup";
 import type { Slot } from "@shared/records/reservation";
 import { computeSunset } from "@shared/rules/due-time";
 
-import { listRemainingReservations } from "./current-reservations";
 import { PendingBanner } from "./PendingBanner";
-import { useCurrentSlot } from "./use-current-slot";
+import { listRemainingReservations } from "./remaining-reservations";
 
 const RESERVATION_LABELS: Record<Slot, string> = {
   am: "Your stand this morning",

@@ -13,8 +13,8 @@ import {
 } from "@/hooks/use-lease";
 import type { ScreenProps } from "@/navigation/stack";
 import { ContactCard } from "@/screens/common/ContactCard";
+import { CoordinatesCard } from "@/screens/common/CoordinatesCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { CoordinatesCard } from "@/screens/stands/CoordinatesCard";
 
 import { CheckInEndedState } from "./CheckInEndedState";
 import { HunterSummary } from "./HunterSummary";

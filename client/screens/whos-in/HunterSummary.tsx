@@ -8,7 +8,11 @@ import { HeroCard } from "@/components/HeroCard";
 import { StandTile } from "@/components/StandTile";
 import { useIsPending, useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
-import { useElapsedLabel, useTimeFormatter } from "@/hooks/use-time-labels";
+import {
+  useElapsedLabel,
+  useStaleSinceLabel,
+  useTimeFormatter,
+} from "@/hooks/use-time-labels";
 import { formatDuration } from "@/lib/time-format";
 import { computeDueAt } from "@shared/rules/due-time";
 
@@ -18,7 +22,6 @@ import {
   type CheckInDetails,
 } from "./presence";
 import { useCloserName } from "./use-closer-name";
-import { useStaleSinceLabel } from "./use-freshness";
 
 function LabeledTime({
   label,

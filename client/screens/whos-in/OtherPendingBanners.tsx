@@ -4,8 +4,8 @@ import { useShallow } from "zustand/react/shallow";
 
 import { Banner } from "@/components/Banner";
 import { useLeaseId, useUserServices } from "@/hooks/use-services";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useStackNavigation } from "@/navigation/stack";
-import { useSyncQueue } from "@/screens/safety/use-sync-queue";
 import type { LeaseView } from "@/stores/lease-view-store";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";

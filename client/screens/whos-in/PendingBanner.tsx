@@ -4,8 +4,8 @@ import { Banner } from "@/components/Banner";
 import { useLeaseView } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
 import { useSharing } from "@/hooks/use-sharing";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useToast } from "@/hooks/use-toast";
-import { useSyncQueue } from "@/screens/safety/use-sync-queue";
 
 import {
   buildCheckInTextMessage,

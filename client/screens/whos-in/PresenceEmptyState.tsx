@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { useIsManager, useLeaseView } from "@/hooks/use-lease";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
-
-import { useStaleSinceLabel } from "./use-freshness";
 
 export function PresenceEmptyState(): ReactElement {
   const navigation = useStackNavigation();

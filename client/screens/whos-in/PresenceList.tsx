@@ -7,10 +7,10 @@ import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
+import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 
-import { FreshnessBadge } from "./FreshnessBadge";
 import { groupPresences } from "./presence";
 import { PresenceEmptyState } from "./PresenceEmptyState";
 import { PresenceRow } from "./PresenceRow";

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
 import { useUserServices } from "@/hooks/use-services";
 import { useStackNavigation } from "@/navigation/stack";
-
-import { useOwnCheckIn } from "./use-own-check-in";
 
 export function ReminderBanner(): ReactElement | null {
   const navigation = useStackNavigation();

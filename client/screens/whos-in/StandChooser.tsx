@@ -8,15 +8,19 @@ import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
 import { SearchInput } from "@/components/SearchInput";
 import { LIST_WINDOW_SIZE } from "@/constants/lists";
+import { SLOT_LABELS } from "@/constants/slots";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { SPACE } from "@/constants/theme";
+import { useCurrentSlot } from "@/hooks/use-current-slot";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useLocation } from "@/hooks/use-location";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import { formatDistanceAndDirection } from "@/lib/geo";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Stand } from "@shared/records/stand";
 
-import { listRemainingReservations, SLOT_LABELS } from "./current-reservations";
+import { listRemainingReservations } from "./remaining-reservations";
 import {
   getStandStatus,
   listStandClaims,
@@ -28,9 +32,6 @@ import {
   sortActiveStands,
 } from "./stand-sections";
 import { StandChooserRow } from "./StandChooserRow";
-import { useCurrentSlot } from "./use-current-slot";
-import { useStaleSinceLabel } from "./use-freshness";
-import { useOwnCheckIn } from "./use-own-check-in";
 import { useSortOrigin } from "./use-sort-origin";
 
 const CURRENT_STAND_STATUS: StandStatus = {

@@ -1,5 +1,6 @@
 import type { ConfirmOptions } from "@/components/overlay/overlay-store";
 import type { Tone } from "@/constants/theme";
+import type { CurrentSlot } from "@/lib/current-slot";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Stand } from "@shared/records/stand";
@@ -9,7 +10,6 @@ import {
   isSharedStandType,
 } from "@shared/rules/stand-types";
 
-import type { CurrentSlot } from "./current-reservations";
 import { describeOccupants, getFirstName } from "./hunter-names";
 
 /** Another member's presence at a stand, or their reservation of it for the current slot. */

@@ -1,7 +1,6 @@
-import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { sortByDistance } from "@/lib/geo";
 import { sortStandsByName } from "@/lib/name-order";
-import { matchesSearchQuery } from "@/lib/text-search";
+import { searchStands } from "@/lib/stand-search";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
@@ -52,9 +51,7 @@ export function buildStandSections(
   sortedStands: Stand[],
   { reservedStandIds, recentStandIds, query }: StandSectionOptions,
 ): StandSection[] {
-  const stands = sortedStands.filter(({ name, type }) =>
-    matchesSearchQuery(`${name} ${STAND_TYPE_STYLES[type].label}`, query),
-  );
+  const stands = searchStands(sortedStands, query);
   const pinnedIds = new Set([...reservedStandIds, ...recentStandIds]);
   const pinnedStands = [...pinnedIds].flatMap(
     (id) => findRecord(stands, id) ?? [],

@@ -3,12 +3,12 @@ import { useRef } from "react";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useAdapters, useLeaseId, useUserServices } from "@/hooks/use-services";
+import { getCurrentSlot } from "@/lib/current-slot";
 import { useStackNavigation } from "@/navigation/stack";
 import { findOpenCheckIn } from "@/stores/own-check-in";
 import type { Stand } from "@shared/records/stand";
 import { buildDueTimeInput, isNightCheckIn } from "@shared/rules/due-time";
 
-import { getCurrentSlot } from "./current-reservations";
 import { pickRetainedFields } from "./retained-fields";
 import {
   buildCheckInConfirmation,

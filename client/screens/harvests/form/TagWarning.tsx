@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { useLease, useRecords } from "@/hooks/use-lease";
+import { useMemberName } from "@/hooks/use-member-name";
 import { formatDay } from "@/lib/time-format";
-import { useMemberName } from "@/screens/tasks/use-member-name";
 
 import { findHarvestWithSameTag, type HarvestDraft } from "./harvest-form";
 

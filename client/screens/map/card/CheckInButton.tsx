@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
 import { useCheckIn } from "@/screens/whos-in/use-check-in";
 import { useCheckOut } from "@/screens/whos-in/use-check-out";
-import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
 import type { Stand } from "@shared/records/stand";
 
 /** Checks the user in at `stand`, or out if they are in it. */

@@ -13,16 +13,16 @@ import { StandTile } from "@/components/StandTile";
 import { SPACE } from "@/constants/theme";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useToday } from "@/hooks/use-now";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
+import { DistanceRow } from "@/screens/common/DistanceRow";
 import { useCanReserve } from "@/screens/reservations/use-reservations";
-import { DistanceRow } from "@/screens/stands/DistanceRow";
 import {
   formatInspectionWarning,
   formatStandSummary,
 } from "@/screens/stands/stand-summary";
 import { StandWorkSummary } from "@/screens/tasks/StandWorkSummary";
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
-import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";

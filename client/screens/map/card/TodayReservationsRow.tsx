@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { MetadataRow } from "@/components/MetadataRow";
+import { SLOT_LABELS } from "@/constants/slots";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import { getFirstName } from "@/screens/whos-in/hunter-names";
 import { findMembership } from "@shared/lib/record-lookup";
 import { SLOTS, type Reservation } from "@shared/records/reservation";

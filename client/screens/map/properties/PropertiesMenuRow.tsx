@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
+import { useSortedProperties } from "@/hooks/use-properties";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
-
-import { useSortedProperties } from "../use-selected-property";
 
 /** For managers. */
 export function PropertiesMenuRow(): ReactElement {

@@ -18,6 +18,7 @@ import {
 } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { useNow } from "@/hooks/use-now";
+import { useSortedProperties } from "@/hooks/use-properties";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import {
@@ -26,7 +27,6 @@ import {
 } from "@shared/mutations/property";
 import type { Property } from "@shared/records/lease";
 
-import { useSortedProperties } from "../use-selected-property";
 import { BoundaryThumbnail } from "./BoundaryThumbnail";
 import { formatPropertySummary } from "./property-summary";
 import { PropertyNameDialog } from "./PropertyNameDialog";

@@ -9,11 +9,11 @@ import { BOX_SHADOWS, MIN_TOUCH_SIZE, RADII, SPACE } from "@/constants/theme";
 import { useRecords } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { usePalette } from "@/hooks/use-palette";
-
 import {
   useSelectedProperty,
   useSortedProperties,
-} from "../use-selected-property";
+} from "@/hooks/use-properties";
+
 import { formatPropertySummary } from "./property-summary";
 
 /** Changes the result of `useSelectedProperty`. Renders nothing on a lease with one property. */

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
+import { SLOT_LABELS } from "@/constants/slots";
 import type { LocalDate } from "@shared/records/base";
 import type { Reservation, Slot } from "@shared/records/reservation";
 import type { Stand } from "@shared/records/stand";

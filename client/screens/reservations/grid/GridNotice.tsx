@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { MetadataRow } from "@/components/MetadataRow";
 import { useLease, useOwnMembership, useRecords } from "@/hooks/use-lease";
-import { useSyncQueue } from "@/screens/safety/use-sync-queue";
+import { useSyncQueue } from "@/hooks/use-sync-queue";
 import type { LocalDate } from "@shared/records/base";
 import { canMemberReserve } from "@shared/rules/reservations";
 

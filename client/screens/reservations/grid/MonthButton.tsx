@@ -9,7 +9,7 @@ import { PressableScale } from "@/components/PressableScale";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useLease } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
-import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import type { LocalDate } from "@shared/records/base";
 
 import { formatBookingWindow } from "../reservation-labels";

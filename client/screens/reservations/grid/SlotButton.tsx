@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { SLOT_LABELS } from "@/constants/slots";
 import { RADII, type Palette } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
-import { SLOT_LABELS } from "@/screens/whos-in/current-reservations";
 import type { Slot } from "@shared/records/reservation";
 
 import { MAX_GRID_FONT_SCALE } from "./grid-layout";

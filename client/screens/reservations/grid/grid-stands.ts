@@ -1,6 +1,4 @@
-import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { sortStandsByName } from "@/lib/name-order";
-import { matchesSearchQuery } from "@/lib/text-search";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";
 
@@ -19,11 +17,4 @@ export function listGridStands(
         Number(second.id === targetStandId) -
         Number(first.id === targetStandId),
     );
-}
-
-/** Matches `query` against each stand's name and type. */
-export function searchStands(stands: Stand[], query: string): Stand[] {
-  return stands.filter(({ name, type }) =>
-    matchesSearchQuery(`${name} ${STAND_TYPE_STYLES[type].label}`, query),
-  );
 }

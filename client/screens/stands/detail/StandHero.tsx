@@ -7,6 +7,8 @@ import { StandTile } from "@/components/StandTile";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
+import { useOwnCheckIn } from "@/hooks/use-own-check-in";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import {
   formatInspectionWarning,
   formatShotWarning,
@@ -18,8 +20,6 @@ import {
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
 import { useCheckIn } from "@/screens/whos-in/use-check-in";
 import { useCheckOut } from "@/screens/whos-in/use-check-out";
-import { useStaleSinceLabel } from "@/screens/whos-in/use-freshness";
-import { useOwnCheckIn } from "@/screens/whos-in/use-own-check-in";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Stand } from "@shared/records/stand";
 

@@ -6,11 +6,11 @@ import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { useIsReadOnly, useRecords } from "@/hooks/use-lease";
 import { useMutationSubmit } from "@/hooks/use-mutation-submit";
-import { formatCoordinates } from "@/lib/geo";
 import {
   useSelectedProperty,
   useSortedProperties,
-} from "@/screens/map/use-selected-property";
+} from "@/hooks/use-properties";
+import { formatCoordinates } from "@/lib/geo";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
 import type { StandType } from "@shared/records/stand";

@@ -1,7 +1,5 @@
-import {
-  listPhoneEntries,
-  parseGateText,
-} from "@/screens/documents/document-text";
+import { parseGateText } from "@/lib/gate-codes";
+import { listPhoneEntries } from "@/screens/documents/phone-entries";
 
 describe("parseGateText", () => {
   test("reads a short first line as the code", () => {

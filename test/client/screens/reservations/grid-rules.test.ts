@@ -1,12 +1,10 @@
+import { searchStands } from "@/lib/stand-search";
 import {
   computeGridMetrics,
   listMountedDays,
   STAND_COLUMN_WIDTH,
 } from "@/screens/reservations/grid/grid-layout";
-import {
-  listGridStands,
-  searchStands,
-} from "@/screens/reservations/grid/grid-stands";
+import { listGridStands } from "@/screens/reservations/grid/grid-stands";
 import {
   formatHuntCount,
   formatWeek,

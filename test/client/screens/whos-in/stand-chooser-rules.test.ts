@@ -1,7 +1,5 @@
-import {
-  getCurrentSlot,
-  listRemainingReservations,
-} from "@/screens/whos-in/current-reservations";
+import { getCurrentSlot } from "@/lib/current-slot";
+import { listRemainingReservations } from "@/screens/whos-in/remaining-reservations";
 import {
   buildCheckInConfirmation,
   getStandStatus,

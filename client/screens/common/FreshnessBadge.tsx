@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
 import { PressableScale } from "@/components/PressableScale";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
+import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
-
-import { useStaleSinceLabel } from "./use-freshness";
 
 export function FreshnessBadge(): ReactElement {
   const navigation = useStackNavigation();

@@ -1,14 +1,15 @@
 import { useStore } from "zustand";
 
-import { useUserServices } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
-import { useWaitingPhotos } from "@/screens/photos/use-photo";
 import {
   listUnsentMutations,
   type RejectedMutation,
 } from "@/stores/queue-store";
 import { formatCount } from "@shared/lib/number-format";
 import type { LeaseMutation } from "@shared/mutations/apply-mutation";
+
+import { useUserServices } from "./use-services";
+import { useToast } from "./use-toast";
+import { useUnsentPhotos } from "./use-unsent-photos";
 
 interface SyncQueue {
   unsentMutations: LeaseMutation[];
@@ -34,7 +35,7 @@ function buildUnsentSummary(
 export function useSyncQueue(): SyncQueue {
   const { queueStore, dismissRejection } = useUserServices();
   const queue = useStore(queueStore);
-  const photos = useWaitingPhotos();
+  const photos = useUnsentPhotos();
   const showToast = useToast();
   const unsentMutations = listUnsentMutations(queue);
   const refusedPhotoCount = photos.filter(

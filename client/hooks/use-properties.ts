@@ -1,8 +1,9 @@
-import { useRecords } from "@/hooks/use-lease";
-import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { compareNames } from "@/lib/name-order";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Property } from "@shared/records/lease";
+
+import { useRecords } from "./use-lease";
+import { useLeasePreference } from "./use-lease-preference";
 
 export function useSortedProperties(): Property[] {
   return [...useRecords("properties")].sort((first, second) =>

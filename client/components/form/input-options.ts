@@ -1,4 +1,4 @@
-import type { InputOptions } from "@/components/form/LabeledInput";
+import type { InputOptions } from "./LabeledInput";
 
 export const EMAIL_INPUT_OPTIONS: InputOptions = {
   keyboardType: "email-address",

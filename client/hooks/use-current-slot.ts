@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useLease } from "@/hooks/use-lease";
-import { useServices } from "@/hooks/use-services";
+import { getCurrentSlot, type CurrentSlot } from "@/lib/current-slot";
 
-import { getCurrentSlot, type CurrentSlot } from "./current-reservations";
+import { useLease } from "./use-lease";
+import { useServices } from "./use-services";
 
 export function useCurrentSlot(): CurrentSlot {
   const { timeZone } = useLease();

@@ -1,5 +1,5 @@
-import { useMembership } from "@/hooks/use-lease";
-import { useUserServices } from "@/hooks/use-services";
+import { useMembership } from "./use-lease";
+import { useUserServices } from "./use-services";
 
 /** Returns "You" for the signed-in user, and undefined if `userId` is null. */
 export function useMemberName(userId: string | null): string | undefined {
