@@ -14,8 +14,6 @@ interface ChoiceFieldProps<
   options: readonly ChipOption<ChoiceValue>[];
   /** Pressing the selected chip sets the value to null. */
   isClearable?: boolean;
-  /** The form value is an array, in the order of `options`. */
-  isMultiple?: boolean;
 }
 
 export function ChoiceField<TValues extends FieldValues, TOutput>({
@@ -25,27 +23,14 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
   hint,
   options,
   isClearable = false,
-  isMultiple = false,
 }: ChoiceFieldProps<TValues, TOutput>): ReactElement {
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const selectedValues: ChoiceValue[] = Array.isArray(value) ? value : [];
 
   function handleSelect(pressedValue: ChoiceValue): void {
     onChange(isClearable && pressedValue === value ? null : pressedValue);
-  }
-
-  function handleToggle(pressedValue: ChoiceValue): void {
-    const nextValues = new Set(selectedValues);
-    if (nextValues.has(pressedValue)) nextValues.delete(pressedValue);
-    else nextValues.add(pressedValue);
-    onChange(
-      options
-        .map((option) => option.value)
-        .filter((optionValue) => nextValues.has(optionValue)),
-    );
   }
 
   return (
@@ -53,8 +38,8 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
       <ChipGroup<ChoiceValue>
         label={label}
         options={options}
-        value={isMultiple ? selectedValues : value}
-        onSelect={isMultiple ? handleToggle : handleSelect}
+        value={value}
+        onSelect={handleSelect}
       />
     </FieldLayout>
   );

@@ -24,8 +24,6 @@ interface FormContentProps<TValues extends FieldValues, TOutput> {
   onSubmit: () => void;
   submitVariant?: ButtonVariant;
   isSubmitDisabled?: boolean;
-  /** A form-level error. Defaults to the message given to `setError("root", …)`. */
-  error?: string | null;
   children: ReactNode;
 }
 
@@ -36,14 +34,13 @@ export function FormContent<TValues extends FieldValues, TOutput>({
   onSubmit,
   submitVariant,
   isSubmitDisabled,
-  error,
   children,
 }: FormContentProps<TValues, TOutput>): ReactElement {
   const palette = usePalette();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const { errors, isSubmitting } = useFormState({ control });
-  const formError = error ?? errors.root?.message;
+  const formError = errors.root?.message;
   const fieldErrorSummary = Object.keys(errors).some((name) => name !== "root")
     ? "Check the marked fields above."
     : undefined;
