@@ -1,14 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
-import { SearchInput } from "@/components/SearchInput";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/use-content-inset";
-import { matchesSearchQuery } from "@/lib/text-search";
+
+import { SearchSheet } from "./SearchSheet";
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
@@ -35,9 +33,6 @@ export function SelectSheet<TValue>({
   onSelect,
   onClose,
 }: SelectSheetProps<TValue>): ReactElement {
-  const [query, setQuery] = useState("");
-  const bottomInset = useBottomInset();
-
   function renderOption(option: SelectOption<TValue>): ReactElement {
     return (
       <ListRow
@@ -68,37 +63,21 @@ export function SelectSheet<TValue>({
   }
 
   return (
-    <BottomSheet
+    <SearchSheet
       title={title}
-      layout="list"
+      searchLabel="Search"
+      items={options}
+      getKey={(option) => String(option.value)}
+      getSearchText={({ label, description = "" }) => `${label} ${description}`}
+      renderItem={renderOption}
+      renderEmptyState={(query) => (
+        <AppText tone="secondary" align="center" style={styles.emptyText}>
+          Nothing matches “{query.trim()}”.
+        </AppText>
+      )}
+      initialNumToRender={15}
       onClose={onClose}
-      header={
-        <SearchInput label="Search" value={query} onChangeText={setQuery} />
-      }
-    >
-      <FlatList
-        data={options.filter((option) =>
-          matchesSearchQuery(
-            `${option.label} ${option.description ?? ""}`,
-            query,
-          ),
-        )}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        initialNumToRender={15}
-        keyboardShouldPersistTaps="handled"
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={{
-          paddingTop: SPACE.sm,
-          paddingBottom: bottomInset + SPACE.lg,
-        }}
-        ListEmptyComponent={
-          <AppText tone="secondary" align="center" style={styles.emptyText}>
-            Nothing matches “{query.trim()}”.
-          </AppText>
-        }
-      />
-    </BottomSheet>
+    />
   );
 }
 

@@ -7,14 +7,13 @@ import { EmptyState } from "@/components/EmptyState";
 import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useIsReadOnly, useOwnMembership } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 
-import { useAuthorName } from "./use-author-name";
-
 function BlockedAuthorRow({ userId }: { userId: string }): ReactElement {
-  const name = useAuthorName(userId);
+  const name = useDisplayName(userId);
   const isReadOnly = useIsReadOnly();
   const submitMutation = useSubmitMutation();
 

@@ -12,13 +12,13 @@ import {
   RADII,
   SPACE,
 } from "@/constants/theme";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { usePalette } from "@/hooks/use-palette";
 import { useUserServices } from "@/hooks/use-services";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
 import type { Message } from "@shared/records/message";
 
 import { MessageStatus } from "./MessageStatus";
-import { useAuthorName } from "./use-author-name";
 
 interface MessageBubbleProps {
   message: Message;
@@ -38,7 +38,7 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactElement {
   const { authorId, text, mediaId, photoUrl } = message;
   const palette = usePalette();
-  const authorName = useAuthorName(authorId);
+  const authorName = useDisplayName(authorId);
   const isOwn = useUserServices().identity.userId === authorId;
   const isAuthorShown = isFirstOfGroup && !isOwn;
   const captionTone = isOwn ? "onBrandSecondary" : "secondary";

@@ -6,10 +6,9 @@ import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { SPACE, type Tone } from "@/constants/theme";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
 import type { Message } from "@shared/records/message";
-
-import { useAuthorName } from "./use-author-name";
 
 interface MessageCardProps {
   message: Message;
@@ -27,7 +26,7 @@ export function MessageCard({
   onOpenActions,
   children,
 }: MessageCardProps): ReactElement {
-  const authorName = useAuthorName(authorId);
+  const authorName = useDisplayName(authorId);
 
   return (
     <Card accent={accent}>

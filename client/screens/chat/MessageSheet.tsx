@@ -6,13 +6,13 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useIsReadOnly, useLease, useOwnMembership } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { useSharing } from "@/hooks/use-sharing";
 import { formatClockTime, formatDayWithYear } from "@/lib/time-format";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { Message } from "@shared/records/message";
 import { isSelfOrManager } from "@shared/rules/roles";
 
-import { useAuthorName } from "./use-author-name";
 import { useMessageActions } from "./use-message-actions";
 
 interface MessageSheetProps {
@@ -28,7 +28,7 @@ export function MessageSheet({
   const { timeZone } = useLease();
   const membership = useOwnMembership();
   const isReadOnly = useIsReadOnly();
-  const authorName = useAuthorName(authorId);
+  const authorName = useDisplayName(authorId);
   const { copyText } = useSharing();
   const { deleteMessage, reportMessage, blockAuthor } =
     useMessageActions(message);

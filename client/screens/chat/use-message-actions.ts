@@ -1,9 +1,8 @@
 import { useConfirm } from "@/hooks/use-confirm";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import type { Message } from "@shared/records/message";
-
-import { useAuthorName } from "./use-author-name";
 
 /** Each action asks first, and resolves to whether its mutation was queued. */
 interface MessageActions {
@@ -15,7 +14,7 @@ interface MessageActions {
 export function useMessageActions({ id, authorId }: Message): MessageActions {
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
-  const authorName = useAuthorName(authorId);
+  const authorName = useDisplayName(authorId);
   const isOwn = useOwnMembership().userId === authorId;
 
   return {

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { GroupLabel } from "@/components/GroupLabel";
+import { GroupedList } from "@/components/GroupedList";
 import { SearchInput } from "@/components/SearchInput";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
 import { compareDocuments } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
@@ -21,9 +19,6 @@ export function DocumentsScreen({
 }: ScreenProps<"Documents">): ReactElement {
   const documents = useRecords("documents");
   const canManage = useCanManage();
-  const contentInsetStyle = useContentInsetStyle({
-    hasFloatingButton: canManage,
-  });
   const [query, setQuery] = useState("");
   const hasDocuments = documents.length > 0;
 
@@ -37,19 +32,16 @@ export function DocumentsScreen({
     key: kind,
     title: DOCUMENT_KIND_STYLES[kind].groupTitle,
     data: matchingDocuments.filter((document) => document.kind === kind),
-  })).filter(({ data }) => data.length > 0);
+  }));
 
   return (
     <LeaseScreenLayout title="Documents">
-      <SectionList
+      <GroupedList
         sections={sections}
         renderItem={({ item }) => <DocumentRow document={item} />}
-        renderSectionHeader={({ section }) => (
-          <GroupLabel title={section.title} />
-        )}
-        stickySectionHeadersEnabled={false}
+        getSectionTitle={(section) => section.title}
         initialNumToRender={15}
-        contentContainerStyle={contentInsetStyle}
+        hasFloatingButton={canManage}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

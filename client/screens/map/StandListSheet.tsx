@@ -1,15 +1,12 @@
-import { useState, type ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { BottomSheet } from "@/components/BottomSheet";
 import { EmptyState } from "@/components/EmptyState";
-import { SearchInput } from "@/components/SearchInput";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
+import { SearchSheet } from "@/components/SearchSheet";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { SPACE } from "@/constants/theme";
 import { compareNames } from "@/lib/name-order";
-import { matchesSearchQuery } from "@/lib/text-search";
 import { getFirstName } from "@/screens/whos-in/hunter-names";
 import type { Stand } from "@shared/records/stand";
 
@@ -51,8 +48,6 @@ export function StandListSheet({
   onSelect,
   ...sheetProps
 }: StandListSheetProps): ReactElement {
-  const safeAreaInsets = useSafeAreaInsets();
-  const [query, setQuery] = useState("");
   const sortedStatuses = [...statuses].sort(compareStatuses);
 
   function renderRow({ stand, state, occupantNames }: PinStatus): ReactElement {
@@ -84,39 +79,21 @@ export function StandListSheet({
   }
 
   return (
-    <BottomSheet
+    <SearchSheet
       {...sheetProps}
-      layout="list"
-      header={
-        <SearchInput
-          label="Search stands"
-          value={query}
-          onChangeText={setQuery}
+      searchLabel="Search stands"
+      items={sortedStatuses}
+      getKey={({ stand }) => stand.id}
+      getSearchText={getSearchText}
+      renderItem={renderRow}
+      renderEmptyState={() => (
+        <EmptyState
+          illustration="map"
+          title="No stand by that name"
+          message="Try part of a name, a type such as feeder, or a hunter."
         />
-      }
-    >
-      <FlatList
-        data={sortedStatuses.filter((status) =>
-          matchesSearchQuery(getSearchText(status), query),
-        )}
-        keyExtractor={({ stand }) => stand.id}
-        renderItem={({ item }) => renderRow(item)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={{
-          paddingTop: SPACE.sm,
-          paddingBottom: safeAreaInsets.bottom + SPACE.lg,
-        }}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="map"
-            title="No stand by that name"
-            message="Try part of a name, a type such as feeder, or a hunter."
-          />
-        }
-      />
-    </BottomSheet>
+      )}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
+import type { StatusLabel } from "@/components/Badge";
 import { ROLE_BADGES } from "@/constants/roles";
-import type { Tone } from "@/constants/theme";
 import { sortMembershipsByName } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
 import { ROLES, type Membership, type Role } from "@shared/records/membership";
@@ -14,7 +14,7 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
 export function getRoleBadge(
   { userId, role }: Membership,
   ownerId: string,
-): { label: string; tone: Tone } {
+): StatusLabel {
   return userId === ownerId
     ? { label: "Owner", tone: "blaze" }
     : ROLE_BADGES[role];

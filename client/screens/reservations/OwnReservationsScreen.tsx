@@ -1,12 +1,10 @@
 import { memo, useState, type ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
-import { GroupLabel } from "@/components/GroupLabel";
+import { GroupedList } from "@/components/GroupedList";
 import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { StandTile } from "@/components/StandTile";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
   useIsPending,
   useLease,
@@ -62,7 +60,6 @@ const ReservationRow = memo(function ReservationRow({
 export function OwnReservationsScreen({
   navigation,
 }: ScreenProps<"OwnReservations">): ReactElement {
-  const contentInsetStyle = useContentInsetStyle();
   const { weeklyHuntLimit } = useLease();
   const { userId } = useOwnMembership();
   const today = useToday();
@@ -76,7 +73,7 @@ export function OwnReservationsScreen({
 
   return (
     <LeaseScreenLayout title="My reservations">
-      <SectionList<Reservation, WeekSection>
+      <GroupedList<Reservation, WeekSection>
         sections={groupReservationsByWeek(
           listUpcomingReservations(reservations, { date: today, slot: "am" }),
         )}
@@ -87,11 +84,7 @@ export function OwnReservationsScreen({
             onOpen={setSelectedId}
           />
         )}
-        renderSectionHeader={({ section }) => (
-          <GroupLabel title={formatSectionTitle(section.key)} />
-        )}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={contentInsetStyle}
+        getSectionTitle={(section) => formatSectionTitle(section.key)}
         ListEmptyComponent={
           <EmptyState
             illustration="calendar"

@@ -6,11 +6,8 @@ import { ListRow } from "@/components/ListRow";
 import { PendingBadge } from "@/components/PendingBadge";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
-import {
-  useIsPending,
-  useMembership,
-  useOwnMembership,
-} from "@/hooks/use-lease";
+import { useIsPending, useOwnMembership } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LocalDate } from "@shared/records/base";
@@ -36,8 +33,7 @@ function HolderRow({
 }: HolderRowProps): ReactElement {
   const isPending = useIsPending(reservation.id);
   const isOwn = useOwnMembership().userId === reservation.userId;
-  const name =
-    useMembership(reservation.userId)?.displayName ?? "Former member";
+  const name = useDisplayName(reservation.userId);
 
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Badge } from "@/components/Badge";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { PendingBadge } from "@/components/PendingBadge";
 import { RowGroup } from "@/components/RowGroup";
 import { useIsPending, useLease } from "@/hooks/use-lease";
 import { useMemberName } from "@/hooks/use-member-name";
@@ -38,7 +38,7 @@ function LastServiceRow({
           : `${summary} · ${formatPounds(task.cornLbs)}`
       }
       leading={<IconTile icon="checkmark-done" size="small" />}
-      trailing={isPending && <Badge label="Pending" tone="warning" />}
+      trailing={isPending && <PendingBadge />}
       hasChevron
       onPress={() => navigation.navigate("Task", { taskId: task.id })}
     />

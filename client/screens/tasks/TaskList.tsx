@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
-import { GroupLabel } from "@/components/GroupLabel";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { GroupedList } from "@/components/GroupedList";
 import type { LocalDate } from "@shared/records/base";
 
 import { DoneTaskRow } from "./DoneTaskRow";
@@ -28,11 +25,9 @@ export function TaskList({
   emptyMessage,
   hasFloatingButton,
 }: TaskListProps): ReactElement {
-  const contentInsetStyle = useContentInsetStyle({ hasFloatingButton });
-
   return (
-    <SectionList
-      sections={sections.filter(({ data }) => data.length > 0)}
+    <GroupedList
+      sections={sections}
       renderItem={({ item }) =>
         isTaskDone(item) ? (
           <DoneTaskRow task={item} today={today} />
@@ -40,13 +35,9 @@ export function TaskList({
           <TaskRow task={item} today={today} />
         )
       }
-      renderSectionHeader={({ section }) => (
-        <GroupLabel title={`${section.key} · ${section.data.length}`} />
-      )}
-      stickySectionHeadersEnabled={false}
+      getSectionTitle={(section) => `${section.key} · ${section.data.length}`}
       initialNumToRender={6}
-      windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={contentInsetStyle}
+      hasFloatingButton={hasFloatingButton}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={

@@ -5,12 +5,8 @@ import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { PendingLabel } from "@/components/PendingLabel";
 import { RowCard } from "@/components/RowCard";
-import {
-  useIsPending,
-  useLeaseView,
-  useMembership,
-  useRecord,
-} from "@/hooks/use-lease";
+import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { formatClockTime, formatDuration } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import type { CheckIn } from "@shared/records/check-in";
@@ -29,7 +25,7 @@ export const CheckInLogRow = memo(function CheckInLogRow({
   const navigation = useStackNavigation();
   const timeZone = useLeaseView((view) => view.lease.timeZone);
   const stand = useRecord("stands", checkIn.standId);
-  const name = useMembership(checkIn.userId)?.displayName ?? "Former member";
+  const name = useDisplayName(checkIn.userId);
   const closerName = useCloserName(checkIn);
   const isPending = useIsPending(id);
   const inTime = formatClockTime(inAt, timeZone);

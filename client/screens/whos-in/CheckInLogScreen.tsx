@@ -1,12 +1,9 @@
 import type { ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { GroupLabel } from "@/components/GroupLabel";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { GroupedList } from "@/components/GroupedList";
 import { useHistoryPages, type HistoryPages } from "@/hooks/use-history-pages";
 import { useLease, useLeaseView, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
@@ -53,20 +50,14 @@ export function CheckInLogScreen(): ReactElement {
     findHistoryCursor(view, clock.getNow()),
   );
   const history = useHistoryPages<CheckIn>("check-ins", { cursor });
-  const contentInsetStyle = useContentInsetStyle();
 
   return (
     <LeaseScreenLayout title="Sign-in log">
-      <SectionList
+      <GroupedList
         sections={groupCheckInsByDay(cachedCheckIns, history.items, timeZone)}
         renderItem={({ item }) => <CheckInLogRow checkIn={item} />}
-        renderSectionHeader={({ section }) => (
-          <GroupLabel title={formatRelativeDay(section.key, today)} />
-        )}
-        stickySectionHeadersEnabled={false}
+        getSectionTitle={(section) => formatRelativeDay(section.key, today)}
         initialNumToRender={9}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         onEndReached={history.errorMessage ? undefined : history.loadNextPage}
         ListEmptyComponent={
           <EmptyState

@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { StatusLabel } from "@/components/Badge";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -21,11 +22,7 @@ import { findRecord } from "@shared/lib/record-lookup";
 import type { Stand } from "@shared/records/stand";
 
 import { listRemainingReservations } from "./remaining-reservations";
-import {
-  getStandStatus,
-  listStandClaims,
-  type StandStatus,
-} from "./stand-availability";
+import { getStandStatus, listStandClaims } from "./stand-availability";
 import {
   buildStandSections,
   listRecentStandIds,
@@ -34,7 +31,7 @@ import {
 import { StandChooserRow } from "./StandChooserRow";
 import { useSortOrigin } from "./use-sort-origin";
 
-const CURRENT_STAND_STATUS: StandStatus = {
+const CURRENT_STAND_STATUS: StatusLabel = {
   label: "You're here",
   tone: "info",
 };

@@ -2,15 +2,13 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
+import { Badge, type StatusLabel } from "@/components/Badge";
 import { RowCard } from "@/components/RowCard";
 import { StandTile } from "@/components/StandTile";
 import { BRAND_COLORS, RADII, SPACE } from "@/constants/theme";
 import type { Stand } from "@shared/records/stand";
 
-import type { StandStatus } from "./stand-availability";
-
-interface StandChooserRowProps extends Partial<StandStatus> {
+interface StandChooserRowProps extends Partial<StatusLabel> {
   stand: Stand;
   subtitle: string;
   isReservedByUser: boolean;

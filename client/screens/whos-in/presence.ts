@@ -1,3 +1,4 @@
+import { compareOldestFirst } from "@/lib/check-in-order";
 import { memoizeByIdentity } from "@/lib/memoize";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { Instant } from "@shared/records/base";
@@ -51,7 +52,7 @@ export function listOpenCheckIns(
 ): OpenCheckIn[] {
   return checkIns
     .filter((checkIn) => checkIn.outAt === null)
-    .sort((first, second) => Date.parse(first.inAt) - Date.parse(second.inAt))
+    .sort(compareOldestFirst)
     .flatMap(
       (checkIn) => buildOpenCheckIn(checkIn, stands, memberships, lease) ?? [],
     );

@@ -1,5 +1,5 @@
+import type { StatusLabel } from "@/components/Badge";
 import type { ConfirmOptions } from "@/components/overlay/overlay-store";
-import type { Tone } from "@/constants/theme";
 import type { CurrentSlot } from "@/lib/current-slot";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
@@ -17,11 +17,6 @@ interface StandClaim {
   kind: "checkIn" | "reservation";
   standId: string;
   displayName: string;
-}
-
-export interface StandStatus {
-  label: string;
-  tone: Tone;
 }
 
 interface StandAvailability {
@@ -79,7 +74,7 @@ function getStandAvailability(
 export function getStandStatus(
   stand: Stand,
   claims: StandClaim[],
-): StandStatus | null {
+): StatusLabel | null {
   const availability = getStandAvailability(stand, claims);
   if (!availability) return null;
   const { occupantNames, holderName } = availability;

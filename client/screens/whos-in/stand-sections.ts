@@ -1,3 +1,4 @@
+import { compareNewestFirst } from "@/lib/check-in-order";
 import { sortByDistance } from "@/lib/geo";
 import { sortStandsByName } from "@/lib/name-order";
 import { searchStands } from "@/lib/stand-search";
@@ -41,7 +42,7 @@ export function listRecentStandIds(
 ): string[] {
   const standIds = checkIns
     .filter((checkIn) => checkIn.userId === userId && checkIn.outAt !== null)
-    .sort((first, second) => Date.parse(second.inAt) - Date.parse(first.inAt))
+    .sort(compareNewestFirst)
     .map((checkIn) => checkIn.standId);
   return [...new Set(standIds)].slice(0, MAX_RECENT_STAND_COUNT);
 }

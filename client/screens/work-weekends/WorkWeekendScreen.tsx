@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { Avatar } from "@/components/Avatar";
-import { GroupLabel } from "@/components/GroupLabel";
+import { GroupedList } from "@/components/GroupedList";
 import { RowCard } from "@/components/RowCard";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useRecord, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import type { ScreenProps } from "@/navigation/stack";
@@ -28,19 +26,16 @@ export function WorkWeekendScreen({
   const workWeekend = useRecord("workWeekends", route.params.workWeekendId);
   const memberships = useRecords("memberships");
   const today = useToday();
-  const contentInsetStyle = useContentInsetStyle();
 
   return (
     <LeaseScreenLayout title="Work weekend">
       {workWeekend ? (
-        <SectionList
+        <GroupedList
           sections={groupParticipants(workWeekend, memberships, today)}
           renderItem={({ item }) => <ParticipantRow name={item.displayName} />}
-          renderSectionHeader={({ section }) => (
-            <GroupLabel title={`${section.key} · ${section.data.length}`} />
-          )}
-          stickySectionHeadersEnabled={false}
-          contentContainerStyle={contentInsetStyle}
+          getSectionTitle={(section) =>
+            `${section.key} · ${section.data.length}`
+          }
           ListHeaderComponent={
             <WorkWeekendSummary workWeekend={workWeekend} today={today} />
           }

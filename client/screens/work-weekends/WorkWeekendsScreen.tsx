@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
-import { SectionList } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { GroupLabel } from "@/components/GroupLabel";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { GroupedList } from "@/components/GroupedList";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import type { ScreenProps } from "@/navigation/stack";
@@ -23,26 +21,20 @@ export function WorkWeekendsScreen({
   const workWeekends = useRecords("workWeekends");
   const today = useToday();
   const canManage = useCanManage();
-  const contentInsetStyle = useContentInsetStyle({
-    hasFloatingButton: canManage,
-  });
   const sections = [
     { key: "Upcoming", data: listUpcomingWorkWeekends(workWeekends, today) },
     { key: "Past", data: listPastWorkWeekends(workWeekends, today) },
-  ].filter(({ data }) => data.length > 0);
+  ];
 
   return (
     <LeaseScreenLayout title="Work Weekends">
-      <SectionList
+      <GroupedList
         sections={sections}
         renderItem={({ item }) => (
           <WorkWeekendCard workWeekend={item} today={today} />
         )}
-        renderSectionHeader={({ section }) => (
-          <GroupLabel title={section.key} />
-        )}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={contentInsetStyle}
+        getSectionTitle={(section) => section.key}
+        hasFloatingButton={canManage}
         ListHeaderComponent={<SeasonCard />}
         ListEmptyComponent={
           <EmptyState

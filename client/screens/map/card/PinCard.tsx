@@ -22,12 +22,12 @@ import {
   formatStandSummary,
 } from "@/screens/stands/stand-summary";
 import { StandWorkSummary } from "@/screens/tasks/StandWorkSummary";
+import { CheckInButton } from "@/screens/whos-in/CheckInButton";
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
 import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";
 
-import { CheckInButton } from "./CheckInButton";
 import { MapCard } from "./MapCard";
 import { OccupantRow } from "./OccupantRow";
 import { TodayReservationsRow } from "./TodayReservationsRow";

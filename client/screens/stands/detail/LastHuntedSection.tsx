@@ -7,12 +7,8 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useHistoryPages } from "@/hooks/use-history-pages";
-import {
-  useIsLive,
-  useLease,
-  useMembership,
-  useRecords,
-} from "@/hooks/use-lease";
+import { useIsLive, useLease, useRecords } from "@/hooks/use-lease";
+import { useDisplayName } from "@/hooks/use-member-name";
 import { useToday } from "@/hooks/use-now";
 import {
   formatClockTime,
@@ -42,7 +38,7 @@ function HuntRow({
   today: LocalDate;
 }): ReactElement {
   const { timeZone } = useLease();
-  const name = useMembership(userId)?.displayName ?? "Former member";
+  const name = useDisplayName(userId);
 
   return (
     <ListRow

@@ -2,12 +2,21 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { useOwnCheckIn } from "@/hooks/use-own-check-in";
-import { useCheckIn } from "@/screens/whos-in/use-check-in";
-import { useCheckOut } from "@/screens/whos-in/use-check-out";
 import type { Stand } from "@shared/records/stand";
 
+import { useCheckIn } from "./use-check-in";
+import { useCheckOut } from "./use-check-out";
+
+interface CheckInButtonProps {
+  stand: Stand;
+  hasIcon?: boolean;
+}
+
 /** Checks the user in at `stand`, or out if they are in it. */
-export function CheckInButton({ stand }: { stand: Stand }): ReactElement {
+export function CheckInButton({
+  stand,
+  hasIcon = false,
+}: CheckInButtonProps): ReactElement {
   const ownCheckIn = useOwnCheckIn();
   const checkIn = useCheckIn();
   const checkOut = useCheckOut();
@@ -16,6 +25,7 @@ export function CheckInButton({ stand }: { stand: Stand }): ReactElement {
       variant="blaze"
       size="hero"
       label="Check out"
+      icon={hasIcon ? "log-out-outline" : undefined}
       onPress={() => checkOut(ownCheckIn)}
     />
   ) : (
@@ -23,6 +33,7 @@ export function CheckInButton({ stand }: { stand: Stand }): ReactElement {
       variant="blaze"
       size="hero"
       label="Check in here"
+      icon={hasIcon ? "log-in-outline" : undefined}
       onPress={() => checkIn(stand)}
     />
   );

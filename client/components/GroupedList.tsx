@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import {
+  SectionList,
+  type SectionListData,
+  type SectionListProps,
+} from "react-native";
+
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
+import { useContentInsetStyle } from "@/hooks/use-content-inset";
+
+import { GroupLabel } from "./GroupLabel";
+
+interface GroupedListProps<Item, Section> extends SectionListProps<
+  Item,
+  Section
+> {
+  getSectionTitle: (section: SectionListData<Item, Section>) => string;
+  hasFloatingButton?: boolean;
+}
+
+/** A screen's scrolling body, with a `GroupLabel` above each section. Empty sections are omitted. */
+export function GroupedList<Item, Section>({
+  sections,
+  getSectionTitle,
+  hasFloatingButton,
+  ...listProps
+}: GroupedListProps<Item, Section>): ReactElement {
+  const contentInsetStyle = useContentInsetStyle({ hasFloatingButton });
+
+  return (
+    <SectionList<Item, Section>
+      sections={sections.filter(({ data }) => data.length > 0)}
+      renderSectionHeader={({ section }) => (
+        <GroupLabel title={getSectionTitle(section)} />
+      )}
+      stickySectionHeadersEnabled={false}
+      windowSize={LIST_WINDOW_SIZE}
+      contentContainerStyle={contentInsetStyle}
+      {...listProps}
+    />
+  );
+}
