@@ -21,11 +21,13 @@ import { sortMembershipsByName } from "@/lib/name-order";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { StandField } from "@/screens/common/StandField";
+import { listActiveMemberships } from "@/screens/members/roster";
 import { addDaysToDate } from "@shared/lib/local-time";
 import { createTaskSchema } from "@shared/mutations/task";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 import { TASK_TYPES, type TaskType } from "@shared/records/task";
+import { canPerformTasks, isServiceType } from "@shared/rules/tasks";
 
 import { getServicedStandType, TASK_TYPE_STYLES } from "./task-types";
 
@@ -39,14 +41,12 @@ const TYPE_OPTIONS = TASK_TYPES.map((type) => ({
 
 function getDefaultTaskType(stand: Stand | undefined): TaskType {
   if (!stand) return "feeder";
-  return stand.type === "feeder" || stand.type === "camera"
-    ? stand.type
-    : "repair";
+  return isServiceType(stand.type) ? stand.type : "repair";
 }
 
 function listAssigneeOptions(memberships: Membership[]): SelectOption[] {
-  return sortMembershipsByName(memberships)
-    .filter(({ status, role }) => status === "active" && role !== "guest")
+  return listActiveMemberships(sortMembershipsByName(memberships))
+    .filter(canPerformTasks)
     .map(({ userId, displayName }) => ({
       value: userId,
       label: displayName,
