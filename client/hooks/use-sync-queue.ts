@@ -16,7 +16,7 @@ interface SyncQueue {
   rejections: RejectedMutation[];
   refusedPhotoCount: number;
   /** Such as "3 changes and 1 photo waiting". Null when nothing is unsent. */
-  waitingSummary: string | null;
+  unsentSummary: string | null;
   /** Shows a storage failure as a toast. */
   dismissRejection(clientId: string): Promise<void>;
 }
@@ -46,7 +46,7 @@ export function useSyncQueue(): SyncQueue {
     unsentMutations,
     rejections: queue.rejections,
     refusedPhotoCount,
-    waitingSummary: buildUnsentSummary(
+    unsentSummary: buildUnsentSummary(
       unsentMutations.length,
       photos.length - refusedPhotoCount,
     ),

@@ -11,7 +11,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
@@ -67,7 +67,7 @@ export function DocumentFormScreen({
     if (nextKind === "emergency" && !documentId) setValue("membersOnly", false);
   }
 
-  const handleSave = useMutationSubmit(form, "Document saved", (values) =>
+  const handleSave = useSaveHandler(form, "Document saved", (values) =>
     documentId
       ? enqueueMutation("document.update", {
           id: documentId,

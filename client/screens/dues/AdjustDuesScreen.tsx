@@ -7,7 +7,7 @@ import { FormContent } from "@/components/form/FormContent";
 import { MoneyField } from "@/components/form/MoneyField";
 import { useLease } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { formatMoney } from "@shared/lib/number-format";
@@ -43,7 +43,7 @@ export function AdjustDuesScreen({
     control,
     name: "amountCents",
   });
-  const handleSave = useMutationSubmit(form, "Amount saved", (values) =>
+  const handleSave = useSaveHandler(form, "Amount saved", (values) =>
     enqueueMutation("dues.adjust", values),
   );
 

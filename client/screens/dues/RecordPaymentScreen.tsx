@@ -9,8 +9,8 @@ import { FormContent } from "@/components/form/FormContent";
 import { MoneyField } from "@/components/form/MoneyField";
 import { TextField } from "@/components/form/TextField";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { useAdapters } from "@/hooks/use-services";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -62,7 +62,7 @@ export function RecordPaymentScreen({
   const { control } = form;
   const amountCents = useWatch({ control, name: "amountCents" });
   const { field: methodField } = useController({ control, name: "method" });
-  const handleSave = useMutationSubmit(form, "Payment recorded", (values) =>
+  const handleSave = useSaveHandler(form, "Payment recorded", (values) =>
     enqueueMutation("payment.create", values),
   );
 

@@ -8,7 +8,7 @@ import { MoneyField } from "@/components/form/MoneyField";
 import { MetadataRow } from "@/components/MetadataRow";
 import { useLease } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { bulkUpdateDuesSchema } from "@shared/mutations/dues";
 
@@ -20,7 +20,7 @@ export function SetDuesScreen(): ReactElement {
     resolver: zodResolver(bulkUpdateDuesSchema),
     defaultValues: { season, amountCents: seasonDuesCents ?? undefined },
   });
-  const handleSave = useMutationSubmit(form, "Dues set", (values) =>
+  const handleSave = useSaveHandler(form, "Dues set", (values) =>
     enqueueMutation("dues.bulkUpdate", values),
   );
 

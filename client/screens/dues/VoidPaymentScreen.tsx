@@ -8,7 +8,7 @@ import { TextField } from "@/components/form/TextField";
 import { RowGroup } from "@/components/RowGroup";
 import { useMembership, useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { voidPaymentSchema } from "@shared/mutations/dues";
@@ -26,7 +26,7 @@ export function VoidPaymentScreen({
     resolver: zodResolver(voidPaymentSchema),
     defaultValues: { id: paymentId, voidReason: "" },
   });
-  const handleSave = useMutationSubmit(form, "Payment voided", (values) =>
+  const handleSave = useSaveHandler(form, "Payment voided", (values) =>
     enqueueMutation("payment.void", values),
   );
 

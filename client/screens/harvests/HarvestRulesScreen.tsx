@@ -8,7 +8,7 @@ import { NumberField } from "@/components/form/NumberField";
 import { MetadataRow } from "@/components/MetadataRow";
 import { useCanManage } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { updateHarvestRuleSchema } from "@shared/mutations/harvest-review";
 
@@ -26,7 +26,7 @@ export function HarvestRulesScreen(): ReactElement {
     },
   });
   const { control } = form;
-  const handleSave = useMutationSubmit(form, "Harvest rules saved", (values) =>
+  const handleSave = useSaveHandler(form, "Harvest rules saved", (values) =>
     enqueueMutation("harvestRule.update", values),
   );
 

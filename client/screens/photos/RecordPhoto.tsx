@@ -12,7 +12,7 @@ import { PhotoViewer } from "./PhotoViewer";
 import { UPLOAD_LABELS, UploadBadge } from "./UploadBadge";
 import { usePhotoSource, useUploadStatus } from "./use-photo";
 
-// Another phone cannot tell a delayed upload from a refused one, so the label promises nothing.
+// Another phone cannot tell a delayed upload from a refused one, so the label covers both.
 const MISSING_PHOTO_LABEL = "Photo hasn't arrived";
 
 interface RecordPhotoProps extends PhotoFields {

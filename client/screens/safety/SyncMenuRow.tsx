@@ -6,15 +6,15 @@ import { MenuRow } from "@/screens/common/MenuRow";
 
 export function SyncMenuRow(): ReactElement {
   const navigation = useStackNavigation();
-  const { rejections, refusedPhotoCount, waitingSummary } = useSyncQueue();
+  const { rejections, refusedPhotoCount, unsentSummary } = useSyncQueue();
   const refusedCount = rejections.length + refusedPhotoCount;
 
   return (
     <MenuRow
       icon="cloud-upload"
-      tone={waitingSummary ? "warning" : "neutral"}
+      tone={unsentSummary ? "warning" : "neutral"}
       title="Sync"
-      summary={waitingSummary ?? "Nothing to send"}
+      summary={unsentSummary ?? "Nothing to send"}
       alert={refusedCount > 0 ? `${refusedCount} refused` : undefined}
       onPress={() => navigation.navigate("Sync")}
     />

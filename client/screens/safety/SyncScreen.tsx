@@ -8,7 +8,7 @@ import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { WaitingPhotosSection } from "@/screens/photos/WaitingPhotosSection";
+import { UnsentPhotosSection } from "@/screens/photos/UnsentPhotosSection";
 
 import { RejectionCard, UnsentMutationCard } from "./MutationCards";
 import { SyncStatusCard } from "./SyncStatusCard";
@@ -18,12 +18,12 @@ export function SyncScreen(): ReactElement {
     unsentMutations,
     rejections,
     refusedPhotoCount,
-    waitingSummary,
+    unsentSummary,
     dismissRejection,
   } = useSyncQueue();
   const contentInsetStyle = useContentInsetStyle();
   const isEmpty =
-    waitingSummary === null && rejections.length + refusedPhotoCount === 0;
+    unsentSummary === null && rejections.length + refusedPhotoCount === 0;
 
   return (
     <LeaseScreenLayout title="Sync">
@@ -57,7 +57,7 @@ export function SyncScreen(): ReactElement {
             )}
           </View>
         }
-        ListFooterComponent={<WaitingPhotosSection />}
+        ListFooterComponent={<UnsentPhotosSection />}
         ListFooterComponentStyle={styles.section}
         ListEmptyComponent={
           isEmpty ? (

@@ -39,16 +39,14 @@ function SendNowButton(): ReactElement {
 
 export function SyncStatusCard(): ReactElement {
   const isLive = useIsLive();
-  const { waitingSummary } = useSyncQueue();
+  const { unsentSummary } = useSyncQueue();
 
   return (
     <HeroCard
       label="Connection"
       title={isLive ? "Live" : "No signal"}
       subtitle={
-        waitingSummary
-          ? `${waitingSummary}. This phone keeps trying.`
-          : undefined
+        unsentSummary ? `${unsentSummary}. This phone keeps trying.` : undefined
       }
       leading={
         <IconTile
@@ -58,7 +56,7 @@ export function SyncStatusCard(): ReactElement {
         />
       }
     >
-      {waitingSummary !== null && <SendNowButton />}
+      {unsentSummary !== null && <SendNowButton />}
     </HeroCard>
   );
 }

@@ -5,7 +5,7 @@ import type { z } from "zod";
 
 import { useLease } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { pickChangedFields } from "@/lib/changed-fields";
 import {
   hasValidSeasonDates,
@@ -31,7 +31,7 @@ export function useSettingsForm(): {
     resolver: zodResolver(formSchema),
     defaultValues: initialValues,
   });
-  const handleSave = useMutationSubmit(form, "Settings saved", (values) =>
+  const handleSave = useSaveHandler(form, "Settings saved", (values) =>
     enqueueMutation("lease.update", pickChangedFields(values, initialValues)),
   );
   return { control: form.control, handleSave };

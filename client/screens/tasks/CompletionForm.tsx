@@ -7,16 +7,16 @@ import { FormContent } from "@/components/form/FormContent";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowCard } from "@/components/RowCard";
 import { useRecord } from "@/hooks/use-lease";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { formatDay } from "@/lib/time-format";
 import { PhotoField } from "@/screens/photos/PhotoField";
 import type { EnqueueResult } from "@/services/mutation-queue";
 import { addDaysToDate } from "@shared/lib/local-time";
 import {
   completeTaskSchema,
-  MISSING_CORN_MESSAGE,
   isCornMissing,
+  MISSING_CORN_MESSAGE,
 } from "@shared/mutations/task-completion";
 import type { Task } from "@shared/records/task";
 
@@ -55,7 +55,7 @@ export function CompletionForm({
     defaultValues: { mediaId: undefined, cornLbs: null },
   });
   const { control } = form;
-  const handleSave = useMutationSubmit(form, successMessage, onSubmit);
+  const handleSave = useSaveHandler(form, successMessage, onSubmit);
 
   return (
     <FormContent

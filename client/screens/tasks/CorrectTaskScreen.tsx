@@ -6,7 +6,7 @@ import { FormContent } from "@/components/form/FormContent";
 import { TextField } from "@/components/form/TextField";
 import { useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -39,7 +39,7 @@ export function CorrectTaskScreen({
   });
   const { control } = form;
 
-  const handleSave = useMutationSubmit(form, "Task corrected", (values) =>
+  const handleSave = useSaveHandler(form, "Task corrected", (values) =>
     enqueueMutation("task.update", {
       id: taskId,
       ...pickChangedFields(values, initialValues),

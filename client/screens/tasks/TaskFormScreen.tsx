@@ -13,8 +13,8 @@ import { TextField } from "@/components/form/TextField";
 import type { SelectOption } from "@/components/SelectSheet";
 import { useRecord, useRecords } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
 import { sortMembershipsByName } from "@/lib/name-order";
@@ -81,7 +81,7 @@ export function TaskFormScreen({
   const { control } = form;
   const type = useWatch({ control, name: "type" });
 
-  const handleSave = useMutationSubmit(form, "Task saved", (values) =>
+  const handleSave = useSaveHandler(form, "Task saved", (values) =>
     taskId
       ? enqueueMutation("task.update", {
           id: taskId,

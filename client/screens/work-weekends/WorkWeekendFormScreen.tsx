@@ -7,8 +7,8 @@ import { FormContent } from "@/components/form/FormContent";
 import { TextField } from "@/components/form/TextField";
 import { useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { useAdapters } from "@/hooks/use-services";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
@@ -42,7 +42,7 @@ export function WorkWeekendFormScreen({
   });
   const { control } = form;
 
-  const handleSave = useMutationSubmit(form, "Work weekend saved", (values) =>
+  const handleSave = useSaveHandler(form, "Work weekend saved", (values) =>
     workWeekendId
       ? enqueueMutation("workWeekend.update", {
           id: workWeekendId,

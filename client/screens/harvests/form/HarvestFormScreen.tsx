@@ -14,8 +14,8 @@ import {
   useRecords,
 } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import { useToday } from "@/hooks/use-now";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { pickChangedFields } from "@/lib/changed-fields";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -65,20 +65,15 @@ export function HarvestFormScreen({
     });
   }
 
-  const handleSave = useMutationSubmit(
-    form,
-    "Harvest saved",
-    async (values) => {
-      if (flags.length > 0 && !isManager && !(await confirmFlags()))
-        return null;
-      return harvestId
-        ? enqueueMutation("harvest.update", {
-            id: harvestId,
-            ...pickChangedFields(values, initialDraft),
-          })
-        : enqueueMutation("harvest.create", { id: draft.id, ...values });
-    },
-  );
+  const handleSave = useSaveHandler(form, "Harvest saved", async (values) => {
+    if (flags.length > 0 && !isManager && !(await confirmFlags())) return null;
+    return harvestId
+      ? enqueueMutation("harvest.update", {
+          id: harvestId,
+          ...pickChangedFields(values, initialDraft),
+        })
+      : enqueueMutation("harvest.create", { id: draft.id, ...values });
+  });
 
   return (
     <LeaseScreenLayout title={harvestId ? "Edit harvest" : "Log harvest"}>

@@ -11,7 +11,7 @@ import { RowCard } from "@/components/RowCard";
 import { RowGroup } from "@/components/RowGroup";
 import { useMembership, useRecord } from "@/hooks/use-lease";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { formatDay } from "@/lib/time-format";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -57,7 +57,7 @@ function ReviewForm({
   const {
     field: { value: decision, onChange: setDecision },
   } = useController({ control, name: "reviewStatus" });
-  const handleSave = useMutationSubmit(form, "Review saved", (values) =>
+  const handleSave = useSaveHandler(form, "Review saved", (values) =>
     enqueueMutation("harvest.review", { id: harvest.id, ...values }),
   );
 

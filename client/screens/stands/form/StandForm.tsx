@@ -5,11 +5,11 @@ import { FormContent } from "@/components/form/FormContent";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { useIsReadOnly, useRecords } from "@/hooks/use-lease";
-import { useMutationSubmit } from "@/hooks/use-mutation-submit";
 import {
   useSelectedProperty,
   useSortedProperties,
 } from "@/hooks/use-properties";
+import { useSaveHandler } from "@/hooks/use-save-handler";
 import { formatCoordinates } from "@/lib/geo";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
@@ -53,7 +53,7 @@ export function StandForm({ standId, position }: StandFormProps): ReactElement {
   });
   const { control, setValue, clearErrors } = form;
   const type = useWatch({ control, name: "type" });
-  const handleSave = useMutationSubmit(
+  const handleSave = useSaveHandler(
     form,
     stand ? "Stand saved" : "Stand added",
     saveStand,

@@ -4,16 +4,17 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 
-import { useDiscardGuard } from "@/hooks/use-discard-guard";
-import { useToast } from "@/hooks/use-toast";
 import type { EnqueueResult } from "@/services/mutation-queue";
+
+import { useDiscardGuard } from "./use-discard-guard";
+import { useToast } from "./use-toast";
 
 /**
  * Guards the unsaved changes of `form` and returns its submit handler, which runs `enqueue` and
  * then either shows the refusal in the form or leaves the screen with `successMessage`.
  * A null result, for a declined confirmation, keeps the form open.
  */
-export function useMutationSubmit<TValues extends FieldValues, TOutput>(
+export function useSaveHandler<TValues extends FieldValues, TOutput>(
   { control, handleSubmit, setError }: UseFormReturn<TValues, unknown, TOutput>,
   successMessage: string,
   enqueue: (values: TOutput) => Promise<EnqueueResult | null>,

@@ -22,7 +22,7 @@ function getPhotoTitle(records: LeaseRecords, mediaId: string): string {
   return records.tasks.find(hasPhoto)?.title ?? "Photo";
 }
 
-function WaitingPhotoRow({ photo }: { photo: LocalPhoto }): ReactElement {
+function UnsentPhotoRow({ photo }: { photo: LocalPhoto }): ReactElement {
   const { mediaId, refusalReason } = photo;
   const { dismissRefusedPhoto } = useUserServices();
   const confirm = useConfirm();
@@ -63,7 +63,7 @@ function WaitingPhotoRow({ photo }: { photo: LocalPhoto }): ReactElement {
 }
 
 /** Lists the open lease's photos that are waiting or were refused; nothing if there are none. */
-export function WaitingPhotosSection(): ReactElement | null {
+export function UnsentPhotosSection(): ReactElement | null {
   const photos = useUnsentPhotos();
   if (photos.length === 0) return null;
   const hasWaitingPhoto = photos.some(({ status }) => status !== "refused");
@@ -79,7 +79,7 @@ export function WaitingPhotosSection(): ReactElement | null {
       />
       <RowGroup>
         {photos.map((photo) => (
-          <WaitingPhotoRow key={photo.mediaId} photo={photo} />
+          <UnsentPhotoRow key={photo.mediaId} photo={photo} />
         ))}
       </RowGroup>
     </>
