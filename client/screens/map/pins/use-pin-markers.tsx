@@ -9,7 +9,12 @@ import {
   PIN_FRAME,
   type PinCluster,
 } from "./pin-layout";
-import { describePin, isPinVisible, PIN_STATES } from "./pin-status";
+import {
+  describePin,
+  isPinVisible,
+  PIN_STATES,
+  type PinStatus,
+} from "./pin-status";
 import { PinName } from "./PinName";
 import { StandPin, type StandPinProps } from "./StandPin";
 
