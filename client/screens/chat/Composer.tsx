@@ -38,6 +38,11 @@ export function Composer({
   const isEnqueuing = useRef(false);
   const isEmpty = text.trim() === "" && mediaId === null;
 
+  function handleChangeText(nextText: string): void {
+    setError(null);
+    setText(nextText);
+  }
+
   async function handleSend(): Promise<void> {
     if (isEnqueuing.current) return;
     isEnqueuing.current = true;
@@ -54,11 +59,6 @@ export function Composer({
     }
     handleChangeText("");
     setMediaId(null);
-  }
-
-  function handleChangeText(nextText: string): void {
-    setError(null);
-    setText(nextText);
   }
 
   function handleRemovePhoto(photoId: string): void {

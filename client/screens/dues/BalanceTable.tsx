@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { RADII, SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { usePalette } from "@/hooks/use-palette";
@@ -40,6 +41,8 @@ export function BalanceTable({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
+      initialNumToRender={6}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[contentInsetStyle, styles.content]}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}

@@ -7,6 +7,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowGroup } from "@/components/RowGroup";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
   useCanManage,
@@ -81,6 +82,8 @@ function AttendanceChecklist({
           hasAttended={attended.includes(item.userId)}
         />
       )}
+      initialNumToRender={7}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={
         <HeroCard

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
 import { SearchInput } from "@/components/SearchInput";
 import { SplitRow } from "@/components/SplitRow";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
@@ -63,6 +64,7 @@ export function HarvestList({
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={
         <View style={styles.header}>

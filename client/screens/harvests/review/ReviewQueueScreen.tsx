@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
@@ -71,6 +72,8 @@ export function ReviewQueueScreen(): ReactElement {
             : listReviewedHarvests(harvests)
         }
         renderItem={({ item }) => <ReviewRow harvest={item} today={today} />}
+        initialNumToRender={4}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <View style={styles.header}>
