@@ -7,6 +7,7 @@ import {
 } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import { ROLES } from "@shared/records/membership";
+import type { Task } from "@shared/records/task";
 import { isManager, isSelfOrManager } from "@shared/rules/roles";
 
 import { buildClosedCheckIn } from "./check-in";
@@ -29,8 +30,18 @@ export const setBlockedSchema = memberReferenceSchema.extend({
   isBlocked: z.boolean(),
 });
 
+function unassignOpenTasks(tasks: Task[], userId: string): Task[] {
+  return tasks
+    .filter((task) => task.assigneeId === userId && task.status !== "done")
+    .map((task) => ({ ...task, assigneeId: null, status: "open" }));
+}
+
 export function changeRole(
-  { memberships, dues }: Pick<LeaseRecords, "memberships" | "dues">,
+  {
+    memberships,
+    dues,
+    tasks,
+  }: Pick<LeaseRecords, "memberships" | "dues" | "tasks">,
   { userId, role }: z.output<typeof changeRoleSchema>,
   { lease, actor }: MutationContext,
 ): MutationOutcome {
@@ -48,6 +59,8 @@ export function changeRole(
   return acceptMutation({
     memberships: [changedMembership],
     dues: buildMissingDues(lease, changedMembership, dues),
+    // A guest cannot complete a task.
+    tasks: role === "guest" ? unassignOpenTasks(tasks, userId) : [],
   });
 }
 
@@ -102,9 +115,7 @@ export function removeMembership(
       "membership_ended",
       context,
     ),
-    tasks: tasks
-      .filter((task) => task.assigneeId === userId && task.status !== "done")
-      .map((task) => ({ ...task, assigneeId: null, status: "open" })),
+    tasks: unassignOpenTasks(tasks, userId),
   });
 }
 
