@@ -1,11 +1,12 @@
 import { subHours } from "date-fns/subHours";
 
-import { getInstant, getLocalDate, getWeekStart } from "@shared/lib/local-time";
+import { getLocalDate, getWeekStart } from "@shared/lib/local-time";
 import type { LeaseRecords } from "@shared/records/collections";
 import { CHANNELS, type Message } from "@shared/records/message";
 import {
   CHECK_IN_HISTORY_DAY_COUNT,
   compareMessages,
+  getDoneTaskCutoff,
   hasCancellationNotice,
   MESSAGE_COUNT_PER_CHANNEL,
 } from "@shared/rules/working-set";
@@ -39,7 +40,7 @@ export function trimToWorkingSet(records: LeaseRecords): LeaseRecords {
     CHECK_IN_HISTORY_DAY_COUNT * 24,
   ).toISOString();
   const monday = getWeekStart(getLocalDate(now, lease.timeZone));
-  const seasonStartsAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
+  const taskCutoff = getDoneTaskCutoff(lease, now);
 
   return {
     ...records,
@@ -52,7 +53,7 @@ export function trimToWorkingSet(records: LeaseRecords): LeaseRecords {
     ),
     messages: trimMessages(records.messages),
     tasks: records.tasks.filter(
-      (task) => task.completedAt === null || task.completedAt >= seasonStartsAt,
+      (task) => task.completedAt === null || task.completedAt >= taskCutoff,
     ),
     harvests: records.harvests.filter(
       (harvest) =>
