@@ -4,6 +4,7 @@ const UNIT_SPELLINGS = [
   ["ft", "foot", "feet", "'", "’"],
   ["yd", "yard"],
   ["min", "minute"],
+  ["pt", "point"],
   ["$", "dollar", "usd"],
 ];
 

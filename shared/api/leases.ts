@@ -20,10 +20,16 @@ export const createLeaseRequestSchema = z.object({
     .refine(isValidTimeZone, "Choose a time zone, such as America/Chicago."),
 });
 
+/** Messaging apps copy a whole message, so `text` can be the invitation that `buildInviteMessage` wrote. */
+function extractInviteCode(text: string): string {
+  const code = /enter (\w{4}-\w{4})\./i.exec(text)?.[1] ?? text;
+  return code.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+}
+
 export const joinLeaseRequestSchema = z.object({
   code: z
     .string(INVALID_CODE_MESSAGE)
-    .transform((code) => code.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase())
+    .transform(extractInviteCode)
     .pipe(z.string().regex(/^[A-Z0-9]{8}$/, INVALID_CODE_MESSAGE)),
 });
 

@@ -23,6 +23,7 @@ describe("parseNumber", () => {
     ["50LBS.", "lb", 50],
     ["50 pounds", "lb", 50],
     ["50#", "lb", 50],
+    ["8 pt", "points", 8],
     ['17 1/2"', "in", 17.5],
     ["18 inches", "in", 18],
     ["15’", "ft", 15],
