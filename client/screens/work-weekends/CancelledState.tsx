@@ -7,7 +7,7 @@ export function CancelledState(): ReactElement {
     <MissingRecordState
       illustration="calendar"
       title="This work weekend is off"
-      message="A manager cancelled it."
+      message="A manager canceled it."
     />
   );
 }

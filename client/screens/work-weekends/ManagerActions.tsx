@@ -16,7 +16,7 @@ const CANCELLATION_TEXT = {
   verb: "Cancel",
   warning:
     "It comes off everyone's list, with its answers. Post an announcement so nobody makes the drive.",
-  successMessage: "Work weekend cancelled",
+  successMessage: "Work weekend canceled",
 };
 
 const DELETION_TEXT = {

@@ -7,7 +7,6 @@ import { RowCard } from "@/components/RowCard";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useLease, useRecords } from "@/hooks/use-lease";
-import { useToday } from "@/hooks/use-now";
 import { formatDay } from "@/lib/time-format";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { formatCount } from "@shared/lib/number-format";
@@ -19,7 +18,6 @@ export function SeasonAttendanceScreen(): ReactElement {
   const heldWorkWeekends = listHeldWorkWeekends(
     useRecords("workWeekends"),
     lease,
-    useToday(),
   );
   const tallies = tallyAttendance(heldWorkWeekends, useRecords("memberships"));
   const contentInsetStyle = useContentInsetStyle();

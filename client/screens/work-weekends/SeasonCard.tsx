@@ -9,12 +9,11 @@ import {
   useOwnMembership,
   useRecords,
 } from "@/hooks/use-lease";
-import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 
 import { listHeldWorkWeekends } from "./work-weekend-lists";
 
-/** The user's attendance this season; nothing until its first work weekend. */
+/** The user's attendance this season; nothing until a manager has marked any. */
 export function SeasonCard(): ReactElement | null {
   const navigation = useStackNavigation();
   const { userId } = useOwnMembership();
@@ -22,7 +21,6 @@ export function SeasonCard(): ReactElement | null {
   const heldWorkWeekends = listHeldWorkWeekends(
     useRecords("workWeekends"),
     useLease(),
-    useToday(),
   );
   if (heldWorkWeekends.length === 0) return null;
 

@@ -1,5 +1,4 @@
 import { listActiveMemberships } from "@/screens/members/roster";
-import { isAttendanceOpen } from "@shared/mutations/work-weekend";
 import type { LocalDate } from "@shared/records/base";
 import type { Membership } from "@shared/records/membership";
 import type { RsvpAnswer, WorkWeekend } from "@shared/records/work-weekend";
@@ -37,16 +36,15 @@ export function listPastWorkWeekends(
     .reverse();
 }
 
-/** Returns the work weekends of `season` whose date has come, oldest first. */
+/** Returns the work weekends of `season` whose attendance is marked, oldest first. */
 export function listHeldWorkWeekends(
   workWeekends: WorkWeekend[],
   season: Season,
-  today: LocalDate,
 ): WorkWeekend[] {
   return workWeekends
     .filter(
       (workWeekend) =>
-        isAttendanceOpen(workWeekend, today) &&
+        workWeekend.attended.length > 0 &&
         getSeasonOffset(season, workWeekend.date) === 0,
     )
     .sort(compareWorkWeekends);

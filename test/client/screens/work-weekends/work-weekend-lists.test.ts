@@ -14,7 +14,7 @@ const workWeekends = ["2027-11-13", "2027-07-31", today, "2027-08-01"].map(
     title: "Clear lanes",
     notes: "",
     rsvps: {},
-    attended: [],
+    attended: date < today ? ["ray"] : [],
     isDeleted: false,
   }),
 );
@@ -33,15 +33,14 @@ test("past work weekends start with the most recent", () => {
   ]);
 });
 
-test("season attendance counts from seasonStart through today", () => {
+test("season attendance counts only the season's marked work weekends", () => {
   const season = {
     season: "2027-28",
     seasonStart: "2027-08-01",
     seasonEnd: "2028-07-31",
   };
 
-  expect(listHeldWorkWeekends(workWeekends, season, today)).toMatchObject([
+  expect(listHeldWorkWeekends(workWeekends, season)).toMatchObject([
     { date: "2027-08-01" },
-    { date: today },
   ]);
 });
