@@ -37,3 +37,9 @@ export function findActiveMembership(
   const membership = findMembership(memberships, userId);
   return membership?.status === "active" ? membership : undefined;
 }
+
+export function listActiveMemberships(
+  memberships: readonly Membership[],
+): Membership[] {
+  return memberships.filter(({ status }) => status === "active");
+}

@@ -13,12 +13,13 @@ import { useIsManager, useLease, useRecords } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 import type { Role } from "@shared/records/membership";
 import { getEffectivePlan } from "@shared/rules/plans";
 
 import { InviteCard } from "./InviteCard";
 import { describeSeats, listActiveInvites } from "./invites";
-import { listActiveMemberships, ROLE_DESCRIPTIONS } from "./roster";
+import { ROLE_DESCRIPTIONS } from "./roster";
 import { useInviteRequests } from "./use-invite-requests";
 
 const ROLES_BY_FREQUENCY: Role[] = ["member", "guest", "manager"];

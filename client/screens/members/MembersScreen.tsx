@@ -17,10 +17,11 @@ import {
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { usePresences } from "@/screens/whos-in/use-presences";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 import type { Membership } from "@shared/records/membership";
 
 import { MemberRow } from "./MemberRow";
-import { listActiveMemberships, listRoster } from "./roster";
+import { listRoster } from "./roster";
 
 export function MembersScreen({
   navigation,

@@ -2,6 +2,7 @@ import type { StatusLabel } from "@/components/Badge";
 import { ROLE_BADGES } from "@/constants/roles";
 import { sortMembershipsByName } from "@/lib/name-order";
 import { matchesSearchQuery } from "@/lib/text-search";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 import { ROLES, type Membership, type Role } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 
@@ -23,12 +24,6 @@ export function getRoleBadge(
 export function getPresenceLabel(stand: Stand, isOverdue: boolean): string {
   if (isOverdue) return "Overdue";
   return stand.type === "camp" ? "At camp" : "Out now";
-}
-
-export function listActiveMemberships(
-  memberships: readonly Membership[],
-): Membership[] {
-  return memberships.filter(({ status }) => status === "active");
 }
 
 /** Returns the active memberships whose name or role matches `query`: the owner, then by role, then by name. */

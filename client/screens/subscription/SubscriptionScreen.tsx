@@ -7,7 +7,7 @@ import { useNow } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { LegalLinks } from "@/screens/common/LegalLinks";
 import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
-import { listActiveMemberships } from "@/screens/members/roster";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 import { getEffectivePlan } from "@shared/rules/plans";
 import { isManager } from "@shared/rules/roles";
 

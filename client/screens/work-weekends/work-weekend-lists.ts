@@ -1,4 +1,4 @@
-import { listActiveMemberships } from "@/screens/members/roster";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 import type { LocalDate } from "@shared/records/base";
 import type { Membership } from "@shared/records/membership";
 import type { RsvpAnswer, WorkWeekend } from "@shared/records/work-weekend";
