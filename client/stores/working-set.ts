@@ -8,6 +8,7 @@ import {
   compareMessages,
   getDoneTaskCutoff,
   hasCancellationNotice,
+  isMessageReported,
   MESSAGE_COUNT_PER_CHANNEL,
 } from "@shared/rules/working-set";
 
@@ -18,7 +19,7 @@ function trimMessages(messages: Message[]): Message[] {
       .sort((first, second) => compareMessages(second, first))
       .filter(
         (message, index) =>
-          index < MESSAGE_COUNT_PER_CHANNEL || message.reporterIds.length > 0,
+          index < MESSAGE_COUNT_PER_CHANNEL || isMessageReported(message),
       ),
   );
 }

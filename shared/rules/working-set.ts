@@ -42,3 +42,7 @@ export function hasCancellationNotice({
     cancellationReason === "stand_unavailable";
   return isCancelledByOthers && !isCancellationDismissed;
 }
+
+export function isMessageReported({ reporterIds }: Message): boolean {
+  return reporterIds.length > 0;
+}

@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
 import { useIsLive } from "@/hooks/use-lease";
 import type { Message } from "@shared/records/message";
-
-import { isMessageReported } from "./channel-messages";
+import { isMessageReported } from "@shared/rules/working-set";
 
 interface MessageStatusProps {
   message: Message;

@@ -13,9 +13,8 @@ import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { Message } from "@shared/records/message";
-import { compareMessages } from "@shared/rules/working-set";
+import { compareMessages, isMessageReported } from "@shared/rules/working-set";
 
-import { isMessageReported } from "./channel-messages";
 import { MessageCard } from "./MessageCard";
 import { useMessageActions } from "./use-message-actions";
 

@@ -38,10 +38,6 @@ export function listUnreadMessages(
   );
 }
 
-export function isMessageReported({ reporterIds }: Message): boolean {
-  return reporterIds.length > 0;
-}
-
 /** Returns the items newest first. Pending messages count as the newest, as they will on arrival. */
 export function buildMessageItems(
   messages: Message[],

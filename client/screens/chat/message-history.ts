@@ -3,9 +3,7 @@ import type { Page } from "@shared/api/sync";
 import { findRecord } from "@shared/lib/record-lookup";
 import { mergeRecords } from "@shared/lib/record-merge";
 import type { Channel, Message } from "@shared/records/message";
-import { compareMessages } from "@shared/rules/working-set";
-
-import { isMessageReported } from "./channel-messages";
+import { compareMessages, isMessageReported } from "@shared/rules/working-set";
 
 // Any change to an old message puts it in the cache without its neighbors. Starting a page this
 // many messages before the cache ends fills the gap after such a message.

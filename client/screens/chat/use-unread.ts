@@ -6,9 +6,9 @@ import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { useAdapters } from "@/hooks/use-services";
 import type { Channel } from "@shared/records/message";
 import { isManager } from "@shared/rules/roles";
-import { compareMessages } from "@shared/rules/working-set";
+import { compareMessages, isMessageReported } from "@shared/rules/working-set";
 
-import { isMessageReported, listUnreadMessages } from "./channel-messages";
+import { listUnreadMessages } from "./channel-messages";
 
 export function useUnreadCount(channel: Channel): number {
   const [lastReadAt] = useLeasePreference("lastReadAt");
