@@ -18,12 +18,14 @@ import {
   dismissReports,
   reportMessage,
 } from "./message";
+import type { Mutation } from "./mutation";
+import type { MutationContext, MutationOutcome } from "./outcome";
 import { createProperty, updateProperty } from "./property";
+import { createReservation } from "./reservation";
 import {
   cancelReservation,
-  createReservation,
   dismissCancellation,
-} from "./reservation";
+} from "./reservation-cancellation";
 import { restorePreviousSeason, startNextSeason } from "./season";
 import { createStand, updateStand } from "./stand";
 import {
@@ -41,8 +43,6 @@ import {
   setRsvp,
   updateWorkWeekend,
 } from "./work-weekend";
-import type { Mutation } from "./mutation";
-import type { MutationContext, MutationOutcome } from "./outcome";
 
 export function dispatchMutation(
   records: LeaseRecords,

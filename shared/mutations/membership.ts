@@ -20,7 +20,7 @@ import {
   type MutationContext,
   type MutationOutcome,
 } from "./outcome";
-import { cancelUpcomingReservations } from "./reservation";
+import { cancelUpcomingReservations } from "./reservation-cancellation";
 
 export const memberReferenceSchema = z.object({ userId: idSchema });
 export const changeRoleSchema = memberReferenceSchema.extend({

@@ -32,7 +32,7 @@ import {
   type MutationOutcome,
   type Rejection,
 } from "./outcome";
-import { cancelUpcomingReservations } from "./reservation";
+import { cancelUpcomingReservations } from "./reservation-cancellation";
 
 export const MAX_STAND_COUNT = 1000;
 

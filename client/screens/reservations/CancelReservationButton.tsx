@@ -11,7 +11,7 @@ import {
 } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useNow, useToday } from "@/hooks/use-now";
-import { validateCancellation } from "@shared/mutations/reservation";
+import { validateCancellation } from "@shared/mutations/reservation-cancellation";
 import type { Reservation } from "@shared/records/reservation";
 
 import { formatReservation } from "./reservation-labels";

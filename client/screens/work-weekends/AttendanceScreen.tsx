@@ -23,7 +23,7 @@ import type { Membership } from "@shared/records/membership";
 import type { RsvpAnswer, WorkWeekend } from "@shared/records/work-weekend";
 
 import { CancelledState } from "./CancelledState";
-import { listMembersByName } from "./work-weekend-lists";
+import { listMembersByName } from "./participants";
 
 interface AttendanceRowProps {
   workWeekendId: string;

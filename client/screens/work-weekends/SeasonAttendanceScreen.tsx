@@ -11,7 +11,8 @@ import { formatDay } from "@/lib/time-format";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { formatCount } from "@shared/lib/number-format";
 
-import { listHeldWorkWeekends, tallyAttendance } from "./work-weekend-lists";
+import { countAttendance } from "./participants";
+import { listHeldWorkWeekends } from "./work-weekend-lists";
 
 export function SeasonAttendanceScreen(): ReactElement {
   const lease = useLease();
@@ -19,13 +20,16 @@ export function SeasonAttendanceScreen(): ReactElement {
     useRecords("workWeekends"),
     lease,
   );
-  const tallies = tallyAttendance(heldWorkWeekends, useRecords("memberships"));
+  const attendanceCounts = countAttendance(
+    heldWorkWeekends,
+    useRecords("memberships"),
+  );
   const contentInsetStyle = useContentInsetStyle();
 
   return (
     <LeaseScreenLayout title="Season attendance">
       <FlatList
-        data={tallies}
+        data={attendanceCounts}
         keyExtractor={({ userId }) => userId}
         renderItem={({
           item: { displayName, attendedCount, lastAttendedOn },

@@ -11,8 +11,9 @@ import type { LocalDate } from "@shared/records/base";
 import type { WorkWeekend } from "@shared/records/work-weekend";
 
 import { DateTile } from "./DateTile";
+import { formatHeadcount } from "./participants";
 import { RsvpControl } from "./RsvpControl";
-import { formatHeadcount, isUpcoming } from "./work-weekend-lists";
+import { isUpcoming } from "./work-weekend-lists";
 
 interface WorkWeekendCardProps {
   workWeekend: WorkWeekend;

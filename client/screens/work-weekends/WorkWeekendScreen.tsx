@@ -9,7 +9,7 @@ import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 
 import { CancelledState } from "./CancelledState";
-import { groupParticipants } from "./work-weekend-lists";
+import { groupParticipants } from "./participants";
 import { WorkWeekendSummary } from "./WorkWeekendSummary";
 
 const ParticipantRow = memo(function ParticipantRow({

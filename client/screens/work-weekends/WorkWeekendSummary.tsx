@@ -13,8 +13,9 @@ import type { LocalDate } from "@shared/records/base";
 import type { WorkWeekend } from "@shared/records/work-weekend";
 
 import { ManagerActions } from "./ManagerActions";
+import { formatHeadcount } from "./participants";
 import { RsvpControl } from "./RsvpControl";
-import { formatHeadcount, isUpcoming } from "./work-weekend-lists";
+import { isUpcoming } from "./work-weekend-lists";
 
 interface WorkWeekendSummaryProps {
   workWeekend: WorkWeekend;
