@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useStackNavigation } from "@/navigation/stack";
-import { MenuRow } from "@/screens/common/MenuRow";
+import { SettingRow } from "@/screens/settings/SettingRow";
 
 import { formatHarvestRule } from "./harvest-labels";
 import { useHarvestRule } from "./use-harvests";
@@ -11,12 +11,11 @@ export function HarvestRulesMenuRow(): ReactElement {
   const rule = useHarvestRule();
 
   return (
-    <MenuRow
+    <SettingRow
       icon="flag"
-      tone="warning"
       title="Harvest rules"
-      summary={formatHarvestRule(rule) || "No point minimum or doe quota"}
-      onPress={() => navigation.navigate("HarvestRules")}
+      value={formatHarvestRule(rule) || "No point minimum or doe quota"}
+      onEdit={() => navigation.navigate("HarvestRules")}
     />
   );
 }

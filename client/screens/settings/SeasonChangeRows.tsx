@@ -2,18 +2,29 @@ import type { ReactElement } from "react";
 
 import { RowGroup } from "@/components/RowGroup";
 import { useConfirm } from "@/hooks/use-confirm";
-import { useLease } from "@/hooks/use-lease";
+import { useLease, useRecords } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useToday } from "@/hooks/use-now";
 import { formatDateWithYear } from "@/lib/time-format";
 import { MenuRow } from "@/screens/common/MenuRow";
-import { shiftSeason } from "@shared/rules/seasons";
+import { getLocalDate } from "@shared/lib/local-time";
+import { getDefaultSeason, shiftSeason } from "@shared/rules/seasons";
 
 import { formatSeasonDates } from "./settings-labels";
+
+/** True while the lease is still in the season in which it was created. */
+function useIsFirstSeason(): boolean {
+  const { season, timeZone } = useLease();
+  const createdAt = useRecords("memberships")
+    .map(({ joinedAt }) => joinedAt)
+    .reduce((first, second) => (first < second ? first : second));
+  return season <= getDefaultSeason(getLocalDate(createdAt, timeZone)).season;
+}
 
 export function SeasonChangeRows(): ReactElement {
   const lease = useLease();
   const today = useToday();
+  const isFirstSeason = useIsFirstSeason();
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
   const nextSeason = shiftSeason(lease, 1);
@@ -22,7 +33,7 @@ export function SeasonChangeRows(): ReactElement {
   async function handleStartNext(): Promise<void> {
     const paragraphs = [
       today <= lease.seasonEnd &&
-        `This season isn't over until ${formatDateWithYear(lease.seasonEnd)}.`,
+        `This season isn't over until ${formatDateWithYear(lease.seasonEnd)}. Corn and harvests until then still count toward ${lease.season}.`,
       "Dues, corn, harvest tallies, doe quotas and attendance restart for everyone.",
       "Members, stands, rules, history and unpaid balances stay.",
     ];
@@ -62,13 +73,15 @@ export function SeasonChangeRows(): ReactElement {
         alert={today > lease.seasonEnd ? "Ready" : undefined}
         onPress={handleStartNext}
       />
-      <MenuRow
-        icon="arrow-undo"
-        tone="neutral"
-        title={`Go back to ${previousSeason.season}`}
-        summary={`If ${lease.season} started by mistake`}
-        onPress={handleRestorePrevious}
-      />
+      {!isFirstSeason && (
+        <MenuRow
+          icon="arrow-undo"
+          tone="neutral"
+          title={`Go back to ${previousSeason.season}`}
+          summary={`If ${lease.season} started by mistake`}
+          onPress={handleRestorePrevious}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -8,6 +8,8 @@ import { StandTile } from "@/components/StandTile";
 import { TextLink } from "@/components/TextLink";
 import { SPACE } from "@/constants/theme";
 import { useLease, useRecords } from "@/hooks/use-lease";
+import { useToday } from "@/hooks/use-now";
+import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { formatCount } from "@shared/lib/number-format";
 
@@ -16,9 +18,20 @@ import { formatPounds } from "./task-labels";
 
 export function CornTotalCard(): ReactElement {
   const navigation = useStackNavigation();
-  const fills = listSeasonFills(useRecords("tasks"), useLease());
+  const lease = useLease();
+  const today = useToday();
+  const fills = listSeasonFills(useRecords("tasks"), lease);
   const totalLbs = sumCornLbs(fills);
   const bagCount = Math.ceil(totalLbs / CORN_BAG_LBS);
+
+  function describeTotal(): string {
+    if (today < lease.seasonStart)
+      return `Counts from ${formatDateWithYear(lease.seasonStart)}`;
+    if (today > lease.seasonEnd)
+      return `Season ended ${formatDateWithYear(lease.seasonEnd)}`;
+    if (fills.length === 0) return "No fills yet";
+    return `${formatCount(bagCount, "bag")} in ${formatCount(fills.length, "fill")}`;
+  }
 
   return (
     <HeroCard
@@ -38,9 +51,7 @@ export function CornTotalCard(): ReactElement {
         }
       >
         <MetadataRow icon={{ material: "sack" }} tone="onBrandSecondary">
-          {fills.length === 0
-            ? "No fills yet"
-            : `${formatCount(bagCount, "bag")} in ${formatCount(fills.length, "fill")}`}
+          {describeTotal()}
         </MetadataRow>
       </SplitRow>
     </HeroCard>

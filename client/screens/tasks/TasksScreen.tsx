@@ -15,6 +15,7 @@ import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { getInstant } from "@shared/lib/local-time";
+import { mergeRecords } from "@shared/lib/record-merge";
 import type { Instant } from "@shared/records/base";
 import type { Task } from "@shared/records/task";
 
@@ -56,14 +57,22 @@ function FilteredTasks({
   function buildTaskSections(): TaskSection[] {
     if (filter === "open") return groupTasksByDueDate(openTasks, today);
     if (filter === "mine") return groupTasksByDueDate(ownTasks, today);
+    const doneTasks = listDoneTasks(
+      mergeRecords({ tasks: history.items }, { tasks }).tasks,
+    );
     return [
       {
         key: "This season",
-        data: listDoneTasks(tasks).filter(
+        data: doneTasks.filter(
           ({ completedAt }) => completedAt >= seasonStartAt,
         ),
       },
-      { key: "Earlier seasons", data: history.items },
+      {
+        key: "Earlier seasons",
+        data: doneTasks.filter(
+          ({ completedAt }) => completedAt < seasonStartAt,
+        ),
+      },
     ];
   }
 

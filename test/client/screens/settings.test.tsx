@@ -101,3 +101,19 @@ test("a season started by mistake can be reverted", async () => {
 
   expect(await app.findByText("Aug 1, 2027 to Jul 31, 2028")).toBeOnTheScreen();
 });
+
+test("a lease in its first season has none to go back to", async () => {
+  const app = await openSettings();
+
+  await app.findByText("Start next season");
+  expect(app.queryByText(/^Go back to/)).toBeNull();
+});
+
+test("an expired lease shows the harvest rules but does not open their form", async () => {
+  testLease = await createTestLease(server, { plan: "expired" });
+
+  const app = await openSettings();
+
+  await app.findByText("Harvest rules");
+  expect(app.queryByRole("button", { name: /^Harvest rules/ })).toBeNull();
+});

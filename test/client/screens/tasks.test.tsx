@@ -1,4 +1,5 @@
 import { renderLease } from "../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../fixtures/test-api";
 import {
   addStand,
   createTestLease,
@@ -199,4 +200,30 @@ test("a card pull logged at a camera completes its open task", async () => {
   await waitUntilQueueIsEmpty(app.phone);
 
   expect(await fetchTasks(testLease)).toMatchObject([{ id, status: "done" }]);
+});
+
+describe("when the next season was started early", () => {
+  beforeEach(async () => {
+    await sendAcceptedMutation(
+      testLease.manager,
+      testLease.lease.id,
+      "lease.startNextSeason",
+      { currentSeason: "2027-28" },
+    );
+  });
+
+  test("the corn total names the day that it counts from", async () => {
+    const app = await openTasks("member");
+
+    expect(await app.findByText("Counts from Aug 1, 2028")).toBeOnTheScreen();
+  });
+
+  test("Done lists today's work without loading earlier seasons", async () => {
+    const app = await openTasks("member");
+    await app.openTab("Done");
+
+    await addDoneTask(testLease, { title: "Winter fill" });
+
+    expect(await app.findByText("Winter fill")).toBeOnTheScreen();
+  });
 });
