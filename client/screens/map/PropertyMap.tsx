@@ -2,9 +2,10 @@ import { useState, type ReactElement } from "react";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { useBottomInset } from "@/hooks/use-content-inset";
-import { useCanManage, useIsManager } from "@/hooks/use-lease";
+import { useCanManage, useIsManager, useRecords } from "@/hooks/use-lease";
 import { useToast } from "@/hooks/use-toast";
 import { useStackNavigation } from "@/navigation/stack";
+import { findRecord } from "@shared/lib/record-lookup";
 import type { Coordinate } from "@shared/records/base";
 import type { Property } from "@shared/records/lease";
 import type { Stand, StandType } from "@shared/records/stand";
@@ -56,6 +57,8 @@ export function PropertyMap({
     initialFocus: requestedStand,
   });
   const [handledRequest, setHandledRequest] = useState(focusRequest);
+  const stands = useRecords("stands");
+  const [knownStands, setKnownStands] = useState(stands);
   const [selectedId, setSelectedId] = useState(requestedStand?.id);
   const [filterTypes, setFilterTypes] = useState<StandType[]>([]);
   const [sheet, setSheet] = useState<Sheet | null>(null);
@@ -90,6 +93,21 @@ export function PropertyMap({
   if (focusRequest !== handledRequest) {
     setHandledRequest(focusRequest);
     if (requestedStand) showStand(requestedStand);
+  }
+
+  // Pasted coordinates can put a new stand outside the view.
+  if (stands.length !== knownStands.length) {
+    setKnownStands(stands);
+    const newStatus = statuses.find(
+      ({ stand }) => !findRecord(knownStands, stand.id),
+    );
+    if (newStatus && canManage && controller.viewport) {
+      const { lat, lng } = newStatus.stand;
+      controller.requestCamera({
+        center: { lat, lng },
+        zoom: controller.viewport.zoom,
+      });
+    }
   }
 
   const selectedStand = findStand(statuses, selectedId);

@@ -153,3 +153,14 @@ test("switching property replaces the pins", async () => {
   expect(app.getByLabelText("Sandbar, Ladder stand")).toBeOnTheScreen();
   expect(app.queryByLabelText("Creek Bottom, Ladder stand")).toBeNull();
 });
+
+test("a manager's map pans to a stand added outside the view", async () => {
+  const testLease = await createTestLease(server, { today });
+  const app = await renderMap(testLease.manager, testLease.lease.id);
+
+  await addStand(testLease, { name: "Far Ridge", lat: 30.9, lng: -99.1 });
+
+  expect(
+    await app.findByRole("button", { name: "Far Ridge, Ladder stand" }),
+  ).toBeOnTheScreen();
+});
