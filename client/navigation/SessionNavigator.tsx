@@ -12,6 +12,7 @@ import { authScreens } from "@/screens/auth/routes";
 import { UnreadableStorageScreen } from "@/screens/auth/UnreadableStorageScreen";
 import { LeaseDownloadScreen } from "@/screens/lease-picker/LeaseDownloadScreen";
 import { leasePickerScreens } from "@/screens/lease-picker/routes";
+import { useRemovalToast } from "@/screens/lease-picker/use-removal-toast";
 
 import { browseScreens, fullScreens } from "./lease-screens";
 import { LeaseTabs } from "./LeaseTabs";
@@ -25,6 +26,7 @@ function SignedInNavigator(): ReactElement {
     leaseId ? views[leaseId]?.membership.status : undefined,
   );
 
+  useRemovalToast();
   useEffect(() => {
     void syncNow();
   }, [syncNow, leaseId]);

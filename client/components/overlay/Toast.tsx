@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACE.md,
   },
   overTitle: {
-    marginLeft: HEADER_BUTTON_CLEARANCE - SPACE.md,
+    marginLeft: HEADER_BUTTON_CLEARANCE,
     marginRight: HEADER_BUTTON_CLEARANCE + SPACE.sm,
     pointerEvents: "none",
   },
