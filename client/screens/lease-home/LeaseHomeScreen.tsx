@@ -25,6 +25,7 @@ import { PropertiesMenuRow } from "@/screens/map/properties/PropertiesMenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 import { LeaseSettingsMenuRow } from "@/screens/settings/LeaseSettingsMenuRow";
+import { CheckInLogMenuRow } from "@/screens/whos-in/CheckInLogMenuRow";
 import { WorkWeekendsMenuRow } from "@/screens/work-weekends/WorkWeekendsMenuRow";
 
 export function LeaseHomeScreen({
@@ -54,12 +55,7 @@ export function LeaseHomeScreen({
         <RowGroup>
           <ReservationsMenuRow />
           <HarvestsMenuRow />
-          <MenuRow
-            icon="clipboard"
-            title="Sign-in log"
-            summary="Past check-ins by day"
-            onPress={() => navigation.navigate("CheckInLog")}
-          />
+          <CheckInLogMenuRow />
         </RowGroup>
 
         <GroupLabel title="Club" />

@@ -12,6 +12,7 @@ import { useStackNavigation } from "@/navigation/stack";
 import type { OwnCheckIn } from "@/stores/own-check-in";
 import { computeDueAt } from "@shared/rules/due-time";
 
+import { OtherOccupantsBanner } from "./OtherOccupantsBanner";
 import { PendingBanner } from "./PendingBanner";
 import { isOverdueAt } from "./presence";
 import { useCheckOut } from "./use-check-out";
@@ -55,6 +56,7 @@ export function CheckedInCard({
           message="Check out, or set a later time."
         />
       )}
+      <OtherOccupantsBanner stand={stand} />
       <PendingBanner />
       <Button
         label="Check out"

@@ -6,11 +6,11 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
-import { useStackNavigation } from "@/navigation/stack";
+import { AddPhoneMenuRow } from "@/screens/account/AddPhoneMenuRow";
 import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
-import { MenuRow } from "@/screens/common/MenuRow";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 
+import { CheckInLogMenuRow } from "./CheckInLogMenuRow";
 import { groupPresences } from "./presence";
 import { PresenceEmptyState } from "./PresenceEmptyState";
 import { PresenceRow } from "./PresenceRow";
@@ -21,9 +21,8 @@ interface PresenceListProps {
 }
 
 export function PresenceList({ header }: PresenceListProps): ReactElement {
-  const navigation = useStackNavigation();
   const contentInsetStyle = useContentInsetStyle();
-  const { userId } = useOwnMembership();
+  const { userId, phone } = useOwnMembership();
   const { inWoods, atCamp } = groupPresences(usePresences(), userId);
   const woodsSection = { key: "woods", title: "In the woods", data: inWoods };
   const campSection = { key: "camp", title: "At camp", data: atCamp };
@@ -52,13 +51,9 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
       ListHeaderComponent={header}
       ListFooterComponent={
         <RowGroup>
+          {!phone && <AddPhoneMenuRow />}
           <ReservationsMenuRow />
-          <MenuRow
-            icon="reader"
-            title="Sign-in log"
-            summary="Past check-ins, day by day"
-            onPress={() => navigation.navigate("CheckInLog")}
-          />
+          <CheckInLogMenuRow />
         </RowGroup>
       }
     />

@@ -1,0 +1,64 @@
+import { renderLease } from "../../../fixtures/render-app";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
+import { createTestLease } from "../../../fixtures/test-lease";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { getTodayInstant, setLeaseTime, today } from "./whos-in-actions";
+
+const server = setUpTestServer();
+const expectedOutAt = getTodayInstant("11:00");
+
+test("another tab names an overdue hunter and opens their check-in", async () => {
+  const { lease, manager, member, stand } = await createTestLease(server, {
+    today,
+  });
+  await addCheckIn(member, stand, { expectedOutAt });
+  const app = await renderLease(manager, lease.id);
+  await app.openTab("Tasks");
+  await setLeaseTime(server, app, "11:30");
+
+  await app.pressButton(/^Dale Hutto is overdue/);
+
+  expect(
+    await app.findByRole("button", { name: "Check out for them" }),
+  ).toBeOnTheScreen();
+});
+
+test("another tab counts several overdue hunters", async () => {
+  const { lease, manager, member, guest, stand } = await createTestLease(
+    server,
+    { today },
+  );
+  await addCheckIn(member, stand, { expectedOutAt });
+  await addCheckIn(guest, stand, { expectedOutAt });
+  const app = await renderLease(manager, lease.id);
+  await app.openTab("Tasks");
+
+  await setLeaseTime(server, app, "11:30");
+
+  expect(await app.findByText("2 hunters are overdue")).toBeOnTheScreen();
+});
+
+test("a hunter is told when someone else checks in at their stand", async () => {
+  const { lease, manager, member, stand } = await createTestLease(server, {
+    today,
+  });
+  await addCheckIn(member, stand);
+  const app = await renderLease(member, lease.id);
+
+  await addCheckIn(manager, stand);
+
+  expect(
+    await app.findByText("Ray Buckner is in Creek Bottom too"),
+  ).toBeOnTheScreen();
+});
+
+test("a hunter with no phone number is offered the profile form", async () => {
+  const { lease, member } = await createTestLease(server, { today });
+  const app = await renderLease(member, lease.id);
+
+  await app.pressButton(/^Add your phone number/);
+
+  expect(
+    await app.findByRole("heading", { name: "Edit profile" }),
+  ).toBeOnTheScreen();
+});
