@@ -9,7 +9,6 @@ export interface OwnCheckIn {
   checkIn: CheckIn;
   stand: Stand;
   lease: Lease;
-  isPending: boolean;
 }
 
 export function findOpenCheckIn({
@@ -42,14 +41,8 @@ export function findOwnCheckIn(views: LeaseViews): OwnCheckIn | null {
   for (const view of Object.values(views)) {
     const checkIn = findOpenCheckIn(view);
     const stand = findRecord(view.records.stands, checkIn?.standId);
-    if (checkIn && stand && !isSuperseded(checkIn, views)) {
-      return {
-        checkIn,
-        stand,
-        lease: view.lease,
-        isPending: view.pendingIds.has(checkIn.id),
-      };
-    }
+    if (checkIn && stand && !isSuperseded(checkIn, views))
+      return { checkIn, stand, lease: view.lease };
   }
   return null;
 }

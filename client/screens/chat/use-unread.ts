@@ -1,26 +1,32 @@
 import { useEffect, useSyncExternalStore } from "react";
 import { useIsFocused } from "@react-navigation/native";
+import { useShallow } from "zustand/react/shallow";
 
 import { useLeaseView } from "@/hooks/use-lease";
 import { useLeasePreference } from "@/hooks/use-lease-preference";
 import { useAdapters } from "@/hooks/use-services";
-import type { Channel } from "@shared/records/message";
+import type { Channel, Message } from "@shared/records/message";
 import { isManager } from "@shared/rules/roles";
 import { compareMessages, isMessageReported } from "@shared/rules/working-set";
 
 import { listUnreadMessages } from "./channel-messages";
 
-export function useUnreadCount(channel: Channel): number {
+function useUnreadMessages(channel: Channel): Message[] {
   const [lastReadAt] = useLeasePreference("lastReadAt");
   return useLeaseView(
-    ({ records, membership }) =>
+    useShallow(({ records, membership }) =>
       listUnreadMessages(
         records.messages,
         channel,
         membership,
         lastReadAt?.[channel],
-      ).length,
+      ),
+    ),
   );
+}
+
+export function useUnreadCount(channel: Channel): number {
+  return useUnreadMessages(channel).length;
 }
 
 /** Counts the messages that await the user's review, which is 0 for anyone but a manager. */
@@ -45,17 +51,9 @@ export function useMarkChannelRead(channel: Channel): void {
     lifecycle.isForeground,
   );
   const [lastReadAt, setLastReadAt] = useLeasePreference("lastReadAt");
-  const newestUnreadAt = useLeaseView(
-    ({ records, membership }) =>
-      listUnreadMessages(
-        records.messages,
-        channel,
-        membership,
-        lastReadAt?.[channel],
-      )
-        .sort(compareMessages)
-        .at(-1)?.receivedAt,
-  );
+  const newestUnreadAt = [...useUnreadMessages(channel)]
+    .sort(compareMessages)
+    .at(-1)?.receivedAt;
 
   useEffect(() => {
     if (!isFocused || !isForeground || !newestUnreadAt) return;

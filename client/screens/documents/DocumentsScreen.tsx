@@ -23,10 +23,7 @@ export function DocumentsScreen({
   const hasDocuments = documents.length > 0;
 
   const matchingDocuments = documents
-    .filter(
-      ({ title, body }) =>
-        query === "" || matchesSearchQuery(`${title} ${body}`, query),
-    )
+    .filter(({ title, body }) => matchesSearchQuery(`${title} ${body}`, query))
     .sort(compareDocuments);
   const sections = DOCUMENT_KINDS.map((kind) => ({
     key: kind,

@@ -1,11 +1,7 @@
+import type { Point } from "@/adapters/map";
 import { clampNumber } from "@/lib/clamp";
 
 const MAX_SCALE = 5;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 interface Viewport {
   width: number;

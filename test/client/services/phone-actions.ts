@@ -34,7 +34,14 @@ export function getQueue(phone: TestPhone) {
 }
 
 export function getOwnCheckIn(phone: TestPhone) {
-  return findOwnCheckIn(phone.getUserServices().leaseViewStore.getState());
+  const views = phone.getUserServices().leaseViewStore.getState();
+  const ownCheckIn = findOwnCheckIn(views);
+  if (!ownCheckIn) return null;
+  const { checkIn, lease } = ownCheckIn;
+  return {
+    ...ownCheckIn,
+    isPending: views[lease.id]?.pendingIds.has(checkIn.id),
+  };
 }
 
 export function listSyncRequests(phone: TestPhone) {
