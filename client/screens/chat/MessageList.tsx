@@ -70,6 +70,7 @@ export function MessageList({ channel }: { channel: Channel }): ReactElement {
         renderScrollComponent={(props) => (
           <KeyboardChatScrollView {...props} inverted offset={bottomInset} />
         )}
+        initialNumToRender={8}
         windowSize={9}
         onEndReached={history.loadNextPage}
         onEndReachedThreshold={2}

@@ -1,9 +1,8 @@
+import { sortMembershipsByName } from "@/lib/name-order";
 import { isBillable } from "@shared/mutations/dues";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Payment } from "@shared/records/dues";
 import type { Membership } from "@shared/records/membership";
-
-const nameCollator = new Intl.Collator("en-US");
 
 export interface Amounts {
   owedCents: number;
@@ -93,14 +92,11 @@ export function listMemberBalances(
     (balance) => balance.season === season,
   );
   const userIds = new Set(seasonBalances.map(({ userId }) => userId));
-  return memberships
+  return sortMembershipsByName(memberships)
     .filter(
       (membership) =>
         userIds.has(membership.userId) ||
         (season === currentSeason && isBillable(membership)),
-    )
-    .sort((first, second) =>
-      nameCollator.compare(first.displayName, second.displayName),
     )
     .map((membership) => ({
       ...getBalance(seasonBalances, membership.userId, season),

@@ -5,6 +5,7 @@ import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { RowCard } from "@/components/RowCard";
 import { SectionHeader } from "@/components/SectionHeader";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useLease, useRecords } from "@/hooks/use-lease";
 import { formatDay } from "@/lib/time-format";
@@ -50,6 +51,8 @@ export function SeasonAttendanceScreen(): ReactElement {
             }
           />
         )}
+        initialNumToRender={9}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <SectionHeader
