@@ -29,10 +29,18 @@ export interface Phone {
   close(): Promise<void>;
 }
 
-async function signInToLease(page: Page, login: DemoLogin): Promise<void> {
-  const { email, leaseName } = DEMO_ACCOUNTS[login];
+interface LeaseAccount {
+  email: string;
+  password: string;
+  leaseName: string;
+}
+
+export async function signInToLease(
+  page: Page,
+  { email, password, leaseName }: LeaseAccount,
+): Promise<void> {
   await page.getByLabel("E-mail", { exact: true }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
+  await page.getByLabel("Password", { exact: true }).fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("button", { name: leaseName }).click();
   await page.getByRole("tab", { name: "Who's In" }).waitFor();
@@ -75,7 +83,11 @@ export async function createPhone(
       await page.goto(
         new URL(`?apiPort=${new URL(apiUrl).port}`, previewUrl).href,
       );
-      if (login) await signInToLease(page, login);
+      if (login)
+        await signInToLease(page, {
+          ...DEMO_ACCOUNTS[login],
+          password: DEMO_PASSWORD,
+        });
     },
     setOffline: await createOfflineSwitch(page, apiUrl),
     close: () => context.close(),

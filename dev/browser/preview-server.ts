@@ -18,9 +18,6 @@ interface PreviewServer {
 }
 
 function exportPreview(outputDirectory: string): void {
-  console.log(
-    "Exporting the preview. Set PREVIEW_URL to use a running Metro instead.",
-  );
   execSync(
     `npx expo export --platform web --no-minify --output-dir "${outputDirectory}" dev`,
     {
@@ -44,11 +41,7 @@ async function serveRequests(
   };
 }
 
-/** Serves a new export of the preview, or the current bundle of the Metro that `PREVIEW_URL` names. */
-export async function startPreviewServer(): Promise<PreviewServer> {
-  const metroUrl = process.env.PREVIEW_URL;
-  if (metroUrl) return serveRequests(await createMetroProxy(metroUrl));
-
+export async function serveProductionExport(): Promise<PreviewServer> {
   await mkdir(EXPORT_DIRECTORY, { recursive: true });
   const outputDirectory = await mkdtemp(
     path.join(EXPORT_DIRECTORY, "preview-"),
@@ -57,4 +50,14 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   return serveRequests(express.static(outputDirectory), () =>
     rm(outputDirectory, { recursive: true }),
   );
+}
+
+/** Serves a new export of the preview, or the current bundle of the Metro that `PREVIEW_URL` names. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const metroUrl = process.env.PREVIEW_URL;
+  if (metroUrl) return serveRequests(await createMetroProxy(metroUrl));
+  console.log(
+    "Exporting the preview. Set PREVIEW_URL to use a running Metro instead.",
+  );
+  return serveProductionExport();
 }
