@@ -6,9 +6,9 @@ import {
 
 import { FloatingTabBar } from "@/components/FloatingTabBar";
 import { Icon } from "@/components/Icon";
+import { useOverdueCount } from "@/hooks/use-presences";
 import { useChatBadgeCount } from "@/screens/chat/use-unread";
 import { useDueTaskCount } from "@/screens/tasks/use-due-task-count";
-import { useOverdueCount } from "@/screens/whos-in/use-presences";
 
 import { browseScreens } from "./lease-screens";
 import { Stack, STACK_OPTIONS, type Routes, type TabRoutes } from "./stack";

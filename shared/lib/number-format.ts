@@ -17,3 +17,7 @@ export function formatMoney(amountCents: number): string {
   const cents = String(amountCents % 100).padStart(2, "0");
   return cents === "00" ? `$${dollars}` : `$${dollars}.${cents}`;
 }
+
+export function formatPounds(weightLbs: number): string {
+  return `${formatNumber(weightLbs)} lb`;
+}

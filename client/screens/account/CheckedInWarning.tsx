@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
+import { usePresences } from "@/hooks/use-presences";
 import { NoSignalBanner } from "@/screens/common/NoSignalBanner";
-import { usePresences } from "@/screens/whos-in/use-presences";
 import { formatCount } from "@shared/lib/number-format";
 
 /** Names the hunters whose check-ins a lease's deletion would end. */

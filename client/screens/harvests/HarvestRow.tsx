@@ -13,7 +13,7 @@ import { useMemberName } from "@/hooks/use-member-name";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
-import { formatPounds } from "@/screens/tasks/task-labels";
+import { formatPounds } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 import type { Harvest } from "@shared/records/harvest";
 

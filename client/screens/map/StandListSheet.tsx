@@ -6,8 +6,8 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchSheet } from "@/components/SearchSheet";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { SPACE } from "@/constants/theme";
+import { getFirstName } from "@/lib/hunter-names";
 import { compareNames } from "@/lib/name-order";
-import { getFirstName } from "@/screens/whos-in/hunter-names";
 import type { Stand } from "@shared/records/stand";
 
 import type { PinStatus } from "./pins/pin-status";

@@ -10,12 +10,12 @@ import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
 import { useIsPending, useLease, useMembership } from "@/hooks/use-lease";
+import { usePresences } from "@/hooks/use-presences";
 import { useSharing } from "@/hooks/use-sharing";
 import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation, type ScreenProps } from "@/navigation/stack";
 import { ContactCard } from "@/screens/common/ContactCard";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { usePresences } from "@/screens/whos-in/use-presences";
 import { getLocalDate } from "@shared/lib/local-time";
 import type { Membership } from "@shared/records/membership";
 

@@ -14,9 +14,9 @@ import {
   useOwnMembership,
   useRecords,
 } from "@/hooks/use-lease";
+import { usePresences } from "@/hooks/use-presences";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
-import { usePresences } from "@/screens/whos-in/use-presences";
 import { listActiveMemberships } from "@shared/lib/record-lookup";
 import type { Membership } from "@shared/records/membership";
 

@@ -4,7 +4,7 @@ import { parseISO } from "date-fns/parseISO";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { formatTimeOfDay } from "@/lib/time-format";
 import { addYearsToDate } from "@shared/lib/local-time";
-import { formatCount, formatNumber } from "@shared/lib/number-format";
+import { formatCount, formatPounds } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 import type { Stand } from "@shared/records/stand";
 import {
@@ -66,7 +66,7 @@ function listSummaryParts({
     case "feeder": {
       const { capacityLbs, feedTimes } = attributes;
       return [
-        capacityLbs && `${formatNumber(capacityLbs)} lb`,
+        capacityLbs && formatPounds(capacityLbs),
         formatFeedTimes(feedTimes),
       ];
     }

@@ -4,10 +4,9 @@ import { useController, type FieldValues } from "react-hook-form";
 import { ChipGroup } from "@/components/ChipGroup";
 import type { FieldProps } from "@/components/form/field-props";
 import { NumberField } from "@/components/form/NumberField";
-import { formatCount } from "@shared/lib/number-format";
+import { formatCount, formatPounds } from "@shared/lib/number-format";
 
 import { CORN_BAG_LBS } from "./corn";
-import { formatPounds } from "./task-labels";
 
 const BAG_OPTIONS = [1, 2, 4, 6].map((bagCount) => ({
   value: bagCount * CORN_BAG_LBS,

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
 import { SPACE } from "@/constants/theme";
-import { formatNumber } from "@shared/lib/number-format";
+import { formatNumber, formatPounds } from "@shared/lib/number-format";
 
 import type { CornEstimate } from "./corn";
-import { formatPounds, getCornStatus } from "./task-labels";
+import { getCornStatus } from "./task-labels";
 
 interface CornLevelProps {
   estimate: CornEstimate;

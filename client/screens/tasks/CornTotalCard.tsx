@@ -11,10 +11,9 @@ import { useLease, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { formatDateWithYear } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
-import { formatCount } from "@shared/lib/number-format";
+import { formatCount, formatPounds } from "@shared/lib/number-format";
 
 import { CORN_BAG_LBS, listSeasonFills, sumCornLbs } from "./corn";
-import { formatPounds } from "./task-labels";
 
 export function CornTotalCard(): ReactElement {
   const navigation = useStackNavigation();

@@ -13,9 +13,9 @@ import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
 import { getLocalDate } from "@shared/lib/local-time";
+import { formatPounds } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 
-import { formatPounds } from "./task-labels";
 import type { DoneTask } from "./task-lists";
 import { TaskTile } from "./TaskTile";
 

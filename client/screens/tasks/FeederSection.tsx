@@ -9,12 +9,12 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
+import { formatPounds } from "@shared/lib/number-format";
 import type { Stand } from "@shared/records/stand";
 
 import { estimateCorn, listSeasonFills, sumCornLbs } from "./corn";
 import { CornLevel } from "./CornLevel";
 import { ServiceRows } from "./ServiceRows";
-import { formatPounds } from "./task-labels";
 import { useCanCompleteTasks } from "./use-can-complete-tasks";
 import { useServiceTasks } from "./use-service-tasks";
 

@@ -10,6 +10,7 @@ import { useLease, useRecords } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
+import { formatPounds } from "@shared/lib/number-format";
 import type { Stand } from "@shared/records/stand";
 
 import {
@@ -19,7 +20,6 @@ import {
   sumCornLbs,
 } from "./corn";
 import { CornLevel } from "./CornLevel";
-import { formatPounds } from "./task-labels";
 import { listServiceTasks } from "./task-lists";
 import { useServiceTasks } from "./use-service-tasks";
 

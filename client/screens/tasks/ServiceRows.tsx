@@ -10,9 +10,10 @@ import { useToday } from "@/hooks/use-now";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { getLocalDate } from "@shared/lib/local-time";
+import { formatPounds } from "@shared/lib/number-format";
 import type { Task } from "@shared/records/task";
 
-import { formatPounds, getDueStatus } from "./task-labels";
+import { getDueStatus } from "./task-labels";
 import { listDoneTasks, listOpenTasks, type DoneTask } from "./task-lists";
 
 function LastServiceRow({

@@ -7,9 +7,10 @@ import { useRecord } from "@/hooks/use-lease";
 import { useMemberName } from "@/hooks/use-member-name";
 import { formatDayWithYear } from "@/lib/time-format";
 import { StandLinkRow } from "@/screens/common/StandLinkRow";
+import { formatPounds } from "@shared/lib/number-format";
 import type { Task } from "@shared/records/task";
 
-import { formatPounds, formatRepeat } from "./task-labels";
+import { formatRepeat } from "./task-labels";
 
 const MEMBER_LABELS: Record<Task["status"], string> = {
   open: "Assigned to",

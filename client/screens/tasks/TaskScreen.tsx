@@ -7,9 +7,9 @@ import type { ScreenProps } from "@/navigation/stack";
 import { EditDeleteButtons } from "@/screens/common/EditDeleteButtons";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MissingRecordState } from "@/screens/common/MissingRecordState";
+import { formatPounds } from "@shared/lib/number-format";
 import type { Task } from "@shared/records/task";
 
-import { formatPounds } from "./task-labels";
 import { isTaskDone } from "./task-lists";
 import { TaskDetail } from "./TaskDetail";
 

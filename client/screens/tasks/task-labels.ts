@@ -1,7 +1,7 @@
 import type { StatusLabel } from "@/components/Badge";
 import { formatRelativeDay } from "@/lib/time-format";
 import { countDaysBetween } from "@shared/lib/local-time";
-import { formatCount, formatNumber } from "@shared/lib/number-format";
+import { formatCount } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 
 const LOW_CORN_DAY_COUNT = 7;
@@ -32,8 +32,4 @@ export function getCornStatus(remainingDayCount: number): StatusLabel {
 export function formatRepeat(repeatDays: number | null): string {
   if (repeatDays === null) return "One time";
   return repeatDays === 1 ? "Every day" : `Every ${repeatDays} days`;
-}
-
-export function formatPounds(weightLbs: number): string {
-  return `${formatNumber(weightLbs)} lb`;
 }

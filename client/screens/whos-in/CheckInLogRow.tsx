@@ -7,11 +7,11 @@ import { PendingLabel } from "@/components/PendingLabel";
 import { RowCard } from "@/components/RowCard";
 import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
 import { useDisplayName } from "@/hooks/use-member-name";
+import { describeCheckInLocation } from "@/lib/presence";
 import { formatClockTime, formatDuration } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import type { CheckIn } from "@shared/records/check-in";
 
-import { describeCheckInLocation } from "./presence";
 import { useCloserName } from "./use-closer-name";
 
 interface CheckInLogRowProps {

@@ -8,13 +8,13 @@ import { HeroCard } from "@/components/HeroCard";
 import { StandTile } from "@/components/StandTile";
 import { useNow } from "@/hooks/use-now";
 import { useElapsedLabel, useTimeFormatter } from "@/hooks/use-time-labels";
+import { isOverdueAt } from "@/lib/presence";
 import { useStackNavigation } from "@/navigation/stack";
 import type { OwnCheckIn } from "@/stores/own-check-in";
 import { computeDueAt } from "@shared/rules/due-time";
 
 import { OtherOccupantsBanner } from "./OtherOccupantsBanner";
 import { PendingBanner } from "./PendingBanner";
-import { isOverdueAt } from "./presence";
 import { useCheckOut } from "./use-check-out";
 
 interface CheckedInCardProps {

@@ -13,14 +13,14 @@ import {
   useStaleSinceLabel,
   useTimeFormatter,
 } from "@/hooks/use-time-labels";
-import { formatDuration } from "@/lib/time-format";
-import { computeDueAt } from "@shared/rules/due-time";
-
 import {
   describeCheckInLocation,
   isOverdueAt,
   type CheckInDetails,
-} from "./presence";
+} from "@/lib/presence";
+import { formatDuration } from "@/lib/time-format";
+import { computeDueAt } from "@shared/rules/due-time";
+
 import { useCloserName } from "./use-closer-name";
 
 function LabeledTime({

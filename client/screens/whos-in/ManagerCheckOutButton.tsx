@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useSubmitMutation } from "@/hooks/use-mutation";
-
-import { getFirstName } from "./hunter-names";
-import type { CheckInDetails } from "./presence";
+import { getFirstName } from "@/lib/hunter-names";
+import type { CheckInDetails } from "@/lib/presence";
 
 export function ManagerCheckOutButton({
   checkIn,

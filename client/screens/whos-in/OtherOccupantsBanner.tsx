@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { usePresences } from "@/hooks/use-presences";
+import { describeOccupants } from "@/lib/hunter-names";
 import type { Stand } from "@shared/records/stand";
 import { isSharedStandType } from "@shared/rules/stand-types";
-
-import { describeOccupants } from "./hunter-names";
-import { usePresences } from "./use-presences";
 
 /** The first hunter at `stand` gets no confirmation, and neither does one who checks in with no signal. */
 export function OtherOccupantsBanner({

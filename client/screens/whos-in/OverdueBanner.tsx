@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
 import { useOwnMembership } from "@/hooks/use-lease";
+import { usePresences } from "@/hooks/use-presences";
+import { describeCheckInLocation } from "@/lib/presence";
 import { useStackNavigation } from "@/navigation/stack";
 import { HeaderBanner } from "@/screens/common/HeaderBanner";
-
-import { describeCheckInLocation } from "./presence";
-import { usePresences } from "./use-presences";
 
 /** Names whoever is overdue, for screens that do not list the hunters. */
 export function OverdueBanner(): ReactElement | null {

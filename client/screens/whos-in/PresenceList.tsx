@@ -6,15 +6,15 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { usePresences } from "@/hooks/use-presences";
+import { groupPresences } from "@/lib/presence";
 import { AddPhoneMenuRow } from "@/screens/account/AddPhoneMenuRow";
 import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
 
 import { CheckInLogMenuRow } from "./CheckInLogMenuRow";
-import { groupPresences } from "./presence";
 import { PresenceEmptyState } from "./PresenceEmptyState";
 import { PresenceRow } from "./PresenceRow";
-import { usePresences } from "./use-presences";
 
 interface PresenceListProps {
   header: ReactElement;

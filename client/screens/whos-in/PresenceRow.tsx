@@ -9,11 +9,10 @@ import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView } from "@/hooks/use-lease";
 import { useElapsedLabel } from "@/hooks/use-time-labels";
+import { describeCheckInLocation, type Presence } from "@/lib/presence";
 import { formatClockTime } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Instant } from "@shared/records/base";
-
-import { describeCheckInLocation, type Presence } from "./presence";
 
 export const PresenceRow = memo(function PresenceRow({
   checkIn,

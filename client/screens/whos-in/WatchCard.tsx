@@ -10,12 +10,11 @@ import { useNow } from "@/hooks/use-now";
 import { useUserServices } from "@/hooks/use-services";
 import { useTimeFormatter } from "@/hooks/use-time-labels";
 import { useToast } from "@/hooks/use-toast";
+import { getFirstName } from "@/lib/hunter-names";
+import type { CheckInDetails } from "@/lib/presence";
 import { useStackNavigation } from "@/navigation/stack";
 import { findWatchedCheckIn } from "@/services/reminder-plan";
 import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
-
-import { getFirstName } from "./hunter-names";
-import type { CheckInDetails } from "./presence";
 
 /** Offers a reminder for the time at which another hunter becomes overdue, while that time is ahead. */
 export function WatchCard({

@@ -1,6 +1,7 @@
 import type { StatusLabel } from "@/components/Badge";
 import type { ConfirmOptions } from "@/components/overlay/overlay-store";
 import type { CurrentSlot } from "@/lib/current-slot";
+import { describeOccupants, getFirstName } from "@/lib/hunter-names";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Stand } from "@shared/records/stand";
@@ -9,8 +10,6 @@ import {
   isHuntingStandType,
   isSharedStandType,
 } from "@shared/rules/stand-types";
-
-import { describeOccupants, getFirstName } from "./hunter-names";
 
 /** Another member's presence at a stand, or their reservation of it for the current slot. */
 interface StandClaim {

@@ -6,9 +6,9 @@ import { SplitRow } from "@/components/SplitRow";
 import { TextLink } from "@/components/TextLink";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useElapsedLabel } from "@/hooks/use-time-labels";
+import { getFirstName } from "@/lib/hunter-names";
+import type { Presence } from "@/lib/presence";
 import { useStackNavigation } from "@/navigation/stack";
-import { getFirstName } from "@/screens/whos-in/hunter-names";
-import type { Presence } from "@/screens/whos-in/presence";
 
 export function OccupantRow({
   checkIn,

@@ -13,6 +13,7 @@ import { StandTile } from "@/components/StandTile";
 import { SPACE } from "@/constants/theme";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useToday } from "@/hooks/use-now";
+import { usePresences } from "@/hooks/use-presences";
 import { useStaleSinceLabel } from "@/hooks/use-time-labels";
 import { useStackNavigation } from "@/navigation/stack";
 import { DistanceRow } from "@/screens/common/DistanceRow";
@@ -24,7 +25,6 @@ import {
 import { StandWorkSummary } from "@/screens/tasks/StandWorkSummary";
 import { CheckInButton } from "@/screens/whos-in/CheckInButton";
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
-import { usePresences } from "@/screens/whos-in/use-presences";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { MetadataRow } from "@/components/MetadataRow";
 import { SLOT_LABELS } from "@/constants/slots";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
-import { getFirstName } from "@/screens/whos-in/hunter-names";
+import { getFirstName } from "@/lib/hunter-names";
 import { findMembership } from "@shared/lib/record-lookup";
 import { SLOTS, type Reservation } from "@shared/records/reservation";
 import type { Stand } from "@shared/records/stand";

@@ -1,6 +1,6 @@
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
-import { describeOccupants } from "@/screens/whos-in/hunter-names";
-import type { Presence } from "@/screens/whos-in/presence";
+import { describeOccupants } from "@/lib/hunter-names";
+import type { Presence } from "@/lib/presence";
 import type { Reservation } from "@shared/records/reservation";
 import type { Stand, StandType } from "@shared/records/stand";
 

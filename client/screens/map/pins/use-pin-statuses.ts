@@ -1,5 +1,5 @@
 import { useRecords } from "@/hooks/use-lease";
-import { usePresences } from "@/screens/whos-in/use-presences";
+import { usePresences } from "@/hooks/use-presences";
 
 import { useTodayReservations } from "../use-today-reservations";
 import { listPinStatuses, type PinStatus } from "./pin-status";

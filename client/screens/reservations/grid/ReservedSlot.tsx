@@ -5,7 +5,7 @@ import {
   useMembership,
   useOwnMembership,
 } from "@/hooks/use-lease";
-import { getFirstName } from "@/screens/whos-in/hunter-names";
+import { getFirstName } from "@/lib/hunter-names";
 import type { Reservation } from "@shared/records/reservation";
 
 import { SlotButton } from "./SlotButton";

@@ -7,15 +7,12 @@ import { STAND_TYPE_STYLES } from "@/constants/stand-types";
 import { useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useStaleSinceLabel } from "@/hooks/use-time-labels";
+import { describeOccupants, getFirstName } from "@/lib/hunter-names";
 import {
   formatInspectionWarning,
   formatShotWarning,
 } from "@/screens/stands/stand-summary";
 import { CheckInButton } from "@/screens/whos-in/CheckInButton";
-import {
-  describeOccupants,
-  getFirstName,
-} from "@/screens/whos-in/hunter-names";
 import { PendingBanner } from "@/screens/whos-in/PendingBanner";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Stand } from "@shared/records/stand";

@@ -6,7 +6,7 @@ import {
   WEAPON_TYPES,
   type AttributeChoice,
 } from "@/screens/stands/attribute-labels";
-import { formatCount, formatNumber } from "@shared/lib/number-format";
+import { formatCount, formatPounds } from "@shared/lib/number-format";
 import type { StandAttributes } from "@shared/records/stand-attributes";
 
 export interface StandFact {
@@ -52,13 +52,13 @@ export function listStandFacts(attributes: StandAttributes): StandFact[] {
   if (capacityLbs)
     facts.push({
       label: "Capacity",
-      value: `${formatNumber(capacityLbs)} lb`,
+      value: formatPounds(capacityLbs),
       icon: { material: "barrel" },
     });
   if (dailyFeedLbs)
     facts.push({
       label: "Daily feed",
-      value: `${formatNumber(dailyFeedLbs)} lb`,
+      value: formatPounds(dailyFeedLbs),
       icon: { material: "corn" },
     });
   if (capacityLbs && dailyFeedLbs)

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useLease, useRecords } from "@/hooks/use-lease";
-import { useServices } from "@/hooks/use-services";
+import { isOverdueAt, listOpenCheckIns, type Presence } from "@/lib/presence";
 
-import { isOverdueAt, listOpenCheckIns, type Presence } from "./presence";
+import { useLease, useRecords } from "./use-lease";
+import { useServices } from "./use-services";
 
 /**
  * Returns one presence per open check-in, earliest first. A clock tick re-renders the caller only when

@@ -1,5 +1,3 @@
-import { compareOldestFirst } from "@/lib/check-in-order";
-import { memoizeByIdentity } from "@/lib/memoize";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { Instant } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
@@ -8,6 +6,9 @@ import type { Lease } from "@shared/records/lease";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 import { computeDueAt, computeOverdueAt } from "@shared/rules/due-time";
+
+import { compareOldestFirst } from "./check-in-order";
+import { memoizeByIdentity } from "./memoize";
 
 /** A check-in joined with its stand and its hunter. */
 export interface CheckInDetails {
