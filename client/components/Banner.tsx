@@ -19,7 +19,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   blaze: "alert-circle",
 };
 
-interface BannerProps {
+export interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;

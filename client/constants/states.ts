@@ -54,3 +54,8 @@ export const STATE_NAMES: Record<string, string> = {
 export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(
   ([code, name]) => ({ value: code, label: `${name} (${code})` }),
 );
+
+/** "TX" → "Texas"; an unknown code is returned unchanged. */
+export function getStateName(stateCode: string): string {
+  return STATE_NAMES[stateCode] ?? stateCode;
+}

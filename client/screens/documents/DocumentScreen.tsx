@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { MetadataRow } from "@/components/MetadataRow";
+import { PendingBanner } from "@/components/PendingBanner";
 import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
@@ -70,11 +70,8 @@ function DocumentDetail({
             : "Everyone on the lease can see this."}
         </MetadataRow>
         {isPending && (
-          <Banner
+          <PendingBanner
             isOnBrand
-            tone="warning"
-            icon="cloud-offline"
-            title="Pending"
             message="Others get this change once this phone has signal."
           />
         )}

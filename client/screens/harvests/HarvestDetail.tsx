@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { HeroCard } from "@/components/HeroCard";
 import { MetadataRow } from "@/components/MetadataRow";
+import { PendingBanner } from "@/components/PendingBanner";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useIsPending, useMembership } from "@/hooks/use-lease";
 import { formatDayWithYear } from "@/lib/time-format";
@@ -58,11 +59,8 @@ export function HarvestDetail({
           />
         )}
         {isPending && (
-          <Banner
+          <PendingBanner
             isOnBrand
-            tone="warning"
-            icon="cloud-offline"
-            title="Pending"
             message="Saved on this phone. It sends when you have signal."
           />
         )}

@@ -6,7 +6,7 @@ import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/RowGroup";
 import { ScrollContent } from "@/components/ScrollContent";
 import { ROLE_BADGES } from "@/constants/roles";
-import { STATE_NAMES } from "@/constants/states";
+import { getStateName } from "@/constants/states";
 import {
   useIsManager,
   useLease,
@@ -27,6 +27,7 @@ import { SyncMenuRow } from "@/screens/safety/SyncMenuRow";
 import { LeaseSettingsMenuRow } from "@/screens/settings/LeaseSettingsMenuRow";
 import { CheckInLogMenuRow } from "@/screens/whos-in/CheckInLogMenuRow";
 import { WorkWeekendsMenuRow } from "@/screens/work-weekends/WorkWeekendsMenuRow";
+import { listActiveMemberships } from "@shared/lib/record-lookup";
 
 export function LeaseHomeScreen({
   navigation,
@@ -35,9 +36,7 @@ export function LeaseHomeScreen({
   const lease = useLease();
   const membership = useOwnMembership();
   const isManager = useIsManager();
-  const memberCount = useRecords("memberships").filter(
-    ({ status }) => status === "active",
-  ).length;
+  const memberCount = listActiveMemberships(useRecords("memberships")).length;
 
   return (
     <LeaseScreenLayout title="Lease">
@@ -45,7 +44,7 @@ export function LeaseHomeScreen({
         <HeroCard
           label={`${lease.season} season`}
           title={lease.name}
-          subtitle={`${STATE_NAMES[lease.state] ?? lease.state} · ${ROLE_BADGES[membership.role].label}`}
+          subtitle={`${getStateName(lease.state)} · ${ROLE_BADGES[membership.role].label}`}
           leading={
             <IconTile icon={{ material: "pine-tree" }} size="large" isInverse />
           }

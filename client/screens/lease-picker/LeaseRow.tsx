@@ -6,7 +6,7 @@ import { IconTile } from "@/components/IconTile";
 import { PendingBadge } from "@/components/PendingBadge";
 import { RowCard } from "@/components/RowCard";
 import { ROLE_BADGES } from "@/constants/roles";
-import { STATE_NAMES } from "@/constants/states";
+import { getStateName } from "@/constants/states";
 import { useServices, useUserServices } from "@/hooks/use-services";
 import { findOwnCheckIn } from "@/stores/own-check-in";
 import type { LeaseListItem } from "@shared/api/leases";
@@ -40,7 +40,7 @@ export function LeaseRow({ item }: LeaseRowProps): ReactElement {
       subtitle={
         ownCheckIn?.lease.id === item.id
           ? `Checked in at ${ownCheckIn.stand.name}`
-          : (STATE_NAMES[state] ?? state)
+          : getStateName(state)
       }
       leading={tile}
       trailing={<Badge {...ROLE_BADGES[view?.membership.role ?? item.role]} />}

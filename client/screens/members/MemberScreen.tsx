@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { Avatar } from "@/components/Avatar";
-import { Banner } from "@/components/Banner";
 import { GroupLabel } from "@/components/GroupLabel";
 import { HeroCard } from "@/components/HeroCard";
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
+import { PendingBanner } from "@/components/PendingBanner";
 import { RowCard } from "@/components/RowCard";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StandTile } from "@/components/StandTile";
@@ -46,11 +46,8 @@ function MemberProfile({
         leading={<Avatar name={displayName} size="large" />}
       >
         {isPending && (
-          <Banner
+          <PendingBanner
             isOnBrand
-            tone="warning"
-            icon="cloud-offline"
-            title="Pending"
             message="The change takes effect once this phone has signal."
           />
         )}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
+import { PendingBanner } from "@/components/PendingBanner";
 import { useIsManager, useIsPending } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Membership } from "@shared/records/membership";
@@ -32,12 +33,7 @@ export function RemovedMemberNotice({
         />
       )}
       {isPending && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="Pending"
-          message="They keep their access until this phone has signal."
-        />
+        <PendingBanner message="They keep their access until this phone has signal." />
       )}
       <EmptyState
         illustration="woods"

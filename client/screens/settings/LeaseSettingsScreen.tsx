@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
 import { RowGroup } from "@/components/RowGroup";
 import { ScrollContent } from "@/components/ScrollContent";
-import { STATE_NAMES } from "@/constants/states";
+import { getStateName } from "@/constants/states";
 import { useCanManage, useIsManager, useLease } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -37,7 +37,7 @@ function SettingsMenu(): ReactElement {
         <SettingRow
           icon="location"
           title="Name and location"
-          value={`${lease.name}\n${STATE_NAMES[lease.state] ?? lease.state} · ${formatTimeZone(lease.timeZone)}`}
+          value={`${lease.name}\n${getStateName(lease.state)} · ${formatTimeZone(lease.timeZone)}`}
           onEdit={() => navigation.navigate("LeaseDetails")}
         />
       </RowGroup>

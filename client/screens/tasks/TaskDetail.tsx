@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { HeroCard } from "@/components/HeroCard";
+import { PendingBanner } from "@/components/PendingBanner";
 import { ScrollContent } from "@/components/ScrollContent";
 import { useIsPending, useLease } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
@@ -43,11 +44,8 @@ export function TaskDetail({ task, children }: TaskDetailProps): ReactElement {
       >
         {isOverdue && <Banner isOnBrand tone="danger" title={statusText} />}
         {isPending && (
-          <Banner
+          <PendingBanner
             isOnBrand
-            tone="warning"
-            icon="cloud-offline"
-            title="Pending"
             message="Saved on this phone. It sends when you have signal."
           />
         )}

@@ -13,6 +13,7 @@ import {
 } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
+import { HistoryFooter } from "@/screens/common/HistoryFooter";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { getInstant } from "@shared/lib/local-time";
 import { mergeRecords } from "@shared/lib/record-merge";
@@ -26,7 +27,6 @@ import {
   listOpenTasks,
   type TaskSection,
 } from "./task-lists";
-import { TaskHistoryFooter } from "./TaskHistoryFooter";
 import { TaskList } from "./TaskList";
 
 type TaskFilter = "open" | "mine" | "done";
@@ -98,7 +98,18 @@ function FilteredTasks({
           </View>
         }
         footer={
-          filter === "done" ? <TaskHistoryFooter history={history} /> : null
+          filter === "done" ? (
+            <HistoryFooter
+              history={history}
+              loadLabel={
+                history.items.length === 0
+                  ? "Show earlier seasons"
+                  : "Show more"
+              }
+              errorTitle="Earlier seasons didn't load"
+              endMessage="No older tasks."
+            />
+          ) : null
         }
       />
       {canManage && (

@@ -18,7 +18,7 @@ import type { Stand } from "@shared/records/stand";
 
 import { isOvernightReturn } from "./back-by-choices";
 import { BackByPicker } from "./BackByPicker";
-import { PendingBanner } from "./PendingBanner";
+import { PendingCheckInBanner } from "./PendingCheckInBanner";
 
 const backByFormSchema = updateCheckInSchema.omit({ id: true });
 
@@ -73,7 +73,7 @@ export function BackByForm({ checkIn, stand }: BackByFormProps): ReactElement {
 
   return (
     <FormContent control={control} submitLabel="Save" onSubmit={handleSave}>
-      <PendingBanner />
+      <PendingCheckInBanner />
       {stand.type !== "camp" && (
         <BackByPicker
           checkIn={checkIn}

@@ -1,45 +1,18 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupedList } from "@/components/GroupedList";
-import { useHistoryPages, type HistoryPages } from "@/hooks/use-history-pages";
+import { useHistoryPages } from "@/hooks/use-history-pages";
 import { useLease, useLeaseView, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 import { useAdapters } from "@/hooks/use-services";
 import { formatRelativeDay } from "@/lib/time-format";
+import { HistoryFooter } from "@/screens/common/HistoryFooter";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import type { CheckIn } from "@shared/records/check-in";
 
 import { findHistoryCursor, groupCheckInsByDay } from "./check-in-log";
 import { CheckInLogRow } from "./CheckInLogRow";
-
-function HistoryFooter({
-  history,
-}: {
-  history: HistoryPages<CheckIn>;
-}): ReactElement | null {
-  if (history.errorMessage)
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline"
-        title="Couldn't load earlier days"
-        message={history.errorMessage}
-        action={{ label: "Try again", onPress: history.loadNextPage }}
-      />
-    );
-  if (!history.hasNextPage) return null;
-  return (
-    <Button
-      label="Show earlier days"
-      variant="secondary"
-      isBusy={history.isLoading}
-      onPress={history.loadNextPage}
-    />
-  );
-}
 
 export function CheckInLogScreen(): ReactElement {
   const { timeZone } = useLease();
@@ -68,7 +41,13 @@ export function CheckInLogScreen(): ReactElement {
             message="Every check-in and check-out is kept here."
           />
         }
-        ListFooterComponent={<HistoryFooter history={history} />}
+        ListFooterComponent={
+          <HistoryFooter
+            history={history}
+            loadLabel="Show earlier days"
+            errorTitle="Couldn't load earlier days"
+          />
+        }
       />
     </LeaseScreenLayout>
   );

@@ -14,7 +14,7 @@ import type { OwnCheckIn } from "@/stores/own-check-in";
 import { computeDueAt } from "@shared/rules/due-time";
 
 import { OtherOccupantsBanner } from "./OtherOccupantsBanner";
-import { PendingBanner } from "./PendingBanner";
+import { PendingCheckInBanner } from "./PendingCheckInBanner";
 import { useCheckOut } from "./use-check-out";
 
 interface CheckedInCardProps {
@@ -57,7 +57,7 @@ export function CheckedInCard({
         />
       )}
       <OtherOccupantsBanner stand={stand} />
-      <PendingBanner />
+      <PendingCheckInBanner />
       <Button
         label="Check out"
         icon="log-out"

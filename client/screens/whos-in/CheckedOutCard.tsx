@@ -14,7 +14,7 @@ import { findRecord } from "@shared/lib/record-lookup";
 import type { Slot } from "@shared/records/reservation";
 import { computeSunset } from "@shared/rules/due-time";
 
-import { PendingBanner } from "./PendingBanner";
+import { PendingCheckInBanner } from "./PendingCheckInBanner";
 import { listRemainingReservations } from "./remaining-reservations";
 
 const RESERVATION_LABELS: Record<Slot, string> = {
@@ -64,7 +64,7 @@ export function CheckedOutCard({
         )
       }
     >
-      <PendingBanner />
+      <PendingCheckInBanner />
       <Button
         label="Check in"
         icon="log-in"

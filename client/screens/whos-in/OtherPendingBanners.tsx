@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { Banner } from "@/components/Banner";
+import { PendingBanner } from "@/components/PendingBanner";
 import { useLeaseId, useUserServices } from "@/hooks/use-services";
 import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { useStackNavigation } from "@/navigation/stack";
@@ -51,11 +51,8 @@ export function OtherPendingBanners(): ReactElement[] {
     ),
   );
   return [...new Set(messages)].map((message) => (
-    <Banner
+    <PendingBanner
       key={message}
-      tone="warning"
-      icon="cloud-offline"
-      title="Pending"
       message={message}
       action={{ label: "View", onPress: () => navigation.navigate("Sync") }}
     />

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Banner } from "@/components/Banner";
 import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
+import { PendingBanner } from "@/components/PendingBanner";
 import { RowGroup } from "@/components/RowGroup";
 import { SPACE } from "@/constants/theme";
 import { useCanManage, useIsPending, useRecords } from "@/hooks/use-lease";
@@ -53,12 +53,7 @@ export function WorkWeekendSummary({
         </RowGroup>
       )}
       {isPending && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="Pending"
-          message="Others get this change once this phone has signal."
-        />
+        <PendingBanner message="Others get this change once this phone has signal." />
       )}
       {canManage && <ManagerActions workWeekend={workWeekend} today={today} />}
     </View>

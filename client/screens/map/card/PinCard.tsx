@@ -24,7 +24,7 @@ import {
 } from "@/screens/stands/stand-summary";
 import { StandWorkSummary } from "@/screens/tasks/StandWorkSummary";
 import { CheckInButton } from "@/screens/whos-in/CheckInButton";
-import { PendingBanner } from "@/screens/whos-in/PendingBanner";
+import { PendingCheckInBanner } from "@/screens/whos-in/PendingCheckInBanner";
 import type { Stand } from "@shared/records/stand";
 import { isStandReservable } from "@shared/rules/reservations";
 
@@ -93,7 +93,7 @@ export function PinCard({
         </PressableScale>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <PendingBanner />
+      <PendingCheckInBanner />
       {stand.isArchived && (
         <MetadataRow icon="archive-outline">Archived</MetadataRow>
       )}

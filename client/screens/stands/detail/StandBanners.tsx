@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
+import { PendingBanner } from "@/components/PendingBanner";
 import { useCanManage, useIsLive, useIsPending } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import type { Stand } from "@shared/records/stand";
@@ -32,12 +33,7 @@ export function StandBanners({ stand }: { stand: Stand }): ReactElement {
         />
       )}
       {isPending && !isLive && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="Pending"
-          message="Camp sees your changes to this stand once this phone has signal."
-        />
+        <PendingBanner message="Camp sees your changes to this stand once this phone has signal." />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import {
   formatShotWarning,
 } from "@/screens/stands/stand-summary";
 import { CheckInButton } from "@/screens/whos-in/CheckInButton";
-import { PendingBanner } from "@/screens/whos-in/PendingBanner";
+import { PendingCheckInBanner } from "@/screens/whos-in/PendingCheckInBanner";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { Stand } from "@shared/records/stand";
 
@@ -53,7 +53,7 @@ export function StandHero({
       {inspectionWarning && (
         <Banner isOnBrand tone="warning" title={inspectionWarning} />
       )}
-      <PendingBanner />
+      <PendingCheckInBanner />
       <CheckInButton stand={stand} hasIcon />
     </HeroCard>
   );

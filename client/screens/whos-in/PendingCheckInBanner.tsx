@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/components/Banner";
+import { PendingBanner } from "@/components/PendingBanner";
 import { useLeaseView } from "@/hooks/use-lease";
 import { useAdapters } from "@/hooks/use-services";
 import { useSharing } from "@/hooks/use-sharing";
@@ -16,7 +16,7 @@ import {
 } from "./pending-check-in";
 
 /** Says what camp sees while the user's check-in or check-out is unsent. */
-export function PendingBanner(): ReactElement | null {
+export function PendingCheckInBanner(): ReactElement | null {
   const { clock, sharing } = useAdapters();
   const { copyText } = useSharing();
   const showToast = useToast();
@@ -42,11 +42,8 @@ export function PendingBanner(): ReactElement | null {
 
   if (!pendingCheckIn) return null;
   return (
-    <Banner
+    <PendingBanner
       isOnBrand
-      tone="warning"
-      icon="cloud-offline"
-      title="Pending"
       message={describePendingCheckIn(pendingCheckIn)}
       action={{
         label: "Text it instead",
