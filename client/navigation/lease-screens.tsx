@@ -8,6 +8,7 @@ import {
   documentFullScreens,
 } from "@/screens/documents/routes";
 import { duesBrowseScreens, duesFullScreens } from "@/screens/dues/routes";
+import { emergencyFullScreens } from "@/screens/emergency/routes";
 import {
   harvestBrowseScreens,
   harvestFullScreens,
@@ -15,18 +16,19 @@ import {
 import { leaseHomeBrowseScreens } from "@/screens/lease-home/routes";
 import { mapBrowseScreens, mapFullScreens } from "@/screens/map/routes";
 import { memberBrowseScreens } from "@/screens/members/routes";
+import { reminderFullScreens } from "@/screens/reminders/routes";
 import { reservationBrowseScreens } from "@/screens/reservations/routes";
-import { safetyScreens } from "@/screens/safety/routes";
 import {
   settingsBrowseScreens,
   settingsFullScreens,
 } from "@/screens/settings/routes";
 import { standBrowseScreens, standFullScreens } from "@/screens/stands/routes";
 import { subscriptionFullScreens } from "@/screens/subscription/routes";
+import { syncFullScreens } from "@/screens/sync/routes";
 import { taskBrowseScreens, taskFullScreens } from "@/screens/tasks/routes";
 import {
-  whosInFullScreens,
   whosInBrowseScreens,
+  whosInFullScreens,
 } from "@/screens/whos-in/routes";
 import {
   workWeekendBrowseScreens,
@@ -56,7 +58,9 @@ export const browseScreens = (
 export const fullScreens = (
   <>
     {whosInFullScreens}
-    {safetyScreens}
+    {emergencyFullScreens}
+    {syncFullScreens}
+    {reminderFullScreens}
     {mapFullScreens}
     {standFullScreens}
     {taskFullScreens}

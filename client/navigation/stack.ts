@@ -13,16 +13,18 @@ import type { AuthRoutes } from "@/screens/auth/routes";
 import type { ChatRoutes } from "@/screens/chat/routes";
 import type { DocumentRoutes } from "@/screens/documents/routes";
 import type { DuesRoutes } from "@/screens/dues/routes";
+import type { EmergencyRoutes } from "@/screens/emergency/routes";
 import type { HarvestRoutes } from "@/screens/harvests/routes";
 import type { LeaseHomeRoutes } from "@/screens/lease-home/routes";
 import type { LeasePickerRoutes } from "@/screens/lease-picker/routes";
 import type { MapRoutes } from "@/screens/map/routes";
 import type { MemberRoutes } from "@/screens/members/routes";
+import type { ReminderRoutes } from "@/screens/reminders/routes";
 import type { ReservationRoutes } from "@/screens/reservations/routes";
-import type { SafetyRoutes } from "@/screens/safety/routes";
 import type { SettingsRoutes } from "@/screens/settings/routes";
 import type { StandRoutes } from "@/screens/stands/routes";
 import type { SubscriptionRoutes } from "@/screens/subscription/routes";
+import type { SyncRoutes } from "@/screens/sync/routes";
 import type { TaskRoutes } from "@/screens/tasks/routes";
 import type { WhosInRoutes } from "@/screens/whos-in/routes";
 import type { WorkWeekendRoutes } from "@/screens/work-weekends/routes";
@@ -40,7 +42,9 @@ export type Routes = {
   LeasePickerRoutes &
   MapRoutes &
   MemberRoutes &
-  SafetyRoutes &
+  EmergencyRoutes &
+  ReminderRoutes &
+  SyncRoutes &
   StandRoutes &
   TaskRoutes &
   DocumentRoutes &

@@ -7,7 +7,7 @@ import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
 import { SetupSteps } from "@/screens/lease-home/SetupSteps";
 import { CancellationBanners } from "@/screens/reservations/CancellationBanners";
-import { SyncBanners } from "@/screens/safety/SyncBanners";
+import { SyncBanners } from "@/screens/sync/SyncBanners";
 import type { Stand } from "@shared/records/stand";
 
 import { CheckInPanel } from "./CheckInPanel";

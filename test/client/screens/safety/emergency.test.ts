@@ -2,7 +2,8 @@ import {
   buildEmergencyMessage,
   listEmergencyStands,
   resolveEmergencyPosition,
-} from "@/screens/safety/emergency";
+} from "@/screens/emergency/emergency";
+
 import { buildStand } from "../../../fixtures/test-records";
 
 const FIX = { lat: 30.75, lng: -99.23, accuracyMeters: 5 };
