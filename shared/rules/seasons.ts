@@ -1,6 +1,7 @@
-import { addYearsToDate } from "@shared/lib/local-time";
+import { addYearsToDate, getLocalDate } from "@shared/lib/local-time";
 import type { LocalDate } from "@shared/records/base";
 import type { Lease } from "@shared/records/lease";
+import type { Membership } from "@shared/records/membership";
 
 export type Season = Pick<Lease, "season" | "seasonStart" | "seasonEnd">;
 
@@ -47,4 +48,15 @@ export function getSeasonOffset(
 ): number {
   if (date < seasonStart) return -countStartedYears(date, seasonStart);
   return date > seasonEnd ? countStartedYears(seasonEnd, date) : 0;
+}
+
+/** True while the lease is still in the season in which its first member joined. */
+export function isFirstSeason(
+  { season, timeZone }: Lease,
+  memberships: Membership[],
+): boolean {
+  const createdAt = memberships
+    .map(({ joinedAt }) => joinedAt)
+    .reduce((first, second) => (first < second ? first : second));
+  return season <= getDefaultSeason(getLocalDate(createdAt, timeZone)).season;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useStackNavigation } from "@/navigation/stack";
-import { SettingRow } from "@/screens/settings/SettingRow";
+import { SettingRow } from "@/screens/common/SettingRow";
 
 import { formatHarvestRule } from "./harvest-labels";
 import { useHarvestRule } from "./use-harvests";

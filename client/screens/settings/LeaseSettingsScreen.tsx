@@ -9,11 +9,11 @@ import { useCanManage, useIsManager, useLease } from "@/hooks/use-lease";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
+import { SettingRow } from "@/screens/common/SettingRow";
 import { HarvestRulesMenuRow } from "@/screens/harvests/HarvestRulesMenuRow";
 import { SubscriptionMenuRow } from "@/screens/subscription/SubscriptionMenuRow";
 
 import { SeasonChangeRows } from "./SeasonChangeRows";
-import { SettingRow } from "./SettingRow";
 import {
   formatReservationRules,
   formatSeasonDates,

@@ -7,24 +7,14 @@ import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useToday } from "@/hooks/use-now";
 import { formatDateWithYear } from "@/lib/time-format";
 import { MenuRow } from "@/screens/common/MenuRow";
-import { getLocalDate } from "@shared/lib/local-time";
-import { getDefaultSeason, shiftSeason } from "@shared/rules/seasons";
+import { isFirstSeason, shiftSeason } from "@shared/rules/seasons";
 
 import { formatSeasonDates } from "./settings-labels";
-
-/** True while the lease is still in the season in which it was created. */
-function useIsFirstSeason(): boolean {
-  const { season, timeZone } = useLease();
-  const createdAt = useRecords("memberships")
-    .map(({ joinedAt }) => joinedAt)
-    .reduce((first, second) => (first < second ? first : second));
-  return season <= getDefaultSeason(getLocalDate(createdAt, timeZone)).season;
-}
 
 export function SeasonChangeRows(): ReactElement {
   const lease = useLease();
   const today = useToday();
-  const isFirstSeason = useIsFirstSeason();
+  const memberships = useRecords("memberships");
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
   const nextSeason = shiftSeason(lease, 1);
@@ -73,7 +63,7 @@ export function SeasonChangeRows(): ReactElement {
         alert={today > lease.seasonEnd ? "Ready" : undefined}
         onPress={handleStartNext}
       />
-      {!isFirstSeason && (
+      {!isFirstSeason(lease, memberships) && (
         <MenuRow
           icon="arrow-undo"
           tone="neutral"
