@@ -20,4 +20,18 @@ export const scenarios: Scenario[] = [
     login: "emptyLeaseManager",
     open: (page) => openLeaseMenu(page),
   },
+  {
+    name: "setup-steps",
+    login: "emptyLeaseManager",
+    async open(page) {
+      await page.getByRole("button", { name: "Open the map" }).click();
+      await page.getByRole("button", { name: "Add stand" }).click();
+      await page.getByRole("radio", { name: "Tower" }).click();
+      await page.getByRole("textbox", { name: "Name" }).fill("Pipeline Tower");
+      await page.getByText("Pinned at your location").waitFor();
+      await page.getByRole("button", { name: "Save stand" }).click();
+      await page.getByRole("tab", { name: "Who's In" }).click();
+      await page.getByText("Stand added").waitFor({ state: "hidden" });
+    },
+  },
 ];
