@@ -14,13 +14,14 @@ import {
 import { RECORD_TABLES } from "@server/db/record-tables";
 import type { Executor } from "@server/db/database";
 import { selectRecords, type LeaseScope } from "@server/db/select-records";
-import { getInstant, getLocalDate, getWeekStart } from "@shared/lib/local-time";
+import { getLocalDate, getWeekStart } from "@shared/lib/local-time";
 import { mergeRecords } from "@shared/lib/record-merge";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
 import { CHANNELS, type Message } from "@shared/records/message";
 import {
   CHECK_IN_HISTORY_DAY_COUNT,
+  getDoneTaskCutoff,
   MESSAGE_COUNT_PER_CHANNEL,
 } from "@shared/rules/working-set";
 
@@ -69,7 +70,7 @@ export async function loadWorkingSet(
 ): Promise<LeaseRecords> {
   const scope = { transaction, lease };
   const monday = getWeekStart(getLocalDate(now, lease.timeZone));
-  const seasonStartAt = getInstant(lease.seasonStart, "00:00", lease.timeZone);
+  const taskCutoff = getDoneTaskCutoff(lease, now);
   const checkInCutoff = subHours(
     now,
     CHECK_IN_HISTORY_DAY_COUNT * 24,
@@ -91,7 +92,7 @@ export async function loadWorkingSet(
   );
   const isCurrentTask = and(
     not(tasks.isDeleted),
-    or(isNull(tasks.completedAt), gte(tasks.completedAt, seasonStartAt)),
+    or(isNull(tasks.completedAt), gte(tasks.completedAt, taskCutoff)),
   );
   const isCurrentHarvest = and(
     not(harvests.isDeleted),

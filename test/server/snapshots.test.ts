@@ -5,9 +5,10 @@ import {
   sendAcceptedMutation,
   sendMutations,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import { buildMessage, createCheckIn } from "./server-actions";
+import { buildMessage } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -20,7 +21,7 @@ test.each([
     const { lease, stand, member } = await createTestLease(server, {
       today: "2027-11-01",
     });
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       createdAt: "2027-10-01T12:00:00Z",
     });
     await sendAcceptedMutation(member, lease.id, "checkIn.close", { id });
@@ -105,7 +106,7 @@ test("holds the newest 200 messages of each channel, and older reported ones", a
   ]);
 });
 
-test("holds last season's tasks only if they are open", async () => {
+test("holds last season's tasks past 180 days only if they are open", async () => {
   const { lease, manager } = await createTestLease(server, {
     today: "2027-07-30",
   });
@@ -132,6 +133,7 @@ test("holds last season's tasks only if they are open", async () => {
   await sendAcceptedMutation(manager, lease.id, "lease.startNextSeason", {
     currentSeason: lease.season,
   });
+  server.setNow("2028-02-20T12:00:00Z");
 
   const { records } = await getSnapshot(manager, lease.id);
   expect(records.tasks).toMatchObject([{ id: openId }]);

@@ -5,15 +5,23 @@ import { selectRecords } from "@server/db/select-records";
 import type { Task } from "@shared/records/task";
 
 import {
+  listMutations,
   listRemovedUserIds,
   listTargetIds,
   type BatchScope,
 } from "./batch-scope";
 
 export async function loadTasks(scope: BatchScope): Promise<Task[]> {
+  // A removal, or a demotion to guest, unassigns the member's open tasks.
+  const assigneeIds = [
+    ...listRemovedUserIds(scope),
+    ...listMutations(scope, "membership.changeRole").map(
+      ({ payload }) => payload.userId,
+    ),
+  ];
   const conditions = [
     ...listTargetIds(scope, "task").map((id) => eq(tasks.id, id)),
-    ...listRemovedUserIds(scope).map((userId) =>
+    ...assigneeIds.map((userId) =>
       and(eq(tasks.assigneeId, userId), isNull(tasks.completedAt)),
     ),
   ];
