@@ -36,7 +36,7 @@ export interface ServerOptions {
   entitlementPollIntervalMs?: number;
 }
 
-export interface ApiServer {
+interface ApiServer {
   httpServer: Server;
   /** Finishes the requests in progress, then closes every socket and database connection. */
   close: () => Promise<void>;

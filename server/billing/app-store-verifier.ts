@@ -23,7 +23,7 @@ import {
 } from "./receipt-verifier";
 
 /** Apple's library binds each of these to one environment. */
-export interface AppStoreClients {
+interface AppStoreClients {
   dataVerifier: SignedDataVerifier;
   apiClient: Pick<AppStoreServerAPIClient, "getAllSubscriptionStatuses">;
 }

@@ -10,6 +10,7 @@ import {
   signUpUser,
   type TestUser,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import { expectEventsToMatchSnapshot } from "../fixtures/test-socket";
@@ -19,7 +20,7 @@ import {
   getSignInStatus,
   insertEntitlement,
 } from "./account-actions";
-import { createCheckIn, listItems } from "./server-actions";
+import { listItems } from "./server-actions";
 
 const TODAY = "2027-11-01";
 
@@ -74,7 +75,7 @@ test("closes the open check-in, also on an expired lease", async () => {
   const { lease, stand, manager, member } = await createTestLease(server, {
     plan: "expired",
   });
-  await createCheckIn(member, stand);
+  await addCheckIn(member, stand);
 
   await expectEventsToMatchSnapshot(manager, lease.id, () =>
     deleteAccount(member),

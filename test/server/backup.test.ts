@@ -19,11 +19,11 @@ import {
   sendMutations,
   type Caller,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createJpeg } from "../fixtures/test-images";
 import { createTestLease, type TestLease } from "../fixtures/test-lease";
 import { buildPhotoForm } from "../fixtures/test-photo-form";
 import { setUpTestServer } from "../fixtures/test-server";
-import { createCheckIn } from "./server-actions";
 
 const TODAY = "2027-11-01";
 const GUIDE_PATH = path.join(__dirname, "../../docs/backup.md");
@@ -156,8 +156,8 @@ test("a restored server serves each size of a photo unchanged", async () => {
 
 test("a phone that saw a write made after the backup gets a snapshot", async () => {
   const { lease, stand, member, restoredMember } = restore;
-  const lostCheckIn = await createCheckIn(member, stand);
-  await createCheckIn(restoredMember, stand);
+  const lostCheckIn = await addCheckIn(member, stand);
+  await addCheckIn(restoredMember, stand);
 
   const changes = await getChanges(
     restoredMember,

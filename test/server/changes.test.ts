@@ -9,9 +9,10 @@ import {
   sendMutations,
   sendRequest,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import { buildMessage, createCheckIn } from "./server-actions";
+import { buildMessage } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -32,7 +33,7 @@ test("a catch-up holds exactly the changed record", async () => {
     today: "2027-11-01",
   });
   const origin = { clientId: randomUUID(), deviceId: randomUUID() };
-  const { id, version } = await createCheckIn(member, stand, origin);
+  const { id, version } = await addCheckIn(member, stand, origin);
 
   const { records } = await getChanges(member, lease.id, version - 1);
 
@@ -56,7 +57,7 @@ test("a catch-up holds exactly the changed record", async () => {
 
 test("another hunter's check-in does not identify their phone", async () => {
   const { lease, stand, manager, member } = await createTestLease(server);
-  const { version } = await createCheckIn(member, stand);
+  const { version } = await addCheckIn(member, stand);
 
   const { records } = await getChanges(manager, lease.id, version - 1);
 

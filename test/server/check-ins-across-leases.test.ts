@@ -1,15 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { sendMutations } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import { expectEventsToMatchSnapshot } from "../fixtures/test-socket";
-import {
-  buildCheckIn,
-  createCheckIn,
-  holdLeaseLock,
-  listItems,
-} from "./server-actions";
+import { buildCheckIn, holdLeaseLock, listItems } from "./server-actions";
 
 const EARLIER_TIME = "2027-11-01T11:00:00.000Z";
 const NOW = "2027-11-01T15:00:00.000Z";
@@ -34,14 +30,14 @@ function listOpenCheckIns(userId: string) {
 
 test("a check-in closes the open one in another lease, and that lease sees it live", async () => {
   const { hunter, firstStand, secondStand } = await createHunterWithTwoLeases();
-  const { id } = await createCheckIn(hunter, firstStand, {
+  const { id } = await addCheckIn(hunter, firstStand, {
     createdAt: EARLIER_TIME,
   });
 
   const events = await expectEventsToMatchSnapshot(
     hunter,
     firstStand.leaseId,
-    () => createCheckIn(hunter, secondStand),
+    () => addCheckIn(hunter, secondStand),
   );
 
   expect(events).toMatchObject([
@@ -51,7 +47,7 @@ test("a check-in closes the open one in another lease, and that lease sees it li
 
 test("a check-in that arrives with its check-out still closes the other lease's", async () => {
   const { hunter, firstStand, secondStand } = await createHunterWithTwoLeases();
-  await createCheckIn(hunter, firstStand, { createdAt: EARLIER_TIME });
+  await addCheckIn(hunter, firstStand, { createdAt: EARLIER_TIME });
   const checkIn = buildCheckIn(secondStand);
 
   await sendMutations(hunter, [
@@ -68,9 +64,9 @@ test("a check-in that arrives with its check-out still closes the other lease's"
 
 test("an older check-in from another phone is stored already closed", async () => {
   const { hunter, firstStand, secondStand } = await createHunterWithTwoLeases();
-  const { id } = await createCheckIn(hunter, firstStand);
+  const { id } = await addCheckIn(hunter, firstStand);
 
-  await createCheckIn(hunter, secondStand, {
+  await addCheckIn(hunter, secondStand, {
     createdAt: EARLIER_TIME,
     deviceId: randomUUID(),
   });
@@ -102,7 +98,7 @@ test("concurrent check-ins to two leases leave exactly one open", async () => {
   for (let roundIndex = 0; roundIndex < 20; roundIndex += 1) {
     await Promise.all(
       [firstStand, secondStand].map((stand) =>
-        createCheckIn(hunter, stand, { deviceId: randomUUID() }),
+        addCheckIn(hunter, stand, { deviceId: randomUUID() }),
       ),
     );
 
@@ -112,7 +108,7 @@ test("concurrent check-ins to two leases leave exactly one open", async () => {
 
 test("a replay closes the other lease's check-in when the first request failed after its commit", async () => {
   const { hunter, firstStand, secondStand } = await createHunterWithTwoLeases();
-  await createCheckIn(hunter, firstStand, { createdAt: EARLIER_TIME });
+  await addCheckIn(hunter, firstStand, { createdAt: EARLIER_TIME });
   const checkIn = buildCheckIn(secondStand);
   const lock = await holdLeaseLock(server, firstStand.leaseId);
   const failure = expect(sendMutations(hunter, [checkIn])).rejects.toThrow(

@@ -8,9 +8,10 @@ import {
   sendMutation,
   sendMutations,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease, type TestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import { buildCheckIn, createCheckIn } from "./server-actions";
+import { buildCheckIn } from "./server-actions";
 
 const EARLIER_TIME = "2027-11-01T11:00:00.000Z";
 const LATER_TIME = "2027-11-01T13:00:00.000Z";
@@ -31,7 +32,7 @@ async function getCheckIn(
 describe("a check-in is accepted", () => {
   test("on an occupied stand", async () => {
     const { stand, member, guest } = await createTestLease(server);
-    await createCheckIn(member, stand);
+    await addCheckIn(member, stand);
 
     expect(await sendMutations(guest, [buildCheckIn(stand)])).toMatchObject([
       { status: "accepted" },
@@ -78,11 +79,11 @@ describe("a check-in is accepted", () => {
 describe("one open check-in per user", () => {
   test("a new check-in closes the previous one at its own inAt", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       createdAt: EARLIER_TIME,
     });
 
-    await createCheckIn(member, stand, { createdAt: LATER_TIME });
+    await addCheckIn(member, stand, { createdAt: LATER_TIME });
 
     expect(await getCheckIn({ lease, manager }, id)).toMatchObject({
       outAt: LATER_TIME,
@@ -92,9 +93,9 @@ describe("one open check-in per user", () => {
 
   test("one phone's queue order overrides a clock that moved back", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    await createCheckIn(member, stand, { createdAt: LATER_TIME });
+    await addCheckIn(member, stand, { createdAt: LATER_TIME });
 
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       createdAt: EARLIER_TIME,
     });
 
@@ -106,12 +107,12 @@ describe("one open check-in per user", () => {
 
   test("an older check-in from another phone is stored already closed", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const newer = await createCheckIn(member, stand, { createdAt: LATER_TIME });
+    const newer = await addCheckIn(member, stand, { createdAt: LATER_TIME });
     await sendAcceptedMutation(member, lease.id, "checkIn.close", {
       id: newer.id,
     });
 
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       createdAt: EARLIER_TIME,
       deviceId: randomUUID(),
     });
@@ -124,9 +125,9 @@ describe("one open check-in per user", () => {
 
   test("a tie between two phones goes to the later arrival", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    await createCheckIn(member, stand, { deviceId: randomUUID() });
+    await addCheckIn(member, stand, { deviceId: randomUUID() });
 
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       deviceId: randomUUID(),
     });
 
@@ -139,10 +140,10 @@ describe("one open check-in per user", () => {
 describe("a check-out", () => {
   test("never closes a later check-in", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const earlier = await createCheckIn(member, stand, {
+    const earlier = await addCheckIn(member, stand, {
       createdAt: EARLIER_TIME,
     });
-    const later = await createCheckIn(member, stand, { createdAt: LATER_TIME });
+    const later = await addCheckIn(member, stand, { createdAt: LATER_TIME });
 
     await sendAcceptedMutation(member, lease.id, "checkIn.close", {
       id: earlier.id,
@@ -155,7 +156,7 @@ describe("a check-out", () => {
 
   test("changes nothing the second time", async () => {
     const { lease, stand, member } = await createTestLease(server);
-    const { id } = await createCheckIn(member, stand);
+    const { id } = await addCheckIn(member, stand);
     const { version } = await sendAcceptedMutation(
       member,
       lease.id,
@@ -170,7 +171,7 @@ describe("a check-out", () => {
 
   test("is never before inAt", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const { id } = await createCheckIn(member, stand, {
+    const { id } = await addCheckIn(member, stand, {
       createdAt: LATER_TIME,
     });
 
@@ -189,7 +190,7 @@ describe("a check-out", () => {
 
   test("by a manager records who did it", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const { id } = await createCheckIn(member, stand);
+    const { id } = await addCheckIn(member, stand);
 
     await sendAcceptedMutation(manager, lease.id, "checkIn.close", { id });
 
@@ -201,7 +202,7 @@ describe("a check-out", () => {
 
   test("never happens by itself", async () => {
     const { lease, stand, manager, member } = await createTestLease(server);
-    const { id } = await createCheckIn(member, stand);
+    const { id } = await addCheckIn(member, stand);
 
     server.setNow("2028-06-01T00:00:00Z");
 

@@ -1,9 +1,10 @@
 import { sendMutations, sendRequest } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import { openLeaseSocket } from "../fixtures/test-socket";
 import { waitUntil } from "../fixtures/wait-until";
-import { buildCheckIn, createCheckIn, holdLeaseLock } from "./server-actions";
+import { buildCheckIn, holdLeaseLock } from "./server-actions";
 
 // Longer than any test, so that no heartbeat hides a missed delivery.
 const server = setUpTestServer({ heartbeatIntervalMs: 3_600_000 });
@@ -55,7 +56,7 @@ test("a write made while an instance is disconnected reaches its sockets once it
   const socket = await openLeaseSocket({ ...guest, url }, lease.id);
 
   await terminateConnections();
-  const { id, version } = await createCheckIn(member, stand);
+  const { id, version } = await addCheckIn(member, stand);
 
   expect(await socket.waitForVersion(version)).toMatchObject({
     records: { checkIns: [{ id }] },
@@ -69,7 +70,7 @@ test("a session revoked while an instance is disconnected receives nothing more 
 
   await terminateConnections();
   await sendRequest(guest, "POST", "/auth/sign-out");
-  await createCheckIn({ ...member, url }, stand);
+  await addCheckIn({ ...member, url }, stand);
 
   expect(await socket.waitForClose()).toMatchObject({
     reason: "unauthenticated",

@@ -9,9 +9,9 @@ import { awaitQueries, runTransaction } from "@server/db/transaction";
 import { getUser } from "@server/services/users";
 
 import { sendAcceptedMutation, signUpUser } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import { createCheckIn } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -52,8 +52,8 @@ test("pipelined queries throw the error that aborted their transaction", async (
 
 test("the schema refuses a second open check-in for one user and lease", async () => {
   const { stand, member } = await createTestLease(server);
-  const { id } = await createCheckIn(member, stand);
-  await createCheckIn(member, stand);
+  const { id } = await addCheckIn(member, stand);
+  await addCheckIn(member, stand);
 
   const update = server.runSql(
     "update check_ins set out_at = null where id = $1",
@@ -94,7 +94,7 @@ test.each([
 test("the schema refuses a reference to another lease's stand", async () => {
   const { stand, member } = await createTestLease(server);
   const { stand: otherStand } = await createTestLease(server);
-  const { id } = await createCheckIn(member, stand);
+  const { id } = await addCheckIn(member, stand);
 
   const update = server.runSql(
     "update check_ins set stand_id = $2 where id = $1",

@@ -4,6 +4,7 @@ import {
   sendMutations,
   sendRequest,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import {
@@ -11,7 +12,7 @@ import {
   openLeaseSocket,
 } from "../fixtures/test-socket";
 import { waitUntil } from "../fixtures/wait-until";
-import { buildMessage, createCheckIn } from "./server-actions";
+import { buildMessage } from "./server-actions";
 
 // Longer than any test, so that only a notification can deliver a change.
 const server = setUpTestServer({ heartbeatIntervalMs: 3_600_000 });
@@ -43,7 +44,7 @@ describe("a socket on a second instance", () => {
     const { lease, stand, member, guest } = await createTestLease(server);
     const socket = await openLeaseSocket({ ...guest, url }, lease.id);
 
-    const { id, version } = await createCheckIn(member, stand);
+    const { id, version } = await addCheckIn(member, stand);
 
     expect(await socket.waitForVersion(version)).toMatchObject({
       records: { checkIns: [{ id }] },
@@ -80,7 +81,7 @@ describe("a socket on a second instance", () => {
     await sendAcceptedMutation(manager, lease.id, "membership.remove", {
       userId: member.id,
     });
-    await createCheckIn({ ...manager, url }, stand);
+    await addCheckIn({ ...manager, url }, stand);
 
     expect(await socket.waitForClose()).toMatchObject({
       reason: "membership_removed",
@@ -93,7 +94,7 @@ describe("a socket on a second instance", () => {
     const socket = await openLeaseSocket({ ...member, url }, lease.id);
 
     await sendRequest(member, "POST", "/auth/sign-out");
-    await createCheckIn({ ...manager, url }, stand);
+    await addCheckIn({ ...manager, url }, stand);
 
     expect(await socket.waitForClose()).toMatchObject({
       reason: "unauthenticated",

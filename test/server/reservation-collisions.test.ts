@@ -1,4 +1,5 @@
 import { getSnapshot, sendAcceptedMutation } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../fixtures/test-lease";
 import {
   addReservation,
@@ -6,7 +7,6 @@ import {
   sendReservation,
 } from "../fixtures/test-reservations";
 import { setUpTestServer } from "../fixtures/test-server";
-import { createCheckIn } from "./server-actions";
 
 const TODAY = "2027-11-01";
 const OFFLINE_AT_5_AM = { createdOfflineAt: "2027-11-01T10:00:00.000Z" };
@@ -72,7 +72,7 @@ describe("an offline reservation", () => {
   test("loses to a later offline one whose holder has checked in", async () => {
     const { manager, member, stand } = await createLease();
     await addReservation(member, stand, TODAY, "am", OFFLINE_AT_7_AM);
-    await createCheckIn(member, stand);
+    await addCheckIn(member, stand);
 
     expect(
       await sendReservation(manager, stand, TODAY, "am", OFFLINE_AT_6_AM),

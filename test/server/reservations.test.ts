@@ -8,6 +8,7 @@ import {
   sendAcceptedMutation,
   sendMutation,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { addStand, createTestLease } from "../fixtures/test-lease";
 import {
   addReservation,
@@ -15,7 +16,6 @@ import {
   sendReservation,
 } from "../fixtures/test-reservations";
 import { setUpTestServer } from "../fixtures/test-server";
-import { createCheckIn } from "./server-actions";
 
 const MONDAY = "2027-11-01";
 const TUESDAY = "2027-11-02";
@@ -212,7 +212,7 @@ describe("cancelling", () => {
     "by the %s is %s once the holder has checked in",
     async (role, status) => {
       const { member, stand, sendCancellation } = await createReservedLease();
-      await createCheckIn(member, stand);
+      await addCheckIn(member, stand);
 
       expect(await sendCancellation(role)).toMatchObject({ status });
     },
@@ -220,7 +220,7 @@ describe("cancelling", () => {
 
   test("the evening is accepted while the holder is in the stand at 9:00 AM", async () => {
     const { member, stand, sendCancellation } = await createReservedLease("pm");
-    await createCheckIn(member, stand);
+    await addCheckIn(member, stand);
 
     expect(await sendCancellation("member")).toMatchObject(ACCEPTED);
   });

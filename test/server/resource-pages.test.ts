@@ -6,9 +6,10 @@ import {
   sendMutations,
   sendRequest,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { addStand, createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import { buildMessage, createCheckIn, listItems } from "./server-actions";
+import { buildMessage, listItems } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -76,8 +77,8 @@ test("filters messages by channel", async () => {
 test("filters check-ins by stand", async () => {
   const { lease, property, stand, manager, member } =
     await createTestLease(server);
-  const { id } = await createCheckIn(member, stand);
-  await createCheckIn(member, await addStand({ lease, property, manager }));
+  const { id } = await addCheckIn(member, stand);
+  await addCheckIn(member, await addStand({ lease, property, manager }));
 
   expect(
     await listItems(member, lease.id, `check-ins?standId=${stand.id}`),

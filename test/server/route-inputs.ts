@@ -7,7 +7,7 @@ import type { TestLease } from "../fixtures/test-lease";
 import { buildCheckIn } from "./server-actions";
 
 const id = randomUUID();
-const now = new Date().toISOString();
+const now = "2027-11-01T14:00:00.000Z";
 
 const PAGE_FILTERS: Record<string, object> = {
   "check-ins": { standId: id },

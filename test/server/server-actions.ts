@@ -1,10 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import {
-  fetchBody,
-  sendAcceptedMutation,
-  type TestUser,
-} from "../fixtures/test-api";
+import { fetchBody, type TestUser } from "../fixtures/test-api";
 import type { TestServer } from "../fixtures/test-server";
 import { waitUntil } from "../fixtures/wait-until";
 
@@ -33,23 +29,6 @@ export function buildMessage(
     type: "message.create",
     payload: { id: randomUUID(), channel, text },
   };
-}
-
-/** Returns the new check-in's id and the lease's version. */
-export async function createCheckIn(
-  user: TestUser,
-  stand: StandReference,
-  options?: Parameters<typeof sendAcceptedMutation>[4],
-) {
-  const id = randomUUID();
-  const { version } = await sendAcceptedMutation(
-    user,
-    stand.leaseId,
-    "checkIn.create",
-    { id, standId: stand.id },
-    options,
-  );
-  return { id, version };
 }
 
 /** Returns the first page of a resource, newest first. */

@@ -8,14 +8,10 @@ import {
   sendRequest,
   signUpUser,
 } from "../fixtures/test-api";
+import { addCheckIn } from "../fixtures/test-check-ins";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
-import {
-  buildCheckIn,
-  buildMessage,
-  createCheckIn,
-  listItems,
-} from "./server-actions";
+import { buildCheckIn, buildMessage, listItems } from "./server-actions";
 
 const server = setUpTestServer();
 
@@ -95,8 +91,8 @@ describe("exactly once", () => {
     const { lease, stand, member, guest } = await createTestLease(server);
     const clientId = randomUUID();
 
-    await createCheckIn(member, stand, { clientId });
-    await createCheckIn(guest, stand, { clientId });
+    await addCheckIn(member, stand, { clientId });
+    await addCheckIn(guest, stand, { clientId });
 
     expect(await listItems(member, lease.id, "check-ins")).toHaveLength(2);
   });
@@ -230,7 +226,7 @@ describe("with the server's clock at 15:00", () => {
       server.setNow("2027-11-01T15:00:00Z");
       const { lease, stand, member } = await createTestLease(server);
 
-      await createCheckIn(member, stand, {
+      await addCheckIn(member, stand, {
         createdAt: `2027-11-01T${createdAt}:00Z`,
         sentAt: `2027-11-01T${sentAt}:00Z`,
       });
