@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // A zone far from UTC and from every test lease exposes accidental use of local time.
 process.env.TZ = "Pacific/Auckland";
 
@@ -10,6 +12,16 @@ const moduleNameMapper = {
   "^uuid$": require.resolve("uuid"),
   "^ws$": require.resolve("ws"),
 };
+
+// Reading a global is slow in Jest's sandbox, and React and Drizzle read these in their inner loops.
+const sandboxInjectedGlobals = [
+  "Array",
+  "Error",
+  "Math",
+  "Object",
+  "Reflect",
+  "String",
+];
 
 function createPhoneProject(platform) {
   // The preset's caller plus the React Compiler, so that tests run the code that phones run.
@@ -26,10 +38,15 @@ function createPhoneProject(platform) {
     transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
     setupFilesAfterEnv: ["<rootDir>/test/fixtures/phone-setup.ts"],
     moduleNameMapper,
+    sandboxInjectedGlobals,
   };
 }
 
 module.exports = {
+  // The heaviest test files open about 25 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows with each rendered file, and a restart discards its module caches.
+  workerIdleMemoryLimit: "1GB",
   testTimeout: 60_000,
   projects: [
     {
@@ -39,6 +56,7 @@ module.exports = {
       // The Intl polyfills ship only as ES modules.
       transformIgnorePatterns: ["/node_modules/(?!@formatjs/)"],
       moduleNameMapper,
+      sandboxInjectedGlobals,
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),
