@@ -1,7 +1,7 @@
-import { renderLease } from "../../fixtures/render-app";
-import { sendAcceptedMutation } from "../../fixtures/test-api";
-import { createTestLease } from "../../fixtures/test-lease";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { renderLease } from "../../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../../fixtures/test-api";
+import { createTestLease } from "../../../fixtures/test-lease";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
 

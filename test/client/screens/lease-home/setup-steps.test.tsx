@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { renderLease } from "../../fixtures/render-app";
-import { fetchBody, getSnapshot, signUpUser } from "../../fixtures/test-api";
-import { addMember, addStand } from "../../fixtures/test-lease";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { waitUntil } from "../../fixtures/wait-until";
+import { renderLease } from "../../../fixtures/render-app";
+import { fetchBody, getSnapshot, signUpUser } from "../../../fixtures/test-api";
+import { addMember, addStand } from "../../../fixtures/test-lease";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitUntil } from "../../../fixtures/wait-until";
 
 const server = setUpTestServer();
 

@@ -1,8 +1,8 @@
-import { renderLease } from "../../fixtures/render-app";
-import { getSnapshot, sendAcceptedMutation } from "../../fixtures/test-api";
-import { createTestLease, type TestLease } from "../../fixtures/test-lease";
-import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { renderLease } from "../../../fixtures/render-app";
+import { getSnapshot, sendAcceptedMutation } from "../../../fixtures/test-api";
+import { createTestLease, type TestLease } from "../../../fixtures/test-lease";
+import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -13,8 +13,7 @@ beforeEach(async () => {
 
 async function openSettings() {
   const app = await renderLease(testLease.manager, testLease.lease.id);
-  await app.openTab("Lease");
-  await app.pressButton(/Lease Settings/);
+  await app.openLeaseMenu("Lease Settings");
   return app;
 }
 

@@ -1,13 +1,13 @@
-import { renderLease } from "../../fixtures/render-app";
-import { sendAcceptedMutation } from "../../fixtures/test-api";
+import { renderLease } from "../../../fixtures/render-app";
+import { sendAcceptedMutation } from "../../../fixtures/test-api";
 import {
   addStand,
   createTestLease,
   type TestLease,
-} from "../../fixtures/test-lease";
-import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
-import { setUpTestServer } from "../../fixtures/test-server";
-import { addDoneTask, addTask, fetchTasks } from "../../fixtures/test-tasks";
+} from "../../../fixtures/test-lease";
+import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
+import { setUpTestServer } from "../../../fixtures/test-server";
+import { addDoneTask, addTask, fetchTasks } from "../../../fixtures/test-tasks";
 
 const server = setUpTestServer();
 let testLease: TestLease;

@@ -1,8 +1,8 @@
 import { buildInviteMessage } from "@/screens/members/invites";
 
-import { fetchBody, signUpUser } from "../../fixtures/test-api";
-import { createInvite, createTestLease } from "../../fixtures/test-lease";
-import { setUpTestServer } from "../../fixtures/test-server";
+import { fetchBody, signUpUser } from "../../../fixtures/test-api";
+import { createInvite, createTestLease } from "../../../fixtures/test-lease";
+import { setUpTestServer } from "../../../fixtures/test-server";
 
 const server = setUpTestServer();
 
