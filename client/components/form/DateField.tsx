@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement } from "react";
-import { formatISO } from "date-fns";
+import { formatISO } from "date-fns/formatISO";
 import { useController, type FieldValues } from "react-hook-form";
 
 import { Icon } from "@/components/Icon";
