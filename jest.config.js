@@ -46,7 +46,7 @@ module.exports = {
   // The heaviest test files open about 25 of PostgreSQL's default 100 connections.
   maxWorkers: Math.min(availableParallelism(), 4),
   // A worker's heap grows with each rendered file, and a restart discards its module caches.
-  workerIdleMemoryLimit: "1GB",
+  workerIdleMemoryLimit: "1500MB",
   testTimeout: 60_000,
   projects: [
     {

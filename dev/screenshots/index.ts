@@ -85,6 +85,10 @@ async function main(): Promise<void> {
   const options = parseOptions();
   const features = loadFeatures(options.filters);
   const browser = await chromium.launch(getLaunchOptions());
+  if (!process.env.PREVIEW_URL)
+    console.log(
+      "Exporting the preview. Set PREVIEW_URL to use a running Metro instead.",
+    );
   const preview = await startPreviewServer();
   try {
     for (const feature of features) {
