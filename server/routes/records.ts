@@ -34,34 +34,45 @@ const changesQuerySchema = z.object({
   sinceVersion: z.coerce.number().int().min(0).optional(),
 });
 
+// Z_FILTERED skips the short chance matches between UUIDs, which cost more than they save.
+const COMPRESSION_OPTIONS = {
+  threshold: "2kb",
+  strategy: zlibConstants.Z_FILTERED,
+};
+const compressPage = compression(COMPRESSION_OPTIONS);
+// A snapshot is a phone's largest download, so it is worth the slowest level.
+const compressChanges = compression({
+  ...COMPRESSION_OPTIONS,
+  level: zlibConstants.Z_BEST_COMPRESSION,
+});
+
 export function createRecordsRouter(context: ServerContext): Router {
   const router = Router();
-  // Z_FILTERED skips the short chance matches between UUIDs, which cost more than they save.
-  router.use(
-    "/leases",
-    compression({
-      threshold: "2kb",
-      level: zlibConstants.Z_BEST_COMPRESSION,
-      strategy: zlibConstants.Z_FILTERED,
-    }),
-  );
 
-  router.get("/leases/:leaseId/changes", async (request, response) => {
-    const { userId } = response.locals.session;
-    const leaseId = parseLeaseId(request.params.leaseId);
-    const { sinceVersion } = parseInput(changesQuerySchema, request.query);
-    response.json(await getChanges(context, leaseId, userId, sinceVersion));
-  });
-
-  for (const [path, name] of Object.entries(RESOURCE_NAMES_BY_PATH)) {
-    router.get(`/leases/:leaseId/${path}`, async (request, response) => {
+  router.get(
+    "/leases/:leaseId/changes",
+    compressChanges,
+    async (request, response) => {
       const { userId } = response.locals.session;
       const leaseId = parseLeaseId(request.params.leaseId);
-      const query = parseInput(pageQuerySchema, request.query);
-      response.json(
-        await getResourcePage(context, leaseId, userId, name, query),
-      );
-    });
+      const { sinceVersion } = parseInput(changesQuerySchema, request.query);
+      response.json(await getChanges(context, leaseId, userId, sinceVersion));
+    },
+  );
+
+  for (const [path, name] of Object.entries(RESOURCE_NAMES_BY_PATH)) {
+    router.get(
+      `/leases/:leaseId/${path}`,
+      compressPage,
+      async (request, response) => {
+        const { userId } = response.locals.session;
+        const leaseId = parseLeaseId(request.params.leaseId);
+        const query = parseInput(pageQuerySchema, request.query);
+        response.json(
+          await getResourcePage(context, leaseId, userId, name, query),
+        );
+      },
+    );
   }
 
   return router;

@@ -7,7 +7,6 @@ import { invites, memberships } from "@server/db/schema/memberships";
 import { selectRecords, selectRecordsByIds } from "@server/db/select-records";
 import { ApiError } from "@server/lib/api-error";
 import { INVALID_CODE_MESSAGE, type LeaseListItem } from "@shared/api/leases";
-import { findMembership } from "@shared/lib/record-lookup";
 import { buildMissingDues } from "@shared/mutations/dues";
 import type { Instant } from "@shared/records/base";
 import type { Lease } from "@shared/records/lease";
@@ -74,11 +73,10 @@ async function requireUsableInvite(
   return invite;
 }
 
-function requireCapacity(
-  lease: Lease,
-  leaseMemberships: Membership[],
+async function requireCapacity(
+  { transaction, lease }: LockedLease,
   now: Instant,
-): void {
+): Promise<void> {
   const plan = getEffectivePlan(lease, now);
   if (plan === "expired")
     throw new ApiError(
@@ -86,9 +84,10 @@ function requireCapacity(
       "plan_expired",
       "This lease's plan has ended. Ask its manager to renew it.",
     );
-  const memberCount = leaseMemberships.filter(
-    ({ status }) => status === "active",
-  ).length;
+  const memberCount = await transaction.$count(
+    memberships,
+    and(eq(memberships.leaseId, lease.id), eq(memberships.status, "active")),
+  );
   if (memberCount >= getMemberCap(plan))
     throw new ApiError(409, "lease_full", "This lease is full.");
 }
@@ -117,8 +116,11 @@ export async function joinLease(
   return writeLease(context, reference.leaseId, async (lockedLease) => {
     const { transaction, lease } = lockedLease;
     const now = context.getNow().toISOString();
-    const leaseMemberships = await selectRecords(lockedLease, "memberships");
-    const previousMembership = findMembership(leaseMemberships, userId);
+    const [previousMembership] = await selectRecords(
+      lockedLease,
+      "memberships",
+      eq(memberships.userId, userId),
+    );
     if (previousMembership?.status === "active")
       return {
         records: {},
@@ -131,7 +133,7 @@ export async function joinLease(
       userId,
       now,
     );
-    requireCapacity(lease, leaseMemberships, now);
+    await requireCapacity(lockedLease, now);
 
     const user = await getUser(transaction, userId);
     const membership = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { getLocalDate } from "@shared/lib/local-time";
+import { addDaysToDate, getInstant } from "@shared/lib/local-time";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { LeaseRecords } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
@@ -47,13 +47,15 @@ function moveSeason(
     ...targetSeason,
     seasonDuesCents: findSeasonDuesCents(records, targetSeason.season),
   };
+  const seasonEndsAt = getInstant(
+    addDaysToDate(lease.seasonEnd, 1),
+    "00:00",
+    lease.timeZone,
+  );
   return acceptMutation({
     leases: [lease],
     dues: records.memberships
-      .filter(
-        ({ joinedAt }) =>
-          getLocalDate(joinedAt, lease.timeZone) <= lease.seasonEnd,
-      )
+      .filter(({ joinedAt }) => joinedAt < seasonEndsAt)
       .flatMap((membership) =>
         buildMissingDues(lease, membership, records.dues),
       ),
