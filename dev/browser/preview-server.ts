@@ -22,6 +22,7 @@ function exportPreview(outputDirectory: string): void {
     `npx expo export --platform web --no-minify --output-dir "${outputDirectory}" dev`,
     {
       cwd: ROOT_DIRECTORY,
+      stdio: "pipe",
       env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT },
     },
   );
@@ -56,8 +57,5 @@ export async function serveProductionExport(): Promise<PreviewServer> {
 export async function startPreviewServer(): Promise<PreviewServer> {
   const metroUrl = process.env.PREVIEW_URL;
   if (metroUrl) return serveRequests(await createMetroProxy(metroUrl));
-  console.log(
-    "Exporting the preview. Set PREVIEW_URL to use a running Metro instead.",
-  );
   return serveProductionExport();
 }
