@@ -40,12 +40,10 @@ test("a background launch sends a check-in that an earlier launch queued", async
   const { lease, stand, manager, member } = await createTestLease(server);
   const phone = await createSignedInPhone(member, lease.id);
   phone.network.setOffline(true);
-  await phone
-    .getUserServices()
-    .enqueueMutation(lease.id, "checkIn.create", {
-      id: randomUUID(),
-      standId: stand.id,
-    });
+  await phone.getUserServices().enqueueMutation(lease.id, "checkIn.create", {
+    id: randomUUID(),
+    standId: stand.id,
+  });
   phone.stopApp();
   phone.lifecycle.setForeground(false);
   phone.network.setOffline(false);
