@@ -102,5 +102,12 @@ module.exports = defineConfig([
     files: ["dev/index.ts"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
+  {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ["test/e2e/**"],
+    rules: {
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
   prettierConfig,
 ]);
