@@ -45,8 +45,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The heaviest test files open about 25 of PostgreSQL's default 100 connections.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // A worker's heap grows with each rendered file, and a restart discards its module caches.
-  workerIdleMemoryLimit: "1500MB",
+  // A worker's heap grows with each file. Freeing a larger one outlasts Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: "600MB",
   testTimeout: 60_000,
   projects: [
     {
