@@ -28,6 +28,8 @@ export function createApp(
   app.use(setSecurityHeaders);
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store");
+    // Phones return it as `notBefore`, so it must come from the clock that dates mutations.
+    response.setHeader("Date", context.getNow().toUTCString());
     next();
   });
   app.use("/auth", limitRequestsPerAddress());

@@ -6,40 +6,67 @@ import type { CheckIn } from "@shared/records/check-in";
 
 import type { UserContext } from "./user-context";
 
-/** Returns why `checkIn` ended, or null if it is still open or the hunter ended it. */
+const NOTIFICATION_ID = "check-in-ended";
+
+/** Returns why `checkIn` ended, or null if the hunter ended it on the phone with `deviceId`. */
 function describeInvoluntaryEnd(
   checkIn: CheckIn,
   views: LeaseViews,
+  deviceId: string,
 ): string | null {
   const view = views[checkIn.leaseId];
   if (!view) return "You're no longer on that lease, so your check-in ended.";
   const current = findRecord(view.records.checkIns, checkIn.id);
   if (!current) return "Your check-in didn't go through.";
-  return current.closedBy !== null && current.closedBy !== checkIn.userId
-    ? "A manager checked you out."
-    : null;
+  if (current.closedBy !== null && current.closedBy !== checkIn.userId)
+    return "A manager checked you out.";
+
+  const isClosedLocally =
+    current.outAt !== null && view.pendingIds.has(checkIn.id);
+  const isReplacedLocally =
+    findOwnCheckIn(views)?.checkIn.deviceId === deviceId;
+  return isClosedLocally || isReplacedLocally
+    ? null
+    : "Another phone signed in as you ended your check-in.";
 }
 
-/** Tells the hunter when their check-in is rejected or ended by someone else. */
+function buildNotice(cause: string, hasOtherCheckIn: boolean): Notice {
+  return hasOtherCheckIn
+    ? {
+        title: "Check where camp sees you",
+        message: `${cause} If Who's In shows the wrong stand, check in again.`,
+      }
+    : {
+        title: "Camp no longer sees you",
+        message: `${cause} If you're still out, check in again or tell someone where you are.`,
+      };
+}
+
+/** Tells the hunter when their check-in ends by anything but their own action on this phone. */
 export function startCheckInMonitor({
-  adapters,
+  adapters: { notifications },
+  identity,
   leaseViewStore,
   noticeStore,
 }: UserContext): void {
-  function notifyHunter(checkIn: CheckIn, cause: string): void {
-    const notice: Notice = {
-      title: "Camp no longer sees you",
-      message: `${cause} If you're still out, tell someone where you are.`,
-    };
+  function showNotice(notice: Notice): void {
     // The notification and the banner are redundant by design, so a failure of one must not stop the other.
     void Promise.allSettled([
-      adapters.notifications.scheduleNotification({
-        id: `ended/${checkIn.id}`,
+      notifications.scheduleNotification({
+        id: NOTIFICATION_ID,
         title: notice.title,
         body: notice.message,
         at: null,
       }),
       noticeStore.updateState(() => notice),
+    ]);
+  }
+
+  function clearNotice(): void {
+    // One that fails to clear can still be dismissed by hand.
+    void Promise.allSettled([
+      notifications.removeNotification(NOTIFICATION_ID),
+      noticeStore.updateState(() => null),
     ]);
   }
 
@@ -49,10 +76,9 @@ export function startCheckInMonitor({
     if (previousCheckIn?.id === currentCheckIn?.id) return;
 
     const cause =
-      previousCheckIn && describeInvoluntaryEnd(previousCheckIn, views);
-    if (cause) notifyHunter(previousCheckIn, cause);
-    // A notice that fails to clear can still be dismissed by hand.
-    else if (currentCheckIn)
-      noticeStore.updateState(() => null).catch(() => {});
+      previousCheckIn &&
+      describeInvoluntaryEnd(previousCheckIn, views, identity.deviceId);
+    if (cause) showNotice(buildNotice(cause, currentCheckIn !== undefined));
+    else if (currentCheckIn?.deviceId === identity.deviceId) clearNotice();
   });
 }

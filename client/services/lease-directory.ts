@@ -29,6 +29,7 @@ export function createLeaseDirectory(
 
   async function requestLease(path: string, body: object): Promise<Lease> {
     const { data } = await api.post<{ lease: Lease }>(path, body);
+    await syncEngine.handleLeaseJoined(data.lease.id);
     await refreshLeases();
     return data.lease;
   }

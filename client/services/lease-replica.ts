@@ -28,6 +28,11 @@ export interface LeaseReplica {
   stopReplica(): void;
 }
 
+interface LeaseReplicaListeners {
+  onVersionStored(version: number): Promise<void>;
+  onMembershipRemoved(): Promise<void>;
+}
+
 /** A frame carries whole records, so it may overlap the cached version. It may not leave a gap. */
 function canApplyEvent(event: LeaseEvent, cachedVersion: number): boolean {
   return event.type === "heartbeat"
@@ -38,9 +43,9 @@ function canApplyEvent(event: LeaseEvent, cachedVersion: number): boolean {
 export function createLeaseReplica(
   context: UserContext,
   leaseId: string,
-  onMembershipRemoved: () => Promise<void>,
+  listeners: LeaseReplicaListeners,
 ): LeaseReplica {
-  const { adapters, api, leaseCache, queueStore } = context;
+  const { adapters, api, leaseCache } = context;
   const abortController = new AbortController();
   const retryOptions = {
     clock: adapters.clock,
@@ -50,7 +55,7 @@ export function createLeaseReplica(
 
   const persistJob = createRetryingJob(async () => {
     const storedVersion = await leaseCache.persistLease(leaseId);
-    if (storedVersion !== null) await dropConfirmedMutations(storedVersion);
+    if (storedVersion !== null) await listeners.onVersionStored(storedVersion);
   }, retryOptions);
 
   const catchUpJob = createRetryingJob(async () => {
@@ -59,21 +64,9 @@ export function createLeaseReplica(
       await fetchChanges(leaseCache.getState()[leaseId]?.version);
     } catch (error) {
       if (getErrorCode(error) !== MEMBERSHIP_REMOVED_CODE) throw error;
-      await onMembershipRemoved();
+      await listeners.onMembershipRemoved();
     }
   }, retryOptions);
-
-  function dropConfirmedMutations(storedVersion: number): Promise<void> {
-    return queueStore.updateState((queue) => {
-      const items = queue.items.filter(
-        ({ mutation, acceptedVersion }) =>
-          mutation.leaseId !== leaseId ||
-          acceptedVersion === null ||
-          acceptedVersion > storedVersion,
-      );
-      return items.length === queue.items.length ? queue : { ...queue, items };
-    });
-  }
 
   function storeChanges(
     baseRecords: LeaseRecords,

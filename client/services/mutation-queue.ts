@@ -8,6 +8,7 @@ import {
 } from "@shared/mutations/mutation";
 import { rejectMutation, type Rejection } from "@shared/mutations/outcome";
 
+import { getKnownServerTime } from "./server-time";
 import type { UserContext } from "./user-context";
 
 // The queue is one storage value, which must stay under 1 MB. The remainder is reserved for check-ins.
@@ -41,9 +42,11 @@ function findSizeRejection(
 }
 
 export function createMutationQueue(
-  { adapters, identity, queueStore, leaseViewStore }: UserContext,
+  context: UserContext,
   onEnqueued: () => void,
 ): MutationQueue {
+  const { adapters, identity, queueStore, leaseViewStore } = context;
+
   /** With no cached state for the lease, the server alone decides. */
   function findLocalRejection(mutation: LeaseMutation): Rejection | null {
     const view = leaseViewStore.getState()[mutation.leaseId];
@@ -83,6 +86,7 @@ export function createMutationQueue(
         clientId: adapters.createId(),
         leaseId,
         createdAt: adapters.clock.getNow().toISOString(),
+        notBefore: getKnownServerTime(context),
       };
       try {
         return await storeMutation({ ...parsed.mutation, ...envelope });

@@ -2,14 +2,12 @@ import { findOpenCheckIn } from "@/stores/own-check-in";
 import type { ReadonlyStore } from "@/stores/persisted-store";
 import { listLeaseIds } from "@/stores/user-stores";
 
-import { purgeLease } from "./lease-purge";
+import { dropConfirmedMutations } from "./confirmed-mutations";
+import { createLeasePurger } from "./lease-purge";
 import { createLeaseReplica, type LeaseReplica } from "./lease-replica";
 import { createLiveConnection } from "./live-connection";
 import { createQueueFlushJob } from "./queue-flush";
-import { createRetryingJob } from "./retrying-job";
 import type { UserContext } from "./user-context";
-
-const MAX_PURGE_RETRY_DELAY_MS = 30_000;
 
 export interface SyncEngine {
   isLiveStore: ReadonlyStore<boolean>;
@@ -17,6 +15,8 @@ export interface SyncEngine {
   flushQueue(): Promise<void>;
   /** Reconnects, sends the queue and catches up on every lease. Resolves after one attempt at each. */
   syncNow(): Promise<void>;
+  /** Discards any response in flight or unfinished purge that dates from an earlier removal. */
+  handleLeaseJoined(leaseId: string): Promise<void>;
 }
 
 export function createSyncEngine(
@@ -25,9 +25,13 @@ export function createSyncEngine(
 ): SyncEngine {
   const { adapters, leaseViewStore, queueStore, signal } = context;
   const replicas = new Map<string, LeaseReplica>();
+  const storedVersions = new Map<string, number>();
+  const purger = createLeasePurger(context);
+  let confirmations: Promise<void>[] = [];
   const flushJob = createQueueFlushJob(context, {
     onBatchAnswered: confirmAcceptedMutations,
-    onMembershipRemoved: handleMembershipRemoved,
+    // A rejection can predate a rejoin, so only the 403 of a new request starts the purge.
+    onMembershipRemoved: (leaseId) => getReplica(leaseId).catchUp(),
   });
   const liveConnection = createLiveConnection(
     context,
@@ -37,26 +41,39 @@ export function createSyncEngine(
   function getReplica(leaseId: string): LeaseReplica {
     const replica =
       replicas.get(leaseId) ??
-      createLeaseReplica(context, leaseId, () =>
-        handleMembershipRemoved(leaseId),
-      );
+      createLeaseReplica(context, leaseId, {
+        onVersionStored: (version) => handleVersionStored(leaseId, version),
+        onMembershipRemoved: () => handleMembershipRemoved(leaseId),
+      });
     replicas.set(leaseId, replica);
     return replica;
   }
 
-  function handleMembershipRemoved(leaseId: string): Promise<void> {
-    if (leaseId === getActiveLeaseId()) liveConnection.setTarget(null);
+  function handleVersionStored(
+    leaseId: string,
+    version: number,
+  ): Promise<void> {
+    storedVersions.set(leaseId, version);
+    return queueStore.updateState((queue) =>
+      dropConfirmedMutations(queue, storedVersions),
+    );
+  }
+
+  function discardReplica(leaseId: string): void {
     replicas.get(leaseId)?.stopReplica();
     replicas.delete(leaseId);
-    const retryOptions = {
-      clock: adapters.clock,
-      signal,
-      getMaxDelayMs: () => MAX_PURGE_RETRY_DELAY_MS,
-    };
-    return createRetryingJob(
-      () => purgeLease(context, leaseId),
-      retryOptions,
-    ).runNow();
+  }
+
+  function handleMembershipRemoved(leaseId: string): Promise<void> {
+    if (leaseId === getActiveLeaseId()) liveConnection.setTarget(null);
+    discardReplica(leaseId);
+    return purger.startPurge(leaseId);
+  }
+
+  function handleLeaseJoined(leaseId: string): Promise<void> {
+    discardReplica(leaseId);
+    updateLiveConnection();
+    return purger.cancelPurge(leaseId);
   }
 
   /** Includes any lease with the user's open check-in, which a check-in elsewhere has just closed. */
@@ -68,7 +85,9 @@ export function createSyncEngine(
         .filter(findOpenCheckIn)
         .map(({ lease }) => lease.id),
     ]);
-    for (const leaseId of leaseIds) void getReplica(leaseId).catchUp();
+    confirmations = [...leaseIds].map((leaseId) =>
+      getReplica(leaseId).catchUp(),
+    );
   }
 
   function updateLiveConnection(): void {
@@ -89,6 +108,8 @@ export function createSyncEngine(
       flushJob.runNow(),
       ...listLeaseIds(context).map((leaseId) => getReplica(leaseId).catchUp()),
     ]);
+    // The system suspends a background task when this resolves, and only these show what became of a sent check-in.
+    await Promise.all(confirmations);
   }
 
   const unsubscribeFromForeground = adapters.lifecycle.subscribeToForeground(
@@ -108,5 +129,6 @@ export function createSyncEngine(
     isLiveStore: liveConnection.isLiveStore,
     flushQueue: flushJob.runNow,
     syncNow,
+    handleLeaseJoined,
   };
 }

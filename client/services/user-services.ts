@@ -19,6 +19,7 @@ import {
   startReminderScheduler,
   type ReminderScheduler,
 } from "./reminder-scheduler";
+import { trackServerTime } from "./server-time";
 import { createSyncEngine, type SyncEngine } from "./sync-engine";
 import type { UserContext } from "./user-context";
 
@@ -76,6 +77,7 @@ export async function startUserServices(
     ),
   };
 
+  trackServerTime(context);
   const syncEngine = createSyncEngine(context, getActiveLeaseId);
   const mutationQueue = createMutationQueue(
     context,

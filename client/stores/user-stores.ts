@@ -1,4 +1,5 @@
 import type { LeaseListItem } from "@shared/api/leases";
+import type { Instant } from "@shared/records/base";
 
 import type { JsonStorage } from "./json-storage";
 import { openPersistedStore, type PersistedStore } from "./persisted-store";
@@ -19,6 +20,8 @@ export interface UserStores {
   leaseListStore: PersistedStore<LeaseListItem[] | null>;
   preferencesStore: PersistedStore<PreferencesState>;
   noticeStore: PersistedStore<Notice | null>;
+  /** The `Date` header of the latest response. */
+  serverTimeStore: PersistedStore<Instant | null>;
 }
 
 export async function openUserStores(
@@ -43,6 +46,11 @@ export async function openUserStores(
     noticeStore: await openPersistedStore<Notice | null>(
       storage,
       "notice",
+      null,
+    ),
+    serverTimeStore: await openPersistedStore<Instant | null>(
+      storage,
+      "server-time",
       null,
     ),
   };

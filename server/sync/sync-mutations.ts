@@ -33,7 +33,7 @@ function parseItems(
     itemsByClientId.set(envelope.clientId, {
       envelope: {
         ...envelope,
-        createdAt: convertToServerTime(envelope.createdAt, sentAt, now),
+        createdAt: convertToServerTime(envelope, sentAt, now),
       },
       content: parseMutation(input),
     });

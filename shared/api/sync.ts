@@ -7,7 +7,7 @@ export const MAX_SYNC_MUTATION_COUNT = 200;
 export const MAX_SYNC_BODY_BYTES = 1_000_000;
 export const HEARTBEAT_INTERVAL_MS = 20_000;
 
-/** The only error or rejection code on which a phone purges a lease. */
+/** The only error code on which a phone purges a lease. */
 export const MEMBERSHIP_REMOVED_CODE = "membership_removed";
 
 /** Validates only `clientId` of each mutation, so that a malformed one is rejected alone. */
@@ -28,6 +28,8 @@ export const mutationEnvelopeSchema = z.object({
   clientId: idSchema,
   leaseId: idSchema,
   createdAt: instantSchema,
+  /** A time that the server's clock had passed when the phone queued the mutation. */
+  notBefore: instantSchema.optional(),
 });
 
 export type MutationEnvelope = z.output<typeof mutationEnvelopeSchema>;

@@ -1,10 +1,6 @@
 import { createStorageFault } from "../../fixtures/phone/fake-storage";
 import { fetchCheckIns } from "../../fixtures/test-check-ins";
-import {
-  addMember,
-  createInvite,
-  createTestLease,
-} from "../../fixtures/test-lease";
+import { addMember, createTestLease } from "../../fixtures/test-lease";
 import {
   waitUntilQueueIsEmpty,
   type TestPhone,
@@ -120,17 +116,4 @@ test("a purge keeps the check-in that is queued for another lease", async () => 
   expect(await fetchCheckIns(other.manager, other.lease.id)).toMatchObject([
     { id, outAt: null },
   ]);
-});
-
-test("a purged lease is cached again after the user rejoins", async () => {
-  const { phone, ...testLease } = await createLeaseWithPhone(server);
-  await removeMember(testLease);
-  await phone.getUserServices().syncNow();
-  server.setNow("2027-11-04T12:00:00Z");
-  const { code } = await createInvite(testLease);
-
-  await phone.getUserServices().joinLease(code);
-
-  const view = await waitUntil(() => phone.getView(testLease.lease.id));
-  expect(view.records.stands).toEqual([testLease.stand]);
 });

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 
+import { createNetworkError } from "../../fixtures/phone/test-network";
 import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
@@ -98,4 +99,23 @@ test("a pending check-out does not bring back the check-in on another lease", as
   await queueMutation(phone, lease.id, "checkIn.close", { id });
 
   expect(getOwnCheckIn(phone)).toBeNull();
+});
+
+test("a confirmed check-in stays the user's own while an earlier one on another lease awaits its catch-up", async () => {
+  const { phone, stand, other } = await createPhoneWithOtherCheckIn();
+  phone.network.setOffline(true);
+  await queueCheckIn(phone, other.stand);
+  server.setNow("2027-11-03T21:00:00Z");
+  const id = await queueCheckIn(phone, stand);
+  phone.network.interceptRequests((request, sendRequest) =>
+    request.url?.includes(other.lease.id)
+      ? Promise.reject(createNetworkError())
+      : sendRequest(),
+  );
+
+  phone.network.setOffline(false);
+  await phone.getUserServices().flushQueue();
+  await phone.getUserServices().syncNow();
+
+  expect(getOwnCheckIn(phone)?.checkIn.id).toBe(id);
 });

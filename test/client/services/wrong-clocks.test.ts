@@ -2,9 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
+import type { Stand } from "@shared/records/stand";
+
 import { sendAcceptedMutation } from "../../fixtures/test-api";
 import { addCheckIn } from "../../fixtures/test-check-ins";
-import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
+import {
+  waitUntilQueueIsEmpty,
+  type TestPhone,
+} from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import {
   createLeaseWithPhone,
@@ -56,6 +61,42 @@ test("on a slow clock, a pending check-in replaces the one from the user's other
   expect(getOwnCheckIn(phone)).toMatchObject({
     checkIn: { id },
     isPending: true,
+  });
+});
+
+describe("a check-in queued on a slow clock that is corrected before sending", () => {
+  async function sendCheckInAfterCorrection(phone: TestPhone, stand: Stand) {
+    phone.network.setOffline(true);
+    phone.clock.advanceBy(-2 * millisecondsInDay);
+    await phone.restartApp();
+    const id = await queueCheckIn(phone, stand);
+    phone.clock.advanceBy(2 * millisecondsInDay);
+    phone.network.setOffline(false);
+    await waitUntilQueueIsEmpty(phone);
+    return id;
+  }
+
+  test("is dated no earlier than the phone's last response from the server", async () => {
+    const { phone, stand } = await createLeaseWithPhone(server);
+    server.setNow("2027-11-03T19:00:00.000Z");
+    await phone.getUserServices().syncNow();
+    server.setNow("2027-11-03T20:00:00.000Z");
+
+    await sendCheckInAfterCorrection(phone, stand);
+
+    expect(getOwnCheckIn(phone)?.checkIn.inAt).toBe("2027-11-03T19:00:00.000Z");
+  });
+
+  test("replaces another phone's check-in that this phone had received", async () => {
+    const { phone, member, stand } = await createLeaseWithPhone(server);
+    server.setNow("2027-11-03T19:00:00.750Z");
+    await addCheckIn(member, stand);
+    await phone.getUserServices().syncNow();
+    server.setNow("2027-11-03T20:00:00.000Z");
+
+    const id = await sendCheckInAfterCorrection(phone, stand);
+
+    expect(getOwnCheckIn(phone)?.checkIn.id).toBe(id);
   });
 });
 
