@@ -46,21 +46,49 @@ test("writes measurements as bare numbers, including 0", () => {
 });
 
 test.each([
-  "=1+1",
+  "00123",
+  "1E5",
+  ".270",
+  "1234567890123456",
   "+1",
   "-1",
-  "@A1",
-  "00123",
   "3-14",
-  "12E3",
-  "1234567890123456",
-])("prefixes the tag %s with an apostrophe", (tagNumber) => {
+  "MAR-12",
+  "May 5, 2027",
+  "5 PM",
+  "$100",
+  "(12)",
+  "50%",
+  "true",
+])("writes the tag %s as a text constant", (tagNumber) => {
   expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
-    { "Tag or MLD number": `'${tagNumber}` },
+    { "Tag or MLD number": `="${tagNumber}"` },
   ]);
 });
 
-test.each(["48201", "MLD-00123", ""])(
+test("writes a note that reads as a date as a text constant", () => {
+  expect(parseRows(formatCsv({ reviewNote: "1/2" }))).toMatchObject([
+    { "Review note": '="1/2"' },
+  ]);
+});
+
+test.each(["ok;=1+1", "ok\t=1+1"])(
+  "quotes the note %j, which holds another delimiter",
+  (reviewNote) => {
+    expect(formatCsv({ reviewNote })).toContain(`,"${reviewNote}"`);
+  },
+);
+
+test.each(["=1+1", "+SUM(B2)", "-B2", "@A1", '="1"&"2"'])(
+  "prefixes the tag %s with an apostrophe",
+  (tagNumber) => {
+    expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
+      { "Tag or MLD number": `'${tagNumber}` },
+    ]);
+  },
+);
+
+test.each(["48201", "MLD-00123", "8 Point", "May", '1"&"2', ""])(
   "leaves the tag %j unchanged",
   (tagNumber) => {
     expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
