@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { Avatar } from "@/components/Avatar";
 import { ChoiceField } from "@/components/form/ChoiceField";
@@ -22,16 +22,22 @@ import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { StandField } from "@/screens/common/StandField";
 import { addDaysToDate } from "@shared/lib/local-time";
-import { listActiveMemberships } from "@shared/lib/record-lookup";
+import { findRecord, listActiveMemberships } from "@shared/lib/record-lookup";
 import { createTaskSchema } from "@shared/mutations/task";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
 import { TASK_TYPES, type TaskType } from "@shared/records/task";
 import { canPerformTasks, isServiceType } from "@shared/rules/tasks";
 
-import { getServicedStandType, TASK_TYPE_STYLES } from "./task-types";
+import {
+  buildDefaultTaskTitle,
+  getServicedStandType,
+  TASK_TYPE_STYLES,
+} from "./task-types";
 
 const formSchema = createTaskSchema.omit({ id: true });
+
+type FormValues = z.input<typeof formSchema>;
 
 const DEFAULT_DUE_DAY_OFFSET = 7;
 const TYPE_OPTIONS = TASK_TYPES.map((type) => ({
@@ -42,6 +48,12 @@ const TYPE_OPTIONS = TASK_TYPES.map((type) => ({
 function getDefaultTaskType(stand: Stand | undefined): TaskType {
   if (!stand) return "feeder";
   return isServiceType(stand.type) ? stand.type : "repair";
+}
+
+function applyDefaultTitle(values: FormValues, stands: Stand[]): FormValues {
+  if (values.title.trim() !== "") return values;
+  const stand = findRecord(stands, values.standId);
+  return { ...values, title: buildDefaultTaskTitle(values.type, stand) ?? "" };
 }
 
 function listAssigneeOptions(memberships: Membership[]): SelectOption[] {
@@ -59,14 +71,14 @@ export function TaskFormScreen({
 }: ScreenProps<"TaskForm">): ReactElement {
   const { taskId, standId = null } = route.params;
   const task = useRecord("tasks", taskId);
-  const stand = useRecord("stands", standId);
+  const stands = useRecords("stands");
   const memberships = useRecords("memberships");
   const today = useToday();
   const { createId } = useAdapters();
   const enqueueMutation = useEnqueueMutation();
-  const [initialValues] = useState<z.input<typeof formSchema>>(
+  const [initialValues] = useState<FormValues>(
     task ?? {
-      type: getDefaultTaskType(stand),
+      type: getDefaultTaskType(findRecord(stands, standId)),
       title: "",
       dueDate: addDaysToDate(today, DEFAULT_DUE_DAY_OFFSET),
       standId,
@@ -75,11 +87,18 @@ export function TaskFormScreen({
     },
   );
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(
+      z.preprocess(
+        (values: FormValues) => applyDefaultTitle(values, stands),
+        formSchema,
+      ),
+    ),
     defaultValues: initialValues,
   });
   const { control } = form;
   const type = useWatch({ control, name: "type" });
+  const stand = findRecord(stands, useWatch({ control, name: "standId" }));
+  const defaultTitle = buildDefaultTaskTitle(type, stand);
 
   const handleSave = useSaveHandler(form, "Task saved", (values) =>
     taskId
@@ -107,7 +126,10 @@ export function TaskFormScreen({
           control={control}
           name="title"
           label="Title"
-          placeholder={TASK_TYPE_STYLES[type].titleExample}
+          placeholder={defaultTitle ?? TASK_TYPE_STYLES[type].titleExample}
+          hint={
+            defaultTitle && `Optional. Left blank, it reads “${defaultTitle}”.`
+          }
         />
         <StandField
           control={control}

@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/Icon";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
-import type { StandType } from "@shared/records/stand";
+import type { Stand, StandType } from "@shared/records/stand";
 import type { TaskType } from "@shared/records/task";
 import { isServiceType } from "@shared/rules/tasks";
 
@@ -8,7 +8,8 @@ interface TaskTypeStyle {
   label: string;
   icon: IconName;
   color: string;
-  titleExample: string;
+  /** Absent for a type that has a default title. */
+  titleExample?: string;
 }
 
 const { feeder, camera, ground, box, tower, gate } = STAND_TYPE_STYLES;
@@ -18,13 +19,11 @@ export const TASK_TYPE_STYLES: Record<TaskType, TaskTypeStyle> = {
     label: "Feeder fill",
     icon: { material: feeder.glyph },
     color: feeder.color,
-    titleExample: "Fill the north feeder",
   },
   camera: {
     label: "Camera card",
     icon: { material: camera.glyph },
     color: camera.color,
-    titleExample: "Swap the card and batteries",
   },
   plot: {
     label: "Food plot",
@@ -57,4 +56,19 @@ export function getServicedStandType(
   type: TaskType | undefined,
 ): StandType | undefined {
   return type && isServiceType(type) ? type : undefined;
+}
+
+/** Returns the title of a task whose own is left blank, or undefined if `type` does not say what the work is. */
+export function buildDefaultTaskTitle(
+  type: TaskType,
+  stand: Stand | undefined,
+): string | undefined {
+  switch (type) {
+    case "feeder":
+      return stand ? `Fill ${stand.name}` : "Fill the feeders";
+    case "camera":
+      return stand ? `Pull the card at ${stand.name}` : "Pull the camera cards";
+    default:
+      return undefined;
+  }
 }

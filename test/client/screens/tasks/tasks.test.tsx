@@ -54,6 +54,31 @@ test("a task that a manager creates offline reaches the server after reconnectin
   ]);
 });
 
+test("a feeder task with a blank title is named after its feeder", async () => {
+  await addStand(testLease, { name: "North Feeder", type: "feeder" });
+  const app = await openTasks("manager");
+
+  await app.pressButton("Add task");
+  await app.pressButton(/^Stand/);
+  await app.pressControl("radio", "North Feeder");
+  await app.pressButton("Save task");
+  await waitUntilQueueIsEmpty(app.phone);
+
+  expect(await fetchTasks(testLease)).toMatchObject([
+    { title: "Fill North Feeder" },
+  ]);
+});
+
+test("a repair task needs a title", async () => {
+  const app = await openTasks("manager");
+
+  await app.pressButton("Add task");
+  await app.pressControl("radio", "Repair");
+  await app.pressButton("Save task");
+
+  expect(await app.findByText("The title is required.")).toBeOnTheScreen();
+});
+
 test("Mine lists only the task that the member claimed", async () => {
   await addTask(testLease, { title: "Fill the north feeder" });
   await addTask(testLease, { title: "Fill the tank feeder" });
