@@ -1,15 +1,18 @@
+import { Linking } from "react-native";
+
 import { useAdapters } from "./use-services";
 import { useToast } from "./use-toast";
 
 interface SharingActions {
   callNumber(phoneNumber: string): Promise<void>;
   textNumber(phoneNumber: string, body?: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
   copyText(text: string, successMessage: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareCsvFile(fileName: string, content: string): Promise<void>;
 }
 
-/** The sharing adapter for one-tap actions: a failure becomes a toast, so no action rejects. */
+/** One-tap actions that hand content to another app. A failure becomes a toast, so no action rejects. */
 export function useSharing(): SharingActions {
   const { sharing } = useAdapters();
   const showToast = useToast();
@@ -31,6 +34,8 @@ export function useSharing(): SharingActions {
         .catch(() =>
           showFailure(`Couldn't open your messages. Text ${phoneNumber}.`),
         ),
+    openUrl: (url) =>
+      Linking.openURL(url).catch(() => showFailure(`Couldn't open ${url}.`)),
     copyText: (text, successMessage) =>
       sharing.copyText(text).then(
         () => showToast({ message: successMessage }),

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
+import { PressableScale } from "@/components/PressableScale";
 import { SPACE, type Tone } from "@/constants/theme";
 import { useDisplayName } from "@/hooks/use-member-name";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
@@ -47,7 +48,18 @@ export function MessageCard({
           />
         )}
       </View>
-      {text !== "" && <AppText>{text}</AppText>}
+      {text !== "" &&
+        (onOpenActions ? (
+          <PressableScale
+            accessibilityHint="Opens message actions"
+            onPress={onOpenActions}
+            hitSlop={SPACE.md}
+          >
+            <AppText>{text}</AppText>
+          </PressableScale>
+        ) : (
+          <AppText>{text}</AppText>
+        ))}
       <RecordPhoto
         mediaId={mediaId}
         photoUrl={photoUrl}

@@ -13,6 +13,7 @@ import { getLocalDate } from "@shared/lib/local-time";
 import type { Message } from "@shared/records/message";
 import { isSelfOrManager } from "@shared/rules/roles";
 
+import { findMessageLinks } from "./message-links";
 import { useMessageActions } from "./use-message-actions";
 
 interface MessageSheetProps {
@@ -29,17 +30,18 @@ export function MessageSheet({
   const membership = useOwnMembership();
   const isReadOnly = useIsReadOnly();
   const authorName = useDisplayName(authorId);
-  const { copyText } = useSharing();
+  const { callNumber, copyText, openUrl } = useSharing();
   const { deleteMessage, reportMessage, blockAuthor } =
     useMessageActions(message);
   const canReport = !isReadOnly && authorId !== membership.userId;
   const canBlock = canReport && channel === "camp";
   const canDelete = !isReadOnly && isSelfOrManager(membership, authorId);
   const hasReported = reporterIds.includes(membership.userId);
+  const { webLinks, phoneNumbers } = findMessageLinks(text);
 
-  async function handleCopy(): Promise<void> {
+  async function runAfterClose(action: () => Promise<void>): Promise<void> {
     onClose();
-    await copyText(text, "Text copied");
+    await action();
   }
 
   async function runAction(action: () => Promise<boolean>): Promise<void> {
@@ -54,11 +56,31 @@ export function MessageSheet({
     >
       <AppText numberOfLines={4}>{text || "Photo"}</AppText>
       <RowGroup variant="outlined">
+        {webLinks.map(({ url, host }) => (
+          <ListRow
+            key={url}
+            title={`Open ${host}`}
+            leading={<IconTile icon="link" size="small" />}
+            onPress={() => runAfterClose(() => openUrl(url))}
+          >
+            <AppText variant="small" tone="secondary" numberOfLines={1}>
+              {url}
+            </AppText>
+          </ListRow>
+        ))}
+        {phoneNumbers.map((phoneNumber) => (
+          <ListRow
+            key={phoneNumber}
+            title={`Call ${phoneNumber}`}
+            leading={<IconTile icon="call" size="small" />}
+            onPress={() => runAfterClose(() => callNumber(phoneNumber))}
+          />
+        ))}
         {text !== "" && (
           <ListRow
             title="Copy text"
             leading={<IconTile icon="copy" tone="info" size="small" />}
-            onPress={handleCopy}
+            onPress={() => runAfterClose(() => copyText(text, "Text copied"))}
           />
         )}
         {canReport && (

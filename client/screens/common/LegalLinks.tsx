@@ -1,20 +1,14 @@
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TextLink } from "@/components/TextLink";
 import { SPACE } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-services";
-import { useToast } from "@/hooks/use-toast";
+import { useSharing } from "@/hooks/use-sharing";
 
 export function LegalLinks(): ReactElement {
   const { legalUrls } = useAdapters();
-  const showToast = useToast();
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: `Couldn't open ${url}.`, tone: "danger" }),
-    );
-  }
+  const { openUrl } = useSharing();
 
   return (
     <View style={styles.row}>

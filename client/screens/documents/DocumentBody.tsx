@@ -10,10 +10,10 @@ import { RowGroup } from "@/components/RowGroup";
 import { SPACE } from "@/constants/theme";
 import { useSharing } from "@/hooks/use-sharing";
 import { parseGateText } from "@/lib/gate-codes";
+import { listPhoneEntries } from "@/lib/phone-entries";
 import type { LeaseDocument } from "@shared/records/document";
 
 import { GateCode } from "./GateCode";
-import { listPhoneEntries } from "./phone-entries";
 
 const MAX_PHONE_ROW_COUNT = 20;
 

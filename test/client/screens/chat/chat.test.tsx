@@ -1,3 +1,4 @@
+import { Linking } from "react-native";
 import { act, fireEvent, waitFor } from "@testing-library/react-native";
 
 import * as timeFormat from "@/lib/time-format";
@@ -7,7 +8,6 @@ import {
   sendAcceptedMutation,
   type TestUser,
 } from "../../../fixtures/test-api";
-import { addCheckIn } from "../../../fixtures/test-check-ins";
 import {
   addMember,
   createTestLease,
@@ -19,7 +19,7 @@ import {
   fetchMessages,
 } from "../../../fixtures/test-messages";
 import { setUpTestServer } from "../../../fixtures/test-server";
-import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
+import { expectServerMessages, openChat } from "./chat-actions";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -31,20 +31,6 @@ beforeEach(async () => {
   server.setNow("2027-11-03T10:00:00-05:00");
 });
 
-async function openChat(user: TestUser) {
-  const app = await renderLease(user, leaseId);
-  await app.openTab("Chat");
-  return app;
-}
-
-function expectServerMessages(expectedMessages: object[]) {
-  return waitForAssertion(async () =>
-    expect(await fetchMessages(testLease.manager, leaseId)).toMatchObject(
-      expectedMessages,
-    ),
-  );
-}
-
 describe("reading", () => {
   test("separates days at midnight, lease time", async () => {
     server.setNow("2027-11-03T23:59:00-05:00");
@@ -52,7 +38,7 @@ describe("reading", () => {
     server.setNow("2027-11-04T00:01:00-05:00");
     await addMessage(testLease.guest, leaseId);
 
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
 
     for (const name of ["Yesterday", "Today"])
       expect(await app.findByRole("heading", { name })).toBeOnTheScreen();
@@ -73,7 +59,7 @@ describe("reading", () => {
 
   test("an incoming message renders only its own row", async () => {
     await addMessageHistory(testLease.guest, leaseId, 5);
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
     await app.findByText("Message 4");
     await waitFor(() =>
       expect(app.phone.getUserServices().isLiveStore.getState()).toBe(true),
@@ -95,7 +81,7 @@ describe("reading", () => {
 
   test("scrolling to the oldest cached message loads older ones", async () => {
     await addMessageHistory(testLease.guest, leaseId, 210);
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
 
     await act(async () =>
       fireEvent(app.getByLabelText("Messages"), "endReached"),
@@ -108,18 +94,41 @@ describe("reading", () => {
 
   test("copies a message's text", async () => {
     await addMessage(testLease.guest, leaseId, "Bring ice");
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
 
     await app.pressButton(/Bring ice/);
     await app.pressButton(/Copy text/);
 
     expect(app.phone.sharing.copyText).toHaveBeenCalledWith("Bring ice");
   });
+
+  test("calls a phone number in a message", async () => {
+    await addMessage(testLease.guest, leaseId, "Tracking dog: 325-555-0142");
+    const app = await openChat(testLease.member, leaseId);
+
+    await app.pressButton(/Tracking dog/);
+    await app.pressButton(/^Call 325-555-0142/);
+
+    expect(app.phone.sharing.callNumber).toHaveBeenCalledWith("325-555-0142");
+  });
+
+  test("opens a link in an announcement", async () => {
+    const text = "Season dates: https://example.com/dates.";
+    await addMessage(testLease.manager, leaseId, text, "announce");
+    jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+    const app = await openChat(testLease.member, leaseId);
+    await app.openTab("Announcements");
+
+    await app.pressButton(text);
+    await app.pressButton(/^Open example.com/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/dates");
+  });
 });
 
 describe("writing", () => {
   test("a message with a photo is pending until signal returns", async () => {
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
     app.phone.network.setOffline(true);
 
     await app.attachPhoto();
@@ -128,14 +137,14 @@ describe("writing", () => {
     await app.findByText("Pending · sends with signal");
     app.phone.network.setOffline(false);
 
-    await expectServerMessages([
+    await expectServerMessages(testLease, [
       { text: "Big tracks", photoUrl: expect.any(String) },
     ]);
     expect(app.queryByText(/^(Pending|Sending)/)).toBeNull();
   });
 
   test("a message over the limit stays in the composer", async () => {
-    const app = await openChat(testLease.member);
+    const app = await openChat(testLease.member, leaseId);
 
     await app.enterText("Message", "a".repeat(4001));
     await app.pressButton("Send");
@@ -145,7 +154,7 @@ describe("writing", () => {
   });
 
   test("each channel keeps its own draft", async () => {
-    const app = await openChat(testLease.manager);
+    const app = await openChat(testLease.manager, leaseId);
     await app.enterText("Message", "Who has");
 
     await app.openTab("Announcements");
@@ -156,7 +165,7 @@ describe("writing", () => {
   });
 
   test("a draft survives a relaunch", async () => {
-    const { phone, enterText } = await openChat(testLease.member);
+    const { phone, enterText } = await openChat(testLease.member, leaseId);
     await enterText("Message", "Who has");
     const { preferencesStore } = phone.getUserServices();
     await waitFor(() =>
@@ -182,7 +191,7 @@ describe("an announcement refused because its author was demoted", () => {
 
   async function renderFailedAnnouncement() {
     const author = await addMember(testLease, { role: "manager" });
-    const app = await openChat(author);
+    const app = await openChat(author, leaseId);
     await app.openTab("Announcements");
     app.phone.network.setOffline(true);
     await app.enterText("Announcement", "Creek is up");
@@ -200,7 +209,7 @@ describe("an announcement refused because its author was demoted", () => {
 
     await app.pressButton("Retry");
 
-    await expectServerMessages([{ text: "Creek is up" }]);
+    await expectServerMessages(testLease, [{ text: "Creek is up" }]);
     expect(app.queryByText(/^Not sent/)).toBeNull();
   });
 
@@ -214,79 +223,5 @@ describe("an announcement refused because its author was demoted", () => {
     await waitFor(() =>
       expect(app.queryByText("Creek is up")).not.toBeOnTheScreen(),
     );
-  });
-});
-
-describe("moderation", () => {
-  let id: string;
-
-  beforeEach(async () => {
-    id = await addMessage(testLease.guest, leaseId, "Buy my truck");
-  });
-
-  async function openReports() {
-    await sendAcceptedMutation(testLease.member, leaseId, "message.report", {
-      id,
-    });
-    const app = await openChat(testLease.manager);
-    await app.pressButton("Review");
-    await app.findByText("Reported by Dale Hutto");
-    return app;
-  }
-
-  async function blockGuest() {
-    const app = await openChat(testLease.member);
-    await app.pressButton(/Buy my truck/);
-    await app.pressButton(/Block Tess Moreno/);
-    await app.pressButton("Block");
-    await app.findByText("Camp is quiet");
-    return app;
-  }
-
-  test("an author deletes their message", async () => {
-    const app = await openChat(testLease.guest);
-
-    await app.pressButton(/Buy my truck/);
-    await app.pressButton(/Delete message/);
-    await app.pressButton("Delete for everyone");
-
-    await expectServerMessages([]);
-  });
-
-  test("a member reports a message", async () => {
-    const app = await openChat(testLease.member);
-
-    await app.pressButton(/Buy my truck/);
-    await app.pressButton(/Report to managers/);
-    await app.pressButton("Send report");
-
-    await expectServerMessages([{ reporterIds: [testLease.member.id] }]);
-  });
-
-  test("a manager dismisses a report", async () => {
-    const app = await openReports();
-
-    await app.pressButton("Dismiss report");
-
-    await expectServerMessages([{ id, reporterIds: [] }]);
-  });
-
-  test("a blocked author's messages return once they are unblocked", async () => {
-    const app = await blockGuest();
-
-    await app.pressButton("Blocked people");
-    await app.pressButton("Unblock Tess Moreno");
-    await app.pressButton("Back to chat");
-
-    expect(await app.findByText("Buy my truck")).toBeOnTheScreen();
-  });
-
-  test("a blocked author's check-in still shows", async () => {
-    const app = await blockGuest();
-
-    await addCheckIn(testLease.guest, testLease.stand);
-    await app.openTab("Who's In");
-
-    expect(await app.findByText("Tess Moreno")).toBeOnTheScreen();
   });
 });

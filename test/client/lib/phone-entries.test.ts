@@ -1,4 +1,4 @@
-import { listPhoneEntries } from "@/screens/documents/phone-entries";
+import { listPhoneEntries } from "@/lib/phone-entries";
 
 describe("listPhoneEntries", () => {
   test.each([
