@@ -11,6 +11,7 @@ export interface LeasePreferences {
   watchedCheckInIds?: string[];
   selectedPropertyId?: string;
   isPlainMapPreferred?: boolean;
+  isExactAlarmBannerDismissed?: boolean;
 }
 
 /** Keyed by lease id. */

@@ -11,25 +11,13 @@ import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { formatCount } from "@shared/lib/number-format";
 
+import { hasExactAlarmSetting, openExactAlarmSetting } from "./exact-alarms";
 import { ReminderStatusCard } from "./ReminderStatusCard";
 
-const MIN_API_LEVEL_WITH_EXACT_ALARM_SETTING = 31;
-
-function openExactAlarmSetting(): Promise<void> {
-  // Some manufacturers ship no activity for this intent.
-  return Linking.sendIntent(
-    "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
-  ).catch(() => Linking.openSettings());
-}
-
 function PhoneSettingsGroup(): ReactElement {
-  const hasExactAlarmSetting =
-    Platform.OS === "android" &&
-    Platform.Version >= MIN_API_LEVEL_WITH_EXACT_ALARM_SETTING;
-
   return (
     <RowGroup>
-      {hasExactAlarmSetting && (
+      {hasExactAlarmSetting() && (
         <MenuRow
           icon="alarm"
           tone="warning"

@@ -2,7 +2,12 @@ import { Linking, Platform } from "react-native";
 
 import type { PermissionStatus } from "@/adapters/permission";
 
-import { renderApp } from "../../../fixtures/render-app";
+import {
+  relaunchApp,
+  renderApp,
+  renderLease,
+} from "../../../fixtures/render-app";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
 import { createTestLease } from "../../../fixtures/test-lease";
 import { createSignedInPhone } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
@@ -63,3 +68,44 @@ describe("Reminders", () => {
     });
   }
 });
+
+if (Platform.OS === "android") {
+  describe("the exact-alarm banner on Who's In", () => {
+    const title = "Your reminder can be an hour late";
+
+    async function renderCheckedInMember(apiLevel: number) {
+      jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
+      const { lease, member, stand } = await createTestLease(server);
+      await addCheckIn(member, stand);
+      return renderLease(member, lease.id);
+    }
+
+    test("opens the setting on Android 14", async () => {
+      jest.mocked(Linking.sendIntent).mockClear().mockResolvedValue();
+      const app = await renderCheckedInMember(34);
+
+      await app.pressButton("Open setting");
+
+      expect(Linking.sendIntent).toHaveBeenCalledWith(
+        "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+      );
+    });
+
+    test("stays dismissed after a relaunch", async () => {
+      const { phone, pressButton } = await renderCheckedInMember(34);
+      await pressButton(/^Dismiss/);
+
+      const app = await relaunchApp(phone);
+      await app.findByRole("button", { name: "Check out" });
+
+      expect(app.queryByText(title)).toBeNull();
+    });
+
+    test("is absent on Android 13, which allows exact alarms by default", async () => {
+      const app = await renderCheckedInMember(33);
+      await app.findByRole("button", { name: "Check out" });
+
+      expect(app.queryByText(title)).toBeNull();
+    });
+  });
+}
