@@ -32,6 +32,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   });
 
   function logConnectionError(error: Error): void {
+    // `pool.end()` resolves before its connections have closed, and the database may end them first.
+    if (pool.ending) return;
     logger.warn({ error: describeError(error) }, "Database connection lost");
   }
   // An unhandled "error" event ends the process, and the pool handles only those of idle clients.

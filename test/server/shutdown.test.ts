@@ -1,3 +1,7 @@
+import { pino } from "pino";
+
+import { connectDatabase } from "@server/db/database";
+
 import { sendMutations, sendRequest } from "../fixtures/test-api";
 import { createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
@@ -48,4 +52,18 @@ test("no database connection stays open", async () => {
   await instance.close();
 
   await waitUntil(async () => (await listConnections()).length === 0);
+});
+
+test("a connection that the database ends while the pool closes is not logged as lost", async () => {
+  const logLines: string[] = [];
+  const logger = pino({}, { write: (line) => logLines.push(line) });
+  const pool = connectDatabase(server.databaseUrl, logger).$client;
+  const removal = new Promise((resolve) => pool.once("remove", resolve));
+  await pool.query("set idle_session_timeout = '200ms'");
+  // Blocking the event loop leaves the database's error unread until the pool is closing.
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 400);
+
+  await Promise.all([pool.end(), removal]);
+
+  expect(logLines).toEqual([]);
 });
