@@ -1,4 +1,4 @@
-import { createServer as createHttpServer, type Server } from "node:http";
+import type { Server } from "node:http";
 import path from "node:path";
 
 import type { Logger } from "pino";
@@ -13,6 +13,7 @@ import {
 import type { ServerContext } from "./context";
 import { createApp } from "./create-app";
 import { connectDatabase, migrateDatabase } from "./db/database";
+import { createHttpServer } from "./lib/create-http-server";
 import { drainConnections } from "./lib/drain-connections";
 import type { Mailer } from "./mail/mailer";
 import { startPhotoCleanup } from "./media/photo-cleanup";
@@ -68,11 +69,7 @@ export async function createServer({
     mailer,
     getNow,
   };
-  // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
-  const httpServer = createHttpServer(
-    { keepAliveTimeout: 65_000 },
-    createApp(context, trustProxyHopCount),
-  );
+  const httpServer = createHttpServer(createApp(context, trustProxyHopCount));
   const socketServer = attachSocketServer(httpServer, context);
   const stopPhotoCleanup = startPhotoCleanup(context);
   const stopVerificationSchedule = startVerificationSchedule(

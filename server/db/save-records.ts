@@ -1,4 +1,10 @@
-import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import {
+  eq,
+  getTableColumns,
+  sql,
+  type SQL,
+  type WithSubquery,
+} from "drizzle-orm";
 import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
 import type { RecordSet } from "@shared/records/collections";
@@ -36,11 +42,22 @@ function buildConflictUpdate(table: PgTable): Record<string, PgColumn | SQL> {
     : update;
 }
 
+/** Runs inside each upsert, which saves a statement. */
+function buildVersionUpdate(executor: Executor): WithSubquery {
+  return executor.$with("version_update").as(
+    executor
+      .update(leases)
+      .set({ latestVersion: sql`${sql.placeholder("version")}` })
+      .where(eq(leases.id, sql.placeholder("leaseId"))),
+  );
+}
+
 const upserts = SCOPED_COLLECTION_NAMES.map((name) => {
   const { leaseId, id } = RECORD_TABLES[name];
   const table: PgTable = RECORD_TABLES[name];
   const getStatement = defineStatement((executor) =>
     executor
+      .with(buildVersionUpdate(executor))
       .insert(table)
       .select(buildRowSource(table))
       .onConflictDoUpdate({
@@ -51,14 +68,6 @@ const upserts = SCOPED_COLLECTION_NAMES.map((name) => {
   );
   return { name, getStatement };
 });
-
-const getVersionStatement = defineStatement((executor) =>
-  executor
-    .update(leases)
-    .set({ latestVersion: sql`${sql.placeholder("version")}` })
-    .where(eq(leases.id, sql.placeholder("leaseId")))
-    .prepare("update_latest_version"),
-);
 
 /**
  * Stores `records` as `version` of a locked lease. Collections are written in foreign-key order and
@@ -77,6 +86,7 @@ export async function saveRecords(
       .set({
         ...lease,
         version,
+        latestVersion: version,
         workingSetVersion: sql`case when ${leases.seasonStart} > ${lease.seasonStart}
           then ${version} else ${leases.workingSetVersion} end`,
       })
@@ -95,10 +105,11 @@ export async function saveRecords(
       ...serverFields,
     }));
     if (!rows?.length) return [];
-    return getStatement(transaction).execute({ rows: JSON.stringify(rows) });
+    return getStatement(transaction).execute({
+      leaseId,
+      version,
+      rows: JSON.stringify(rows),
+    });
   });
-  await awaitQueries([
-    ...upsertQueries,
-    getVersionStatement(transaction).execute({ leaseId, version }),
-  ]);
+  await awaitQueries(upsertQueries);
 }

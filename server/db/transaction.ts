@@ -1,6 +1,5 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
-import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import type { PoolClient } from "pg";
 
 import type { Database, Executor } from "./database";
@@ -8,22 +7,52 @@ import { isAbortedTransactionError } from "./errors";
 
 const executorsByClient = new WeakMap<PoolClient, Executor>();
 
-/**
- * Use this instead of `database.transaction`. A prepared statement runs on the executor that
- * prepared it, so one prepared on the pool would survive a rollback. Here each connection keeps
- * one executor, and with it the statements of `defineStatement`.
- */
-export async function runTransaction<Result>(
-  database: Database,
-  callback: (transaction: Executor) => Promise<Result>,
-  config?: PgTransactionConfig,
-): Promise<Result> {
-  const client = await database.$client.connect();
+type PipelinedCallback<Result> = (
+  transaction: Executor,
+  pendingBegin: Promise<unknown>,
+) => Promise<Result>;
+
+/** Each connection keeps one executor, and with it the statements of `defineStatement`. */
+function getExecutor(client: PoolClient): Executor {
   const executor =
     executorsByClient.get(client) ?? drizzle(client, { casing: "snake_case" });
   executorsByClient.set(client, executor);
+  return executor;
+}
+
+async function commitOrRollBack<Result>(
+  client: PoolClient,
+  callback: PipelinedCallback<Result>,
+  beginStatement: string,
+): Promise<Result> {
+  const transaction = getExecutor(client);
+  // pg sends an unnamed statement at once, and a named one together with the next query.
+  const pendingBegin = client.query({
+    name: beginStatement,
+    text: beginStatement,
+  });
   try {
-    const result = await executor.transaction(() => callback(executor), config);
+    const result = await callback(transaction, pendingBegin);
+    await transaction.execute("commit");
+    return result;
+  } catch (error) {
+    await transaction.execute("rollback");
+    throw error;
+  }
+}
+
+/**
+ * `runTransaction` without the wait for BEGIN, which then shares a round trip with the first query.
+ * `callback` must await `pendingBegin` together with that query, and the query must not write.
+ */
+export async function runPipelinedTransaction<Result>(
+  database: Database,
+  callback: PipelinedCallback<Result>,
+  beginStatement = "begin",
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    const result = await commitOrRollBack(client, callback, beginStatement);
     client.release();
     return result;
   } catch (error) {
@@ -33,15 +62,35 @@ export async function runTransaction<Result>(
   }
 }
 
+/**
+ * Use this instead of `database.transaction`. A prepared statement runs on the executor that
+ * prepared it, so one prepared on the pool would survive a rollback.
+ */
+export function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Executor) => Promise<Result>,
+  beginStatement?: string,
+): Promise<Result> {
+  return runPipelinedTransaction(
+    database,
+    async (transaction, pendingBegin) => {
+      await pendingBegin;
+      return callback(transaction);
+    },
+    beginStatement,
+  );
+}
+
 /** Every query in `callback` sees the database as of one instant. */
 export function runReadTransaction<Result>(
   database: Database,
   callback: (transaction: Executor) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(database, callback, {
-    isolationLevel: "repeatable read",
-    accessMode: "read only",
-  });
+  return runTransaction(
+    database,
+    callback,
+    "begin isolation level repeatable read read only",
+  );
 }
 
 /**

@@ -1,10 +1,10 @@
-import { isDeepStrictEqual } from "node:util";
+import { NIL as NIL_UUID } from "uuid";
 
 import { createMembershipRemovedError } from "@server/services/lease-access";
 import type { LeaseChanges } from "@server/sync/changes";
-import type { Changes } from "@shared/api/sync";
 import { findMembership } from "@shared/lib/record-lookup";
 import type { Instant } from "@shared/records/base";
+import type { Viewer } from "@shared/rules/roles";
 import { getVisibleChanges } from "@shared/rules/visibility";
 
 import {
@@ -15,15 +15,45 @@ import {
   type Subscriber,
 } from "./subscriber";
 
-/** Sends each subscriber what they may see. Consecutive subscribers who see the same share one frame. */
+/**
+ * Returns a getter of the frame that a viewer may see. The viewers whose id is in none of `records`
+ * share one frame for each role. It is built for an anonymous viewer, so it holds nothing personal.
+ */
+function createFrameGetter(
+  { sinceVersion, version, records }: LeaseChanges,
+  now: Instant,
+): (viewer: Viewer) => Buffer {
+  const recordsJson = JSON.stringify(records);
+  const framesByViewerKey = new Map<string, Buffer>();
+  return ({ role, userId }) => {
+    const viewer = {
+      role,
+      userId: recordsJson.includes(userId) ? userId : NIL_UUID,
+    };
+    const viewerKey = `${viewer.role}/${viewer.userId}`;
+    const frame =
+      framesByViewerKey.get(viewerKey) ??
+      serializeEvent({
+        type: "changes",
+        sinceVersion,
+        version,
+        ...getVisibleChanges(records, viewer, now),
+      });
+    framesByViewerKey.set(viewerKey, frame);
+    return frame;
+  };
+}
+
+/** Sends each subscriber what they may see. */
 export function broadcastChanges(
   subscribers: Iterable<Subscriber>,
-  { sinceVersion, version, records, isWorkingSetExtended }: LeaseChanges,
+  changes: LeaseChanges,
   now: Instant,
 ): void {
+  const { sinceVersion, version, records, isWorkingSetExtended } = changes;
   // Several versions in one frame can hide a role that changed and changed back.
   const hasSeveralVersions = version - sinceVersion > 1;
-  let previous: { changes: Changes; frame: Buffer } | undefined;
+  const getFrame = createFrameGetter(changes, now);
 
   for (const subscriber of subscribers) {
     if (version <= subscriber.initialVersion) continue;
@@ -43,18 +73,6 @@ export function broadcastChanges(
       sendHeartbeat(subscriber, version);
       continue;
     }
-
-    const changes = getVisibleChanges(records, subscriber, now);
-    if (!previous || !isDeepStrictEqual(changes, previous.changes))
-      previous = {
-        changes,
-        frame: serializeEvent({
-          type: "changes",
-          sinceVersion,
-          version,
-          ...changes,
-        }),
-      };
-    sendFrame(subscriber, previous.frame);
+    sendFrame(subscriber, getFrame(subscriber));
   }
 }

@@ -6,7 +6,7 @@ import { defineStatement } from "@server/db/prepared-statements";
 import { getRecordColumns } from "@server/db/record-tables";
 import { saveRecords } from "@server/db/save-records";
 import { leases } from "@server/db/schema/leases";
-import { awaitQueries, runTransaction } from "@server/db/transaction";
+import { awaitQueries, runPipelinedTransaction } from "@server/db/transaction";
 import type { LeaseChanges } from "@server/sync/changes";
 import type { RecordSet } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
@@ -78,18 +78,24 @@ export async function writeLease<Result>(
   leaseId: string,
   buildWrite: (lockedLease: LockedLease) => Promise<LeaseWrite<Result>>,
 ): Promise<Result> {
-  const write = await runTransaction(database, async (transaction) => {
-    const [row] = await getLockStatement(transaction).execute({ leaseId });
-    if (!row) throw createLeaseNotFoundError();
+  const write = await runPipelinedTransaction(
+    database,
+    async (transaction, pendingBegin) => {
+      const [, [row]] = await awaitQueries([
+        pendingBegin,
+        getLockStatement(transaction).execute({ leaseId }),
+      ]);
+      if (!row) throw createLeaseNotFoundError();
 
-    const lockedLease = { transaction, ...row };
-    const { records, result, pendingQuery } = await buildWrite(lockedLease);
-    const [changes] = await awaitQueries([
-      saveChanges(lockedLease, records),
-      pendingQuery,
-    ]);
-    return { changes, result };
-  });
+      const lockedLease = { transaction, ...row };
+      const { records, result, pendingQuery } = await buildWrite(lockedLease);
+      const [changes] = await awaitQueries([
+        saveChanges(lockedLease, records),
+        pendingQuery,
+      ]);
+      return { changes, result };
+    },
+  );
   if (write.changes) hub.publishChanges(leaseId, write.changes);
   return write.result;
 }

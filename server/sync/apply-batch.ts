@@ -25,7 +25,11 @@ import {
 import type { LeaseRecords, RecordSet } from "@shared/records/collections";
 
 import { loadBatchRecords } from "./load-batch-records";
-import { findMutationResults, saveMutationResults } from "./mutation-results";
+import {
+  lockUserAndFindResults,
+  saveMutationResults,
+} from "./mutation-results";
+import { closeSupersededCheckIns } from "./superseded-check-ins";
 
 export interface BatchItem {
   envelope: MutationEnvelope;
@@ -38,6 +42,12 @@ export interface Batch {
   userId: string;
   deviceId: string;
   items: BatchItem[];
+}
+
+interface BatchOutcome {
+  results: SyncResult[];
+  /** True if a check-in of the batch may supersede, or be superseded by, one in another lease. */
+  mayAffectOtherLease: boolean;
 }
 
 const NOT_SAVED_REJECTION = rejectMutation(
@@ -70,14 +80,15 @@ async function buildBatchWrite(
   context: ServerContext,
   { transaction, lease, latestVersion }: LockedLease,
   { userId, deviceId, items }: Batch,
-): Promise<LeaseWrite<SyncResult[]>> {
+): Promise<LeaseWrite<BatchOutcome>> {
   const receivedAt = context.getNow().toISOString();
   const clientIds = items.map((item) => item.envelope.clientId);
   const mutations = items.flatMap(({ envelope, content }) =>
     content.status === "valid" ? [{ ...content.mutation, ...envelope }] : [],
   );
+  // The queries run in this order, so the records are loaded under the user's lock.
   const [storedResults, storedRecords] = await awaitQueries([
-    findMutationResults(transaction, userId, clientIds),
+    lockUserAndFindResults(transaction, userId, clientIds),
     loadBatchRecords({ transaction, lease, userId, receivedAt, mutations }),
   ]);
   const storedClientIds = new Set(
@@ -86,7 +97,16 @@ async function buildBatchWrite(
   const newItems = items.filter(
     (item) => !storedClientIds.has(item.envelope.clientId),
   );
-  if (newItems.length === 0) return { records: {}, result: storedResults };
+  // A replay counts too, in case the server stopped right after the first commit.
+  const mayAffectOtherLease =
+    mutations.some(({ type }) => type === "checkIn.create") &&
+    (storedResults.length > 0 ||
+      storedRecords.checkIns.some(({ leaseId }) => leaseId !== lease.id));
+  if (newItems.length === 0)
+    return {
+      records: {},
+      result: { results: storedResults, mayAffectOtherLease },
+    };
 
   let records = storedRecords;
   let changedRecords: RecordSet = {};
@@ -113,15 +133,15 @@ async function buildBatchWrite(
 
   return {
     records: changedRecords,
-    result: [...storedResults, ...newResults],
+    result: { results: [...storedResults, ...newResults], mayAffectOtherLease },
     pendingQuery: saveMutationResults(transaction, userId, newResults),
   };
 }
 
-async function commitBatch(
+async function writeBatch(
   context: ServerContext,
   batch: Batch,
-): Promise<SyncResult[]> {
+): Promise<BatchOutcome> {
   try {
     return await writeLease(context, batch.leaseId, (lockedLease) =>
       buildBatchWrite(context, lockedLease, batch),
@@ -130,11 +150,21 @@ async function commitBatch(
     // The ApiError of an unknown lease rejects its mutations, not the request.
     if (!(error instanceof ApiError)) throw error;
     const rejection = rejectMutation(error.code, error.message);
-    return batch.items.map(({ envelope }) => ({
+    const results = batch.items.map(({ envelope }) => ({
       clientId: envelope.clientId,
       ...rejection,
     }));
+    return { results, mayAffectOtherLease: false };
   }
+}
+
+async function commitBatch(
+  context: ServerContext,
+  batch: Batch,
+): Promise<SyncResult[]> {
+  const { results, mayAffectOtherLease } = await writeBatch(context, batch);
+  if (mayAffectOtherLease) await closeSupersededCheckIns(context, batch.userId);
+  return results;
 }
 
 async function commitOrRejectItem(

@@ -56,7 +56,6 @@ const getSupersededStatement = defineStatement((executor) => {
 /**
  * Closes each open check-in of the user at the `inAt` of their next one in another lease, whether
  * or not that one is still open. It runs after the commit, since a transaction locks one lease only.
- * Of two concurrent requests, the one that commits last sees both check-ins.
  */
 export async function closeSupersededCheckIns(
   context: ServerContext,

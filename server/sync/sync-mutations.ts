@@ -12,7 +12,6 @@ import { rejectMutation } from "@shared/mutations/outcome";
 
 import { applyBatch, type Batch, type BatchItem } from "./apply-batch";
 import { convertToServerTime } from "./clock-shift";
-import { closeSupersededCheckIns } from "./superseded-check-ins";
 
 type SyncRequest = z.output<typeof syncRequestSchema>;
 
@@ -56,12 +55,6 @@ function splitIntoBatches(
   return batches;
 }
 
-function isCheckIn({ content }: BatchItem): boolean {
-  return (
-    content.status === "valid" && content.mutation.type === "checkIn.create"
-  );
-}
-
 /** Applies a phone's queued mutations in order, and returns one result for each, in the same order. */
 export async function syncMutations(
   context: ServerContext,
@@ -79,9 +72,6 @@ export async function syncMutations(
   for (const batch of batches) {
     for (const result of await applyBatch(context, batch))
       resultsByClientId.set(result.clientId, result);
-    // Also runs for a replayed check-in, in case the server stopped right after its commit.
-    if (batch.items.some(isCheckIn))
-      await closeSupersededCheckIns(context, session.userId);
   }
   return request.mutations.map(
     ({ clientId }) =>

@@ -5,7 +5,12 @@ import { addCheckIn } from "../fixtures/test-check-ins";
 import { addMember, createTestLease } from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import { expectEventsToMatchSnapshot } from "../fixtures/test-socket";
-import { buildCheckIn, holdLeaseLock, listItems } from "./server-actions";
+import {
+  buildCheckIn,
+  holdLeaseLock,
+  holdRowLock,
+  listItems,
+} from "./server-actions";
 
 const EARLIER_TIME = "2027-11-01T11:00:00.000Z";
 const NOW = "2027-11-01T15:00:00.000Z";
@@ -104,6 +109,25 @@ test("concurrent check-ins to two leases leave exactly one open", async () => {
 
     expect(await listOpenCheckIns(hunter.id)).toHaveLength(1);
   }
+});
+
+test("check-ins to two leases whose transactions overlap leave exactly one open", async () => {
+  const { hunter, firstStand, secondStand } = await createHunterWithTwoLeases();
+  const stands = [firstStand, secondStand];
+  // The foreign key check stops a check-in after its reads and before its commit.
+  const lock = await holdRowLock(
+    server,
+    "select 1 from stands where id = any($1) for update",
+    [stands.map(({ id }) => id)],
+  );
+  const pendingCheckIns = stands.map((stand) =>
+    addCheckIn(hunter, stand, { deviceId: randomUUID() }),
+  );
+  await lock.waitForBlockedCount(2);
+
+  await Promise.all([lock.releaseLock(), ...pendingCheckIns]);
+
+  expect(await listOpenCheckIns(hunter.id)).toHaveLength(1);
 });
 
 test("a replay closes the other lease's check-in when the first request failed after its commit", async () => {

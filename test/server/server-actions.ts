@@ -55,15 +55,17 @@ export async function holdRowLock(
   await client.query("begin");
   await client.query(statement, values);
 
-  async function findBlockedPid() {
-    const [row] = await server.runSql(
+  function listBlockedBackends() {
+    return server.runSql(
       "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
     );
-    return row?.pid;
   }
 
   return {
-    waitForBlockedPid: () => waitUntil(findBlockedPid),
+    waitForBlockedPid: () =>
+      waitUntil(async () => (await listBlockedBackends())[0]?.pid),
+    waitForBlockedCount: (count: number) =>
+      waitUntil(async () => (await listBlockedBackends()).length === count),
     async releaseLock() {
       await client.query("commit");
       client.release();
