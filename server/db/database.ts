@@ -1,6 +1,6 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import { Client, Pool, type ClientConfig } from "pg";
+import { Client, Pool, types, type ClientConfig } from "pg";
 import type { Logger } from "pino";
 
 import { describeError } from "@server/lib/error-description";
@@ -11,6 +11,13 @@ import { addDefaultUser } from "./connection-url";
 /** The pool, or the connection of one transaction. */
 export type Executor = NodePgDatabase;
 export type Database = NodePgDatabase & { $client: Pool };
+
+const UUID_ARRAY_TYPE_OID: number = 2951;
+
+// pg's own array parser reads one character at a time, and no UUID is quoted or escaped.
+types.setTypeParser(UUID_ARRAY_TYPE_OID, (text) =>
+  text === "{}" ? [] : text.slice(1, -1).split(","),
+);
 
 export function getClientConfig(databaseUrl: string): ClientConfig {
   return {

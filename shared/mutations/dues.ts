@@ -84,8 +84,13 @@ export function buildMissingDues(
   existingDues: Dues[],
 ): Dues[] {
   if (lease.seasonDuesCents === null || !isBillable(membership)) return [];
-  const dues = buildDues(membership, lease.season, lease.seasonDuesCents);
-  return findRecord(existingDues, dues.id) ? [] : [dues];
+  const hasDues = existingDues.some(
+    ({ userId, season }) =>
+      userId === membership.userId && season === lease.season,
+  );
+  return hasDues
+    ? []
+    : [buildDues(membership, lease.season, lease.seasonDuesCents)];
 }
 
 export function bulkUpdateDues(
