@@ -16,9 +16,12 @@ import { connectDatabase, migrateDatabase } from "./db/database";
 import { createHttpServer } from "./lib/create-http-server";
 import { drainConnections } from "./lib/drain-connections";
 import type { Mailer } from "./mail/mailer";
-import { startPhotoCleanup } from "./media/photo-cleanup";
 import { LeaseHub } from "./realtime/lease-hub";
 import { attachSocketServer } from "./realtime/socket-server";
+import {
+  CLEANUP_INTERVAL_MS,
+  startCleanupSchedule,
+} from "./services/cleanup-schedule";
 
 // Resolves from both server/ and the bundle in dist/.
 const MIGRATIONS_DIRECTORY = path.join(__dirname, "../migrations");
@@ -35,6 +38,7 @@ export interface ServerOptions {
   trustProxyHopCount?: number;
   heartbeatIntervalMs?: number;
   entitlementPollIntervalMs?: number;
+  cleanupIntervalMs?: number;
 }
 
 interface ApiServer {
@@ -54,6 +58,7 @@ export async function createServer({
   trustProxyHopCount = 0,
   heartbeatIntervalMs = HEARTBEAT_INTERVAL_MS,
   entitlementPollIntervalMs = ENTITLEMENT_POLL_INTERVAL_MS,
+  cleanupIntervalMs = CLEANUP_INTERVAL_MS,
 }: ServerOptions): Promise<ApiServer> {
   await migrateDatabase(databaseUrl, MIGRATIONS_DIRECTORY);
   const database = connectDatabase(databaseUrl, logger);
@@ -71,7 +76,7 @@ export async function createServer({
   };
   const httpServer = createHttpServer(createApp(context, trustProxyHopCount));
   const socketServer = attachSocketServer(httpServer, context);
-  const stopPhotoCleanup = startPhotoCleanup(context);
+  const stopCleanupSchedule = startCleanupSchedule(context, cleanupIntervalMs);
   const stopVerificationSchedule = startVerificationSchedule(
     context,
     entitlementPollIntervalMs,
@@ -80,7 +85,7 @@ export async function createServer({
   return {
     httpServer,
     async close() {
-      stopPhotoCleanup();
+      stopCleanupSchedule();
       await Promise.all([
         stopVerificationSchedule(),
         drainConnections(httpServer, socketServer),

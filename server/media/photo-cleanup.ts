@@ -1,6 +1,5 @@
 import type { ServerContext } from "@server/context";
 import { selectRecordsByIds } from "@server/db/select-records";
-import { describeError } from "@server/lib/error-description";
 import { PHOTO_COLLECTION_NAMES } from "@shared/records/photo";
 
 import {
@@ -8,8 +7,6 @@ import {
   listPhotoKeys,
   removePhotoFiles,
 } from "./photo-files";
-
-const CLEANUP_INTERVAL_MS = 6 * 60 * 60 * 1000;
 
 type CleanupContext = Pick<ServerContext, "database" | "mediaDirectory">;
 
@@ -42,17 +39,4 @@ export async function removeUnusedPhotos(
 ): Promise<void> {
   for (const leaseId of await listMediaLeaseIds(context.mediaDirectory))
     await removeUnusedLeasePhotos(context, leaseId);
-}
-
-/** Runs `removeUnusedPhotos` periodically, and returns a function that stops it. */
-export function startPhotoCleanup(context: ServerContext): () => void {
-  const interval = setInterval(() => {
-    removeUnusedPhotos(context).catch((error: unknown) =>
-      context.logger.error(
-        { error: describeError(error) },
-        "Photo cleanup failed",
-      ),
-    );
-  }, CLEANUP_INTERVAL_MS);
-  return () => clearInterval(interval);
 }

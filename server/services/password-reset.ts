@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 
 import { hash as hashSecret } from "@node-rs/argon2";
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, lte } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import { passwordResets, users } from "@server/db/schema/accounts";
@@ -139,4 +139,13 @@ export async function resetPassword(
     );
   await replacePassword(context, user.id, newPassword);
   return { token: await createSession(context, user.id), user };
+}
+
+export async function deleteExpiredResetCodes({
+  database,
+  getNow,
+}: Pick<ServerContext, "database" | "getNow">): Promise<void> {
+  await database
+    .delete(passwordResets)
+    .where(lte(passwordResets.expiresAt, getNow().toISOString()));
 }

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from "node:crypto";
 
 import { millisecondsInDay } from "date-fns/constants";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { subMilliseconds } from "date-fns/subMilliseconds";
+import { and, eq, lt, ne, sql } from "drizzle-orm";
 
 import type { ServerContext } from "@server/context";
 import type { Executor } from "@server/db/database";
@@ -90,6 +91,16 @@ export async function deleteUserSessions(
     )
     .returning({ id: sessions.id });
   return rows.map(({ id }) => id);
+}
+
+export async function deleteExpiredSessions({
+  database,
+  getNow,
+}: Pick<ServerContext, "database" | "getNow">): Promise<void> {
+  const cutoff = subMilliseconds(getNow(), SESSION_IDLE_TIMEOUT_MS);
+  await database
+    .delete(sessions)
+    .where(lt(sessions.lastUsedAt, cutoff.toISOString()));
 }
 
 /** Closes the sessions' sockets on every instance. */
