@@ -6,7 +6,12 @@ import {
   sendMutation,
   sendRequest,
 } from "../fixtures/test-api";
-import { createInvite, createTestLease } from "../fixtures/test-lease";
+import { addCheckIn } from "../fixtures/test-check-ins";
+import {
+  addMember,
+  createInvite,
+  createTestLease,
+} from "../fixtures/test-lease";
 import { setUpTestServer } from "../fixtures/test-server";
 import {
   expectEventsToMatchSnapshot,
@@ -110,6 +115,26 @@ test("each socket gets only what its viewer may see of one write", async () => {
     "records",
     {},
   );
+});
+
+test("only a check-in's author receives its device id, not others with the same role", async () => {
+  const testLease = await createTestLease(server);
+  const { lease, stand, member } = testLease;
+  const authorSocket = await openLeaseSocket(member, lease.id);
+  const otherSocket = await openLeaseSocket(
+    await addMember(testLease),
+    lease.id,
+  );
+  const deviceId = randomUUID();
+
+  const { version } = await addCheckIn(member, stand, { deviceId });
+
+  expect(await authorSocket.waitForVersion(version)).toMatchObject({
+    records: { checkIns: [{ deviceId }] },
+  });
+  expect(await otherSocket.waitForVersion(version)).toMatchObject({
+    records: { checkIns: [{ deviceId: null }] },
+  });
 });
 
 test("a document that becomes members-only reaches a guest as a removal", async () => {
