@@ -70,9 +70,13 @@ export const scenarios: Scenario[] = [
     name: "actions",
     login: "owner",
     async open(page, { demo }) {
-      await addReportedMessage(demo);
+      await demo.sendMutation(demo.users.travis, "message.create", {
+        id: randomUUID(),
+        channel: "camp",
+        text: "Tracking dog: 325-555-0142. Rates at https://example.com/tracking/rates.",
+      });
       await openChannel(page);
-      await pressButtons(page, /Gave my buddies/);
+      await pressButtons(page, /Tracking dog/);
     },
   },
   {

@@ -1,19 +1,16 @@
 import { randomUUID } from "node:crypto";
 
-import { renderLease } from "../../../fixtures/render-app";
 import { sendMutations } from "../../../fixtures/test-api";
-import { addCheckIn } from "../../../fixtures/test-check-ins";
 import {
   addFlaggedBuck,
   addHarvest,
   approveHarvest,
   fetchHarvest,
-  fetchHarvests,
-  setHarvestRule,
 } from "../../../fixtures/test-harvests";
 import { createTestLease, type TestLease } from "../../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
+import { openHarvests } from "./harvest-actions";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -22,96 +19,9 @@ beforeEach(async () => {
   testLease = await createTestLease(server, { today: "2027-11-20" });
 });
 
-async function openHarvests(role: "manager" | "member") {
-  const app = await renderLease(testLease[role], testLease.lease.id);
-  await app.openLeaseMenu("Harvests");
-  return app;
-}
-
-test("a harvest logged offline reaches the server with today's date and the hunter's stand", async () => {
-  await addCheckIn(testLease.member, testLease.stand);
-  const app = await openHarvests("member");
-  app.phone.network.setOffline(true);
-
-  await app.pressButton("Log harvest");
-  await app.pressControl("radio", "Buck");
-  await app.enterText("Points", "10");
-  await app.enterText("Spread", "17 1/2");
-  await app.attachPhoto();
-  await app.pressButton("Save harvest");
-  expect(
-    await app.findByRole("button", { name: /^10-point whitetail buck/ }),
-  ).toHaveTextContent(/Pending/);
-  app.phone.network.setOffline(false);
-  await waitUntilQueueIsEmpty(app.phone);
-
-  expect(await fetchHarvests(testLease)).toMatchObject([
-    {
-      points: 10,
-      spreadIn: 17.5,
-      date: "2027-11-20",
-      standId: testLease.stand.id,
-      mediaId: expect.any(String),
-    },
-  ]);
-});
-
-test("the form names the range of each invalid measurement", async () => {
-  const app = await openHarvests("member");
-
-  await app.pressButton("Log harvest");
-  await app.pressControl("radio", "Buck");
-  await app.enterText("Points", "41");
-  await app.enterText("Spread", "41");
-  await app.enterText("Weight", "501");
-  await app.pressButton("Save harvest");
-
-  expect(await app.findByText("Points must be 0–40.")).toBeOnTheScreen();
-  expect(app.getByText("Spread must be 0–40 in.")).toBeOnTheScreen();
-  expect(app.getByText("Weight must be 1–500 lb.")).toBeOnTheScreen();
-});
-
-test("invalid points do not block a save once the animal is not a buck", async () => {
-  const app = await openHarvests("member");
-  await app.pressButton("Log harvest");
-  await app.pressControl("radio", "Buck");
-  await app.enterText("Points", "99");
-
-  await app.pressControl("radio", "Hog");
-  await app.pressButton("Save harvest");
-
-  expect(await app.findByText("1 boar")).toBeOnTheScreen();
-});
-
-test("the form shows the rules and the does left", async () => {
-  await setHarvestRule(testLease, { minPoints: 8, doeQuotaPerMember: 3 });
-  await addHarvest(testLease);
-  const app = await openHarvests("member");
-
-  await app.pressButton("Log harvest");
-
-  expect(
-    await app.findByText(
-      "Whitetail bucks need 8 or more points. 2 of 3 does left this season.",
-    ),
-  ).toBeOnTheScreen();
-});
-
-test("the form warns about a tag that is already used", async () => {
-  await addHarvest(testLease, { tagNumber: "00123", date: "2027-11-10" });
-  const app = await openHarvests("manager");
-
-  await app.pressButton("Log harvest");
-  await app.enterText("Tag or MLD number", "00123");
-
-  expect(
-    await app.findByText(/Dale Hutto used it on Wed, Nov 10/),
-  ).toBeOnTheScreen();
-});
-
 test("an author's edit shows on the detail screen", async () => {
   await addHarvest(testLease, { weightLb: 90 });
-  const app = await openHarvests("member");
+  const app = await openHarvests(testLease, "member");
 
   await app.pressButton(/^Whitetail doe/);
   await app.pressButton("Edit");
@@ -123,7 +33,7 @@ test("an author's edit shows on the detail screen", async () => {
 
 test("an author's deletion removes the harvest from the log", async () => {
   await addHarvest(testLease);
-  const app = await openHarvests("member");
+  const app = await openHarvests(testLease, "member");
 
   await app.pressButton(/^Whitetail doe/);
   await app.pressButton("Delete");
@@ -134,7 +44,7 @@ test("an author's deletion removes the harvest from the log", async () => {
 
 test("the author of a flagged harvest has no control to change it", async () => {
   await addFlaggedBuck(testLease);
-  const app = await openHarvests("member");
+  const app = await openHarvests(testLease, "member");
 
   await app.pressButton(/^6-point/);
 
@@ -145,7 +55,7 @@ test("the author of a flagged harvest has no control to change it", async () => 
 test("a manager changes an approval to an upheld flag with a new note", async () => {
   const id = await addFlaggedBuck(testLease);
   await approveHarvest(testLease, id, "Cull buck");
-  const app = await openHarvests("manager");
+  const app = await openHarvests(testLease, "manager");
 
   await app.pressButton("Review");
   await app.openTab("Reviewed");
@@ -164,7 +74,7 @@ test("a manager changes an approval to an upheld flag with a new note", async ()
 
 test("an approved harvest leaves the review queue", async () => {
   await addFlaggedBuck(testLease);
-  const app = await openHarvests("manager");
+  const app = await openHarvests(testLease, "manager");
 
   await app.pressButton(/^Review/);
   await app.pressButton("Approve");
@@ -189,7 +99,7 @@ test("a past season's tally covers all of its pages and no other season", async 
       },
     })),
   );
-  const app = await openHarvests("member");
+  const app = await openHarvests(testLease, "member");
 
   await app.pressButton("Previous season");
 
@@ -198,7 +108,7 @@ test("a past season's tally covers all of its pages and no other season", async 
 
 test("a past season that failed to load offline loads on retry", async () => {
   await addHarvest(testLease, { date: "2026-12-01" });
-  const app = await openHarvests("member");
+  const app = await openHarvests(testLease, "member");
   app.phone.network.setOffline(true);
   await app.pressButton("Previous season");
   await app.findByText("The 2026-27 season didn't load");
@@ -215,7 +125,7 @@ test("a manager shares the season's log as a CSV file", async () => {
     weightLb: 96,
     standId: testLease.stand.id,
   });
-  const app = await openHarvests("manager");
+  const app = await openHarvests(testLease, "manager");
 
   await app.pressButton("Share CSV");
 
@@ -230,7 +140,7 @@ test("a manager shares the season's log as a CSV file", async () => {
 test("an expired lease offers a manager no action on a harvest", async () => {
   await addFlaggedBuck(testLease);
   server.setNow("2028-01-15T15:00:00.000Z");
-  const app = await openHarvests("manager");
+  const app = await openHarvests(testLease, "manager");
 
   await app.pressButton(/^6-point/);
 

@@ -1,4 +1,3 @@
-import { renderLease } from "../../../fixtures/render-app";
 import { sendAcceptedMutation } from "../../../fixtures/test-api";
 import {
   addStand,
@@ -8,6 +7,7 @@ import {
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import { addDoneTask, addTask, fetchTasks } from "../../../fixtures/test-tasks";
+import { openTasks } from "./task-actions";
 
 const server = setUpTestServer();
 let testLease: TestLease;
@@ -16,73 +16,10 @@ beforeEach(async () => {
   testLease = await createTestLease(server, { today: "2027-11-01" });
 });
 
-async function openTasks(role: "manager" | "member" | "guest") {
-  const app = await renderLease(testLease[role], testLease.lease.id);
-  await app.openTab("Tasks");
-  return app;
-}
-
-test("a task that a manager creates offline reaches the server after reconnecting", async () => {
-  const app = await openTasks("manager");
-  await app.findByText("No tasks");
-  app.phone.network.setOffline(true);
-
-  await app.pressButton("Add task");
-  await app.pressControl("radio", "Repair");
-  await app.enterText("Title", "Replace the straps");
-  await app.pressButton(/^Stand/);
-  await app.pressControl("radio", "Creek Bottom");
-  await app.pickDate("Due date", "2027-11-13");
-  await app.pressButton(/^Assign to/);
-  await app.pressControl("radio", "Dale Hutto");
-  await app.enterText("Repeat every", "90");
-  await app.pressButton("Save task");
-  expect(
-    await app.findByRole("button", { name: /Replace the straps/ }),
-  ).toHaveTextContent(/Pending/);
-  app.phone.network.setOffline(false);
-  await waitUntilQueueIsEmpty(app.phone);
-
-  expect(await fetchTasks(testLease)).toMatchObject([
-    {
-      type: "repair",
-      standId: testLease.stand.id,
-      dueDate: "2027-11-13",
-      assigneeId: testLease.member.id,
-      repeatDays: 90,
-    },
-  ]);
-});
-
-test("a feeder task with a blank title is named after its feeder", async () => {
-  await addStand(testLease, { name: "North Feeder", type: "feeder" });
-  const app = await openTasks("manager");
-
-  await app.pressButton("Add task");
-  await app.pressButton(/^Stand/);
-  await app.pressControl("radio", "North Feeder");
-  await app.pressButton("Save task");
-  await waitUntilQueueIsEmpty(app.phone);
-
-  expect(await fetchTasks(testLease)).toMatchObject([
-    { title: "Fill North Feeder" },
-  ]);
-});
-
-test("a repair task needs a title", async () => {
-  const app = await openTasks("manager");
-
-  await app.pressButton("Add task");
-  await app.pressControl("radio", "Repair");
-  await app.pressButton("Save task");
-
-  expect(await app.findByText("The title is required.")).toBeOnTheScreen();
-});
-
 test("Mine lists only the task that the member claimed", async () => {
   await addTask(testLease, { title: "Fill the north feeder" });
   await addTask(testLease, { title: "Fill the tank feeder" });
-  const app = await openTasks("member");
+  const app = await openTasks(testLease, "member");
 
   await app.pressButton(/Fill the north feeder/);
   await app.pressButton("Claim task");
@@ -96,7 +33,7 @@ test("Mine lists only the task that the member claimed", async () => {
 
 test("an empty feeder completion shows both missing fields", async () => {
   await addTask(testLease);
-  const app = await openTasks("member");
+  const app = await openTasks(testLease, "member");
 
   await app.pressButton(/Fill the feeder/);
   await app.pressButton("Complete");
@@ -110,7 +47,7 @@ test("an empty feeder completion shows both missing fields", async () => {
 
 test("a guest gets no way to take on a task", async () => {
   await addTask(testLease);
-  const app = await openTasks("guest");
+  const app = await openTasks(testLease, "guest");
 
   await app.pressButton(/Fill the feeder/);
 
@@ -121,7 +58,7 @@ test("a guest gets no way to take on a task", async () => {
 test("an expired lease offers a manager no action on a task", async () => {
   await addTask(testLease);
   server.setNow("2027-12-15T15:00:00.000Z");
-  const app = await openTasks("manager");
+  const app = await openTasks(testLease, "manager");
 
   await app.pressButton(/Fill the feeder/);
 
@@ -131,21 +68,9 @@ test("an expired lease offers a manager no action on a task", async () => {
   ).toBeNull();
 });
 
-test("a manager's edit moves the due date", async () => {
-  await addTask(testLease, { dueDate: "2027-11-01" });
-  const app = await openTasks("manager");
-
-  await app.pressButton(/Fill the feeder/);
-  await app.pressButton("Edit");
-  await app.pickDate("Due date", "2027-11-02");
-  await app.pressButton("Save task");
-
-  expect(await app.findByText("Due tomorrow")).toBeOnTheScreen();
-});
-
 test("a manager's correction of the pounds changes the season total", async () => {
   await addDoneTask(testLease, { cornLbs: 1000 });
-  const app = await openTasks("manager");
+  const app = await openTasks(testLease, "manager");
 
   await app.openTab("Done");
   await app.pressButton(/^Fill the feeder/);
@@ -160,7 +85,7 @@ test("a manager's correction of the pounds changes the season total", async () =
 
 test("a manager deletes a task after confirming", async () => {
   await addTask(testLease);
-  const app = await openTasks("manager");
+  const app = await openTasks(testLease, "manager");
 
   await app.pressButton(/Fill the feeder/);
   await app.pressButton("Delete");
@@ -174,7 +99,7 @@ test("a task of an earlier season opens from Done", async () => {
     title: "Spring fill",
     completedAt: "2027-03-06T18:00:00.000Z",
   });
-  const app = await openTasks("member");
+  const app = await openTasks(testLease, "member");
 
   await app.openTab("Done");
   await app.pressButton("Show earlier seasons");
@@ -191,7 +116,7 @@ test("a fill logged offline at a feeder with no task shows the days of corn left
     type: "feeder",
     attributes: { capacityLbs: 300, dailyFeedLbs: 10 },
   });
-  const app = await openTasks("member");
+  const app = await openTasks(testLease, "member");
   app.phone.network.setOffline(true);
 
   await app.pressButton("Feeders");
@@ -214,7 +139,7 @@ test("a card pull logged at a camera completes its open task", async () => {
     title: "Swap the card",
     standId: camera.id,
   });
-  const app = await openTasks("member");
+  const app = await openTasks(testLease, "member");
 
   await app.pressButton(/Swap the card/);
   await app.pressButton(/Crossing/);
@@ -238,13 +163,13 @@ describe("when the next season was started early", () => {
   });
 
   test("the corn total names the day that it counts from", async () => {
-    const app = await openTasks("member");
+    const app = await openTasks(testLease, "member");
 
     expect(await app.findByText("Counts from Aug 1, 2028")).toBeOnTheScreen();
   });
 
   test("Done lists today's work without loading earlier seasons", async () => {
-    const app = await openTasks("member");
+    const app = await openTasks(testLease, "member");
     await app.openTab("Done");
 
     await addDoneTask(testLease, { title: "Winter fill" });

@@ -13,27 +13,12 @@ import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import {
   expectOpenCheckIns,
-  getTodayInstant,
+  renderCheckedInMember,
   setLeaseTime,
   today,
 } from "./whos-in-actions";
 
 const server = setUpTestServer();
-
-/** The member is checked in at Creek Bottom with Eli until 11:00 AM. Oat Patch is free. */
-async function renderCheckedInMember() {
-  const testLease = await createTestLease(server, { today });
-  const { lease, member, stand } = testLease;
-  const otherStand = await addStand(testLease, { name: "Oat Patch" });
-  const details = { note: "with Eli", expectedOutAt: getTodayInstant("11:00") };
-  await addCheckIn(member, stand, details);
-  return {
-    testLease,
-    otherStand,
-    details,
-    app: await renderLease(member, lease.id),
-  };
-}
 
 function getFirstStandRow(app: RenderedApp) {
   return app.getAllByLabelText(/^(Creek Bottom|Oat Patch),/)[0];
@@ -59,7 +44,7 @@ describe("the stand chooser", () => {
   });
 
   test("keeps its order for a late position until the user asks for the nearest", async () => {
-    const { app, otherStand } = await renderCheckedInMember();
+    const { app, otherStand } = await renderCheckedInMember(server);
     await app.pressButton("Move stand");
     await setLeaseTime(server, app, "09:00:02");
 
@@ -107,7 +92,7 @@ describe("the stand chooser", () => {
 describe("a mistake", () => {
   test("in the stand is corrected by Move stand, which keeps Back by and the note", async () => {
     const { app, testLease, otherStand, details } =
-      await renderCheckedInMember();
+      await renderCheckedInMember(server);
 
     await app.pressButton("Move stand");
     await app.pressButton(/^Oat Patch,/);
@@ -118,7 +103,7 @@ describe("a mistake", () => {
   });
 
   test("in checking out is corrected by Undo, which keeps Back by and the note", async () => {
-    const { app, testLease, details } = await renderCheckedInMember();
+    const { app, testLease, details } = await renderCheckedInMember(server);
     await app.pressButton("Check out");
     await expectOpenCheckIns(testLease, []);
 
@@ -130,7 +115,7 @@ describe("a mistake", () => {
   });
 
   test("of a double tap on a stand does not check out", async () => {
-    const { app, testLease, otherStand } = await renderCheckedInMember();
+    const { app, testLease, otherStand } = await renderCheckedInMember(server);
     await app.pressButton("Move stand");
     // Stopped timers keep the second tap within the double-tap interval on a slow machine.
     jest.spyOn(app.phone.clock, "startTimer").mockReturnValue(() => {});
@@ -182,7 +167,7 @@ describe("with no signal", () => {
   });
 
   test("a check-out says that camp still sees the hunter", async () => {
-    const { app } = await renderCheckedInMember();
+    const { app } = await renderCheckedInMember(server);
     app.phone.network.setOffline(true);
 
     await app.pressButton("Check out");
@@ -209,59 +194,5 @@ describe("with no signal", () => {
     expect(
       await app.findByText("Post Oak: Camp still sees you as in."),
     ).toBeOnTheScreen();
-  });
-});
-
-describe("Back by", () => {
-  test("saves a quick choice and a note", async () => {
-    const { app, testLease } = await renderCheckedInMember();
-
-    await app.pressButton("Back by");
-    await app.pressControl("radio", "In 3 hours");
-    await app.enterText("Note", "tracking north of the creek");
-    await app.pressButton("Save");
-
-    await app.findByText("Due back 12:00 PM");
-    await expectOpenCheckIns(testLease, [
-      {
-        expectedOutAt: getTodayInstant("12:00"),
-        note: "tracking north of the creek",
-      },
-    ]);
-  });
-
-  test("returns to the default due time", async () => {
-    const { app } = await renderCheckedInMember();
-
-    await app.pressButton("Back by");
-    await app.pressControl("radio", "At dark");
-    await app.pressButton("Save");
-
-    expect(await app.findByText("Due back 7:47 PM")).toBeOnTheScreen();
-  });
-
-  test("asks before a picked time that means tomorrow morning", async () => {
-    const { app } = await renderCheckedInMember();
-
-    await app.pressButton("Back by");
-    await app.pressButton("Pick a time");
-    await app.enterText("Back by picker", "08:00");
-    await app.pressButton("Save");
-
-    expect(
-      await app.findByText("Out until 8:00 AM tomorrow?"),
-    ).toBeOnTheScreen();
-  });
-
-  test("is offered after a night check-in, which does not wait for it", async () => {
-    const testLease = await createTestLease(server, { today });
-    server.setNow(getTodayInstant("22:00"));
-    const app = await renderLease(testLease.member, testLease.lease.id);
-
-    await app.pressButton("Check in");
-    await app.pressButton(/^Creek Bottom,/);
-
-    expect(await app.findByText("Out after dark?")).toBeOnTheScreen();
-    await expectOpenCheckIns(testLease, [{ expectedOutAt: null }]);
   });
 });

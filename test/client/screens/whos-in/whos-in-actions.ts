@@ -1,8 +1,13 @@
 import { act } from "@testing-library/react-native";
 
-import type { RenderedApp } from "../../../fixtures/render-app";
+import { renderLease, type RenderedApp } from "../../../fixtures/render-app";
 import { getSnapshot } from "../../../fixtures/test-api";
-import type { TestLease } from "../../../fixtures/test-lease";
+import { addCheckIn } from "../../../fixtures/test-check-ins";
+import {
+  addStand,
+  createTestLease,
+  type TestLease,
+} from "../../../fixtures/test-lease";
 import type { TestServer } from "../../../fixtures/test-server";
 import { waitForAssertion } from "../../../fixtures/wait-for-assertion";
 
@@ -33,4 +38,19 @@ export function expectOpenCheckIns(
       expected,
     );
   });
+}
+
+/** The member is checked in at Creek Bottom with Eli until 11:00 AM. Oat Patch is free. */
+export async function renderCheckedInMember(server: TestServer) {
+  const testLease = await createTestLease(server, { today });
+  const { lease, member, stand } = testLease;
+  const otherStand = await addStand(testLease, { name: "Oat Patch" });
+  const details = { note: "with Eli", expectedOutAt: getTodayInstant("11:00") };
+  await addCheckIn(member, stand, details);
+  return {
+    testLease,
+    otherStand,
+    details,
+    app: await renderLease(member, lease.id),
+  };
 }
