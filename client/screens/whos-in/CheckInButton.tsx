@@ -4,8 +4,8 @@ import { Button } from "@/components/Button";
 import { useOwnCheckIn } from "@/hooks/use-own-check-in";
 import type { Stand } from "@shared/records/stand";
 
+import { CheckOutButton } from "./CheckOutButton";
 import { useCheckIn } from "./use-check-in";
-import { useCheckOut } from "./use-check-out";
 
 interface CheckInButtonProps {
   stand: Stand;
@@ -19,21 +19,18 @@ export function CheckInButton({
 }: CheckInButtonProps): ReactElement {
   const ownCheckIn = useOwnCheckIn();
   const checkIn = useCheckIn();
-  const checkOut = useCheckOut();
   return ownCheckIn?.stand.id === stand.id ? (
-    <Button
-      variant="blaze"
-      size="hero"
-      label="Check out"
-      icon={hasIcon ? "log-out-outline" : undefined}
-      onPress={() => checkOut(ownCheckIn)}
+    <CheckOutButton
+      key={ownCheckIn.checkIn.id}
+      ownCheckIn={ownCheckIn}
+      hasIcon={hasIcon}
     />
   ) : (
     <Button
       variant="blaze"
       size="hero"
       label="Check in here"
-      icon={hasIcon ? "log-in-outline" : undefined}
+      icon={hasIcon ? "log-in" : undefined}
       onPress={() => checkIn(stand)}
     />
   );

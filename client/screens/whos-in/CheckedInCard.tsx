@@ -13,9 +13,9 @@ import { useStackNavigation } from "@/navigation/stack";
 import type { OwnCheckIn } from "@/stores/own-check-in";
 import { computeDueAt } from "@shared/rules/due-time";
 
+import { CheckOutButton } from "./CheckOutButton";
 import { OtherOccupantsBanner } from "./OtherOccupantsBanner";
 import { PendingCheckInBanner } from "./PendingCheckInBanner";
-import { useCheckOut } from "./use-check-out";
 
 interface CheckedInCardProps {
   ownCheckIn: OwnCheckIn;
@@ -28,7 +28,6 @@ export function CheckedInCard({
 }: CheckedInCardProps): ReactElement {
   const { checkIn, stand, lease } = ownCheckIn;
   const navigation = useStackNavigation();
-  const checkOut = useCheckOut();
   const now = useNow();
   const formatTime = useTimeFormatter();
   const elapsedLabel = useElapsedLabel(checkIn.inAt);
@@ -58,13 +57,7 @@ export function CheckedInCard({
       )}
       <OtherOccupantsBanner stand={stand} />
       <PendingCheckInBanner />
-      <Button
-        label="Check out"
-        icon="log-out"
-        variant="blaze"
-        size="hero"
-        onPress={() => checkOut(ownCheckIn)}
-      />
+      <CheckOutButton key={checkIn.id} ownCheckIn={ownCheckIn} hasIcon />
       <Columns>
         <Button
           label="Move stand"

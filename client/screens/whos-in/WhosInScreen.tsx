@@ -1,8 +1,7 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useAdapters } from "@/hooks/use-services";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
 import { SetupSteps } from "@/screens/lease-home/SetupSteps";
@@ -17,34 +16,19 @@ import { ReminderBanner } from "./ReminderBanner";
 import { StandChooser } from "./StandChooser";
 import { useCheckIn } from "./use-check-in";
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 export function WhosInScreen(): ReactElement {
-  const { clock } = useAdapters();
   const checkIn = useCheckIn();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  // Check out appears where the chosen row was, so the second tap of a double tap would end the check-in.
-  const [isTouchBlocked, setIsTouchBlocked] = useState(false);
-
-  useEffect(() => {
-    if (!isTouchBlocked) return;
-    return clock.startTimer(
-      () => setIsTouchBlocked(false),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-  }, [clock, isTouchBlocked]);
 
   async function handleSelect(stand: Stand): Promise<void> {
-    if (!(await checkIn(stand))) return;
-    setIsTouchBlocked(true);
-    setIsChooserOpen(false);
+    if (await checkIn(stand)) setIsChooserOpen(false);
   }
 
   return (
     <LeaseScreenLayout title="Who's In">
       <PresenceList
         header={
-          <View style={[styles.header, isTouchBlocked && styles.blocked]}>
+          <View style={styles.header}>
             <NoticeBanner />
             <CheckInPanel onChooseStand={() => setIsChooserOpen(true)} />
             <ReminderBanner />
@@ -67,5 +51,4 @@ export function WhosInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md },
-  blocked: { pointerEvents: "none" },
 });
