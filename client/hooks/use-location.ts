@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { useStore } from "zustand";
 
 import type { LocationState } from "@/services/location-tracker";
@@ -9,10 +8,6 @@ import { useServices } from "./use-services";
 /** Tracks the user's position while the calling screen is focused. Never prompts for permission. */
 export function useLocation(): LocationState {
   const { locationStore, trackLocation } = useServices();
-  const isFocused = useIsFocused();
-  useEffect(
-    () => (isFocused ? trackLocation() : undefined),
-    [isFocused, trackLocation],
-  );
+  useFocusEffect(trackLocation);
   return useStore(locationStore);
 }

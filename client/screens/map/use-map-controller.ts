@@ -1,8 +1,9 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import type { MapCamera, MapViewport, Size } from "@/adapters/map";
 import { useLease, useRecords } from "@/hooks/use-lease";
-import { useLocation } from "@/hooks/use-location";
+import { useServices } from "@/hooks/use-services";
 import type { Coordinate } from "@shared/records/base";
 import type { Property } from "@shared/records/lease";
 
@@ -48,8 +49,13 @@ export function useMapController({
   initialFocus,
 }: MapControllerOptions): MapController {
   const lease = useLease();
-  const stands = listActiveStands(useRecords("stands"), property.id);
-  const { fix } = useLocation();
+  const leaseStands = useRecords("stands");
+  const stands = listActiveStands(leaseStands, property.id);
+  const hasExtent = property.boundary.length > 0 || stands.length > 0;
+  // Only a property with no extent needs the fix, which would re-render the screen every second.
+  const fix = useStore(useServices().locationStore, (location) =>
+    hasExtent ? null : location.fix,
+  );
   const satelliteView = useSatelliteView();
   const [size, setSize] = useState<Size | null>(null);
   const [camera, setCamera] = useState<MapCamera | null>(null);
@@ -59,7 +65,6 @@ export function useMapController({
   >();
 
   const viewport = camera && size && { ...camera, ...size };
-  const hasExtent = property.boundary.length > 0 || stands.length > 0;
 
   function requestCamera(nextCamera: MapCamera): void {
     setCamera(nextCamera);

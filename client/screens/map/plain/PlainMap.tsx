@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue, withTiming } from "react-native-reanimated";
@@ -30,7 +30,9 @@ export function PlainMap({
   onPress,
   onLongPress,
 }: MapProps): ReactElement {
-  const size = { width: viewport.width, height: viewport.height };
+  const { width, height } = viewport;
+  // The React Compiler leaves this object unmemoized, so each GPS fix would re-render every marker.
+  const size = useMemo(() => ({ width, height }), [width, height]);
   const camera = useSharedValue(convertToWorldCamera(viewport));
   // Null once the touch has moved the map, so that its release is not a press.
   const pressPoint = useSharedValue<Point | null>(null);

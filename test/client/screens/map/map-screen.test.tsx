@@ -2,10 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { act } from "@testing-library/react-native";
 
+import * as projection from "@/screens/map/projection";
+
 import { getSnapshot, sendAcceptedMutation } from "../../../fixtures/test-api";
 import { addStand, createTestLease } from "../../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
+import { waitUntil } from "../../../fixtures/wait-until";
 import { layOutMap, renderMap } from "./map-actions";
 
 const server = setUpTestServer();
@@ -28,6 +31,37 @@ test("one tap on a pin's card checks in with no signal, and camp sees it later",
   expect(records.checkIns).toMatchObject([
     { userId: member.id, standId: stand.id, outAt: null },
   ]);
+});
+
+test("a double tap on a pin's card does not check out", async () => {
+  const { lease, member } = await createTestLease(server, { today });
+  const app = await renderMap(member, lease.id);
+  await app.pressButton("Creek Bottom, Ladder stand");
+  // Stopped timers keep the second tap within the double-tap interval on a slow machine.
+  jest.spyOn(app.phone.clock, "startTimer").mockReturnValue(() => {});
+
+  await app.pressButton("Check in here");
+  await waitUntilQueueIsEmpty(app.phone);
+  await app.pressButton("Check out");
+  await waitUntilQueueIsEmpty(app.phone);
+
+  const { records } = await getSnapshot(member, lease.id);
+  expect(records.checkIns).toMatchObject([{ outAt: null }]);
+});
+
+test("a GPS fix renders the user's marker and no pin", async () => {
+  const { lease, member, stand } = await createTestLease(server, { today });
+  const app = await renderMap(member, lease.id);
+  await waitUntil(app.phone.getUserServices().isLiveStore.getState);
+  // Each render of a marker calls this function with its coordinate.
+  const projectSpy = jest.spyOn(projection, "projectToWorld");
+  const fix = { lat: stand.lat + 0.001, lng: stand.lng, accuracyMeters: 5 };
+
+  await act(async () => app.phone.location.setFix(fix));
+
+  const latitudes = projectSpy.mock.calls.map(([{ lat }]) => lat);
+  expect(latitudes).toContain(fix.lat);
+  expect(latitudes).not.toContain(stand.lat);
 });
 
 test("another hunter's check-in puts their initials on the pin", async () => {
