@@ -15,10 +15,7 @@ export function usePresences(): Presence[] {
   const checkIns = useRecords("checkIns");
   const stands = useRecords("stands");
   const memberships = useRecords("memberships");
-  const openCheckIns = listOpenCheckIns(
-    { checkIns, stands, memberships },
-    lease,
-  );
+  const openCheckIns = listOpenCheckIns(checkIns, stands, memberships, lease);
   const overdueIds = useStore(
     useServices().nowStore,
     useShallow((now) =>

@@ -1,7 +1,6 @@
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
 import type { Instant } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
-import type { LeaseRecords } from "@shared/records/collections";
 import type { Lease } from "@shared/records/lease";
 import type { Membership } from "@shared/records/membership";
 import type { Stand } from "@shared/records/stand";
@@ -43,21 +42,21 @@ const buildOpenCheckIn = memoizeByIdentity(
 );
 
 /** Returns the part of each presence that does not depend on the current time, earliest check-in first. */
-export function listOpenCheckIns(
-  {
-    checkIns,
-    stands,
-    memberships,
-  }: Pick<LeaseRecords, "checkIns" | "stands" | "memberships">,
-  lease: Lease,
-): OpenCheckIn[] {
-  return checkIns
-    .filter((checkIn) => checkIn.outAt === null)
-    .sort(compareOldestFirst)
-    .flatMap(
-      (checkIn) => buildOpenCheckIn(checkIn, stands, memberships, lease) ?? [],
-    );
-}
+export const listOpenCheckIns = memoizeByIdentity(
+  (
+    checkIns: CheckIn[],
+    stands: Stand[],
+    memberships: Membership[],
+    lease: Lease,
+  ): OpenCheckIn[] =>
+    checkIns
+      .filter((checkIn) => checkIn.outAt === null)
+      .sort(compareOldestFirst)
+      .flatMap(
+        (checkIn) =>
+          buildOpenCheckIn(checkIn, stands, memberships, lease) ?? [],
+      ),
+);
 
 export function isOverdueAt(dueAt: Instant | Date | null, now: Date): boolean {
   return dueAt !== null && computeOverdueAt(new Date(dueAt)) <= now;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -21,7 +21,9 @@ export function OverlayHost({
   children,
 }: OverlayHostProps): ReactElement {
   const store = useOverlayStore();
-  const { modalIds, confirmation, toast } = useStore(store);
+  const { modalIds, confirmation, toast: latestToast } = useStore(store);
+  // Deferred, so that the change that a toast reports shows first.
+  const toast = useDeferredValue(latestToast);
   const isTopmost = modalIds.at(-1) === modalId;
   return (
     <View style={styles.fill}>

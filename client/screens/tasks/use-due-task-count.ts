@@ -1,4 +1,4 @@
-import { useLeaseView } from "@/hooks/use-lease";
+import { useOwnMembership, useRecords } from "@/hooks/use-lease";
 import { useToday } from "@/hooks/use-now";
 
 import { isTaskDone } from "./task-lists";
@@ -6,13 +6,10 @@ import { isTaskDone } from "./task-lists";
 /** Counts the user's own tasks that are due today or overdue. */
 export function useDueTaskCount(): number {
   const today = useToday();
-  return useLeaseView(
-    ({ records, membership }) =>
-      records.tasks.filter(
-        (task) =>
-          task.assigneeId === membership.userId &&
-          !isTaskDone(task) &&
-          task.dueDate <= today,
-      ).length,
-  );
+  const { userId } = useOwnMembership();
+  const tasks = useRecords("tasks");
+  return tasks.filter(
+    (task) =>
+      task.assigneeId === userId && !isTaskDone(task) && task.dueDate <= today,
+  ).length;
 }

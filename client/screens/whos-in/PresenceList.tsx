@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { SectionList } from "react-native";
 
 import { RowGroup } from "@/components/RowGroup";
@@ -23,7 +23,9 @@ interface PresenceListProps {
 export function PresenceList({ header }: PresenceListProps): ReactElement {
   const contentInsetStyle = useContentInsetStyle();
   const { userId, phone } = useOwnMembership();
-  const { inWoods, atCamp } = groupPresences(usePresences(), userId);
+  // Deferred, so that the user's own card in `header` confirms a tap before the rows render.
+  const presences = useDeferredValue(usePresences());
+  const { inWoods, atCamp } = groupPresences(presences, userId);
   const woodsSection = { key: "woods", title: "In the woods", data: inWoods };
   const campSection = { key: "camp", title: "At camp", data: atCamp };
 

@@ -54,8 +54,12 @@ export function useCheckIn(): (stand: Stand) => Promise<boolean> {
     const isNight = isNightCheckIn(
       buildDueTimeInput({ inAt: now.toISOString() }, stand, view.lease),
     );
+    // The timer lets the check-in show before the next screen renders.
     if (isNight && stand.type !== "camp" && !payload.expectedOutAt)
-      navigation.navigate("BackBy", { checkInId: payload.id });
+      clock.startTimer(
+        () => navigation.navigate("BackBy", { checkInId: payload.id }),
+        0,
+      );
     return true;
   }
 
