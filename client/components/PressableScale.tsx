@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -6,15 +6,9 @@ import {
   type ViewStyle,
 } from "react-native";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from "react-native-reanimated";
+import Animated, { css } from "react-native-reanimated";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.97;
-const PRESS_SPRING = { duration: 140, dampingRatio: 1 };
 
 interface PressableScaleProps extends Omit<
   PressableProps,
@@ -30,10 +24,8 @@ export function PressableScale({
   role = "button",
   ...pressableProps
 }: PressableScaleProps): ReactElement {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  // Undefined until the first press, so that mounting a list of these sets up no animation.
+  const [pressState, setPressState] = useState<"pressed" | "released">();
 
   function handlePress(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -45,9 +37,19 @@ export function PressableScale({
       {...pressableProps}
       role={role}
       onPress={handlePress}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
-      onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
-      style={[style, scaleStyle]}
+      onPressIn={() => setPressState("pressed")}
+      onPressOut={() => setPressState("released")}
+      style={[style, pressState && [styles.transition, styles[pressState]]]}
     />
   );
 }
+
+const styles = css.create({
+  transition: {
+    transitionProperty: "transform",
+    transitionDuration: 140,
+    transitionTimingFunction: "ease-out",
+  },
+  pressed: { transform: [{ scale: 0.97 }] },
+  released: { transform: [{ scale: 1 }] },
+});

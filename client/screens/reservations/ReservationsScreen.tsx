@@ -48,11 +48,8 @@ export function ReservationsScreen({
   const [query, setQuery] = useState("");
   const targetStandId = route.params?.standId;
   const targetPropertyId = useRecord("stands", targetStandId)?.propertyId;
-  const stands = listGridStands(
-    useRecords("stands"),
-    property.id,
-    targetStandId,
-  );
+  const leaseStands = useRecords("stands");
+  const stands = listGridStands(leaseStands, property.id, targetStandId);
   const hasSearch = stands.length > MAX_STAND_COUNT_WITHOUT_SEARCH;
 
   const selectProperty = useEffectEvent(setSelectedPropertyId);

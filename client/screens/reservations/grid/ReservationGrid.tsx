@@ -9,6 +9,7 @@ import {
 
 import { AppText } from "@/components/AppText";
 import { SplitRow } from "@/components/SplitRow";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-content-inset";
 import { useLease } from "@/hooks/use-lease";
@@ -136,7 +137,7 @@ export function ReservationGrid({
             })}
             initialNumToRender={4}
             maxToRenderPerBatch={4}
-            windowSize={3}
+            windowSize={LIST_WINDOW_SIZE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             style={styles.list}
