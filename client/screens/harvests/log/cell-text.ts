@@ -4,7 +4,6 @@ const BOOLEAN_PATTERN = /^(?:true|false)$/i;
 // Excel shows a number of 12 or more digits in scientific notation.
 const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 
-// It admits no quotation mark, so a match is safe inside a text constant.
 const NUMERIC_TEXT_PATTERN = /^(?=.*\d)[\w .,:/%$€£()+-]{1,80}$/;
 
 /** The words of a number, time or date: an exponent, ISO 8601's "T", AM, PM or a month. */
@@ -23,9 +22,10 @@ function isChangedByTypeDetection(text: string): boolean {
 
 /**
  * CSV has no cell types, so a spreadsheet reads 00123 as 123 and MAR-12 as a date, even in quotes.
- * It shows the text constant ="00123" unchanged. An apostrophe keeps a formula from running.
+ * A leading apostrophe keeps such a value as text, as it does a formula.
  */
 export function escapeCellText(text = ""): string {
-  if (isChangedByTypeDetection(text)) return `="${text}"`;
-  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return FORMULA_PATTERN.test(text) || isChangedByTypeDetection(text)
+    ? `'${text}`
+    : text;
 }

@@ -60,15 +60,15 @@ test.each([
   "(12)",
   "50%",
   "true",
-])("writes the tag %s as a text constant", (tagNumber) => {
+])("escapes the tag %s, which a spreadsheet would convert", (tagNumber) => {
   expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
-    { "Tag or MLD number": `="${tagNumber}"` },
+    { "Tag or MLD number": `'${tagNumber}` },
   ]);
 });
 
-test("writes a note that reads as a date as a text constant", () => {
+test("escapes a note that reads as a date", () => {
   expect(parseRows(formatCsv({ reviewNote: "1/2" }))).toMatchObject([
-    { "Review note": '="1/2"' },
+    { "Review note": "'1/2" },
   ]);
 });
 
@@ -80,7 +80,7 @@ test.each(["ok;=1+1", "ok\t=1+1"])(
 );
 
 test.each(["=1+1", "+SUM(B2)", "-B2", "@A1", '="1"&"2"'])(
-  "prefixes the tag %s with an apostrophe",
+  "escapes the tag %s, which starts like a formula",
   (tagNumber) => {
     expect(parseRows(formatCsv({ tagNumber }))).toMatchObject([
       { "Tag or MLD number": `'${tagNumber}` },
