@@ -20,8 +20,10 @@ function isWriteRequest({ method, url }: IncomingMessage): boolean {
   return method !== "GET" && method !== "OPTIONS" && url !== "/auth/sign-in";
 }
 
-/** Starts the API on an ephemeral port, with the demo in a temporary database. */
-export async function startDemoServer(): Promise<DemoServer> {
+/** Starts the API on an ephemeral port, with the demo in a temporary database. `extendSeed` runs as part of seeding. */
+export async function startDemoServer(
+  extendSeed?: (demo: Demo) => Promise<void>,
+): Promise<DemoServer> {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(
     path.join(tmpdir(), "standboard-media-"),
@@ -37,6 +39,7 @@ export async function startDemoServer(): Promise<DemoServer> {
   try {
     server = await startDevServer({ databaseUrl, mediaDirectory });
     const demo = await seedDemo(server.url);
+    await extendSeed?.(demo);
     let isModified = false;
     server.httpServer.prependListener("request", (request) => {
       isModified ||= isWriteRequest(request);

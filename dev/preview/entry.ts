@@ -8,6 +8,7 @@ import { createServices } from "@/services/create-services";
 import { DEV_API_PORT } from "../api-port";
 import { createFakeBilling } from "../billing/fake-billing";
 import { DEV_LEGAL_URLS } from "../billing/legal-urls";
+import { emulateFontScale } from "./font-scale";
 import { previewLifecycle } from "./lifecycle";
 import { previewLocation } from "./location";
 import { createPreviewNotifications } from "./notifications";
@@ -15,11 +16,15 @@ import { previewPhotos } from "./photos";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { previewSharing } from "./sharing";
 import { openPreviewSocket } from "./socket";
+import { applySwitchThumbColor } from "./switch-thumb";
 import { previewTokenStorage } from "./token-storage";
 
 // Screenshots and end-to-end tests run their own API and pass its port in the query string.
 const apiPort =
   new URLSearchParams(window.location.search).get("apiPort") ?? DEV_API_PORT;
+
+emulateFontScale();
+applySwitchThumbColor();
 
 registerApp(
   createServices({

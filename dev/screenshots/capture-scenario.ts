@@ -10,6 +10,7 @@ import type { Scenario } from "./scenario";
 
 /** Playwright finishes CSS animations itself, but cannot see those that JavaScript drives. */
 const ANIMATION_DURATION_MS = 400;
+const DEFAULT_FONT_SIZE = 16;
 
 export interface CaptureContext {
   browser: Browser;
@@ -28,6 +29,14 @@ export interface ScenarioResult {
 async function waitForRendering(page: Page): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** The preview derives its font scale from the browser's font size setting. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Page.setFontSizes", {
+    fontSizes: { standard: Math.round(DEFAULT_FONT_SIZE * fontScale) },
+  });
 }
 
 /** Runs `scenario` once, and captures its final state in each color scheme. */
@@ -56,6 +65,7 @@ export async function captureScenario(
   }
 
   try {
+    await setFontScale(page, options.fontScale);
     await phone.openApp(login);
     await scenario.open(page, { demo: server.demo, setOffline });
   } catch (error) {

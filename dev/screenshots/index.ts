@@ -11,6 +11,7 @@ import {
   type ScenarioResult,
 } from "./capture-scenario";
 import { writeContactSheets } from "./contact-sheet";
+import { lengthenNames } from "./lengthen-names";
 import { loadFeatures, type Feature } from "./load-features";
 import { parseOptions, type ScreenshotOptions } from "./options";
 import { getContactSheetPrefix, getScreenshotPath } from "./output-paths";
@@ -40,7 +41,9 @@ async function captureFeature(
   let server: DemoServer | undefined;
   try {
     for (const scenario of feature.scenarios) {
-      server ??= await startDemoServer();
+      server ??= await startDemoServer(
+        context.options.hasLongNames ? lengthenNames : undefined,
+      );
       const result = await captureScenario(
         feature.name,
         scenario,

@@ -6,7 +6,7 @@ import { DEFAULT_VIEWPORT } from "../browser/phone";
 
 const COLOR_SCHEMES = ["light", "dark"] as const;
 const USAGE =
-  "Usage: npm run screenshots -- [feature[/scenario]...] [--width 320] [--height 568] [--scheme dark] [--accessibility]";
+  "Usage: npm run screenshots -- [feature[/scenario]...] [--width 320] [--height 568] [--scheme dark] [--font-scale 2] [--long-names] [--accessibility]";
 
 export type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
@@ -14,6 +14,8 @@ export interface ScreenshotOptions {
   filters: string[];
   viewport: ViewportSize;
   colorSchemes: readonly ColorScheme[];
+  fontScale: number;
+  hasLongNames: boolean;
   shouldCheckAccessibility: boolean;
 }
 
@@ -21,6 +23,8 @@ const flagsSchema = z.object({
   width: z.coerce.number().int().min(200).default(DEFAULT_VIEWPORT.width),
   height: z.coerce.number().int().min(200).default(DEFAULT_VIEWPORT.height),
   scheme: z.enum(COLOR_SCHEMES).optional(),
+  "font-scale": z.coerce.number().positive().default(1),
+  "long-names": z.boolean().default(false),
   accessibility: z.boolean().default(false),
 });
 
@@ -31,6 +35,8 @@ export function parseOptions(): ScreenshotOptions {
       width: { type: "string" },
       height: { type: "string" },
       scheme: { type: "string" },
+      "font-scale": { type: "string" },
+      "long-names": { type: "boolean" },
       accessibility: { type: "boolean" },
     },
   });
@@ -43,6 +49,8 @@ export function parseOptions(): ScreenshotOptions {
     filters: positionals,
     viewport: { width, height },
     colorSchemes: scheme ? [scheme] : COLOR_SCHEMES,
+    fontScale: flags.data["font-scale"],
+    hasLongNames: flags.data["long-names"],
     shouldCheckAccessibility: accessibility,
   };
 }

@@ -14,6 +14,16 @@ async function openMap(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Zoom in" }).waitFor();
 }
 
+/** Goes through the list, because on a small screen another pin can cover the stand's. */
+async function openPinCard(page: Page, standName: string): Promise<void> {
+  await pressTopmostButton(page, "List stands");
+  await page.getByRole("searchbox").fill(standName);
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: standName })
+    .click();
+}
+
 async function pressMap(page: Page, x: number, y: number): Promise<void> {
   await page
     .getByRole("img", { name: "Plain map" })
@@ -47,7 +57,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openMap(page);
-      await pressTopmostButton(page, /^Oat Patch, /);
+      await openPinCard(page, "Oat Patch");
     },
   },
   {
@@ -56,7 +66,7 @@ export const scenarios: Scenario[] = [
     async open(page, { demo }) {
       await addOverdueHunter(demo);
       await openMap(page);
-      await pressTopmostButton(page, /^Mesquite Flat, .*overdue/);
+      await openPinCard(page, "Mesquite Flat");
     },
   },
   {
@@ -65,8 +75,7 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await openMap(page);
       await setOffline(true);
-      await pressTopmostButton(page, "List stands");
-      await pressTopmostButton(page, /Oat Patch/);
+      await openPinCard(page, "Oat Patch");
       await pressTopmostButton(page, "Check out");
       await page.getByText("Check in here").waitFor();
     },

@@ -9,7 +9,8 @@ async function openMembers(page: Page): Promise<void> {
 
 async function openProfile(page: Page, name: string): Promise<void> {
   await openMembers(page);
-  await page.getByRole("button", { name }).click();
+  // The first match can be the banner that names an overdue hunter.
+  await page.getByRole("button", { name }).last().click();
 }
 
 async function openInvites(page: Page): Promise<void> {
