@@ -19,6 +19,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
   blaze: "alert-circle",
 };
 
+/** A longer message needs a wider column, so its action moves below it sooner. */
+const MAX_SHORT_MESSAGE_LENGTH = 48;
+
 export interface BannerProps {
   tone?: Tone;
   icon?: IconName;
@@ -41,15 +44,18 @@ export function Banner({
 }: BannerProps): ReactElement {
   const palette = usePalette();
   const { surface, text } = (isOnBrand ? PALETTES.light : palette).tones[tone];
+  const hasLongMessage = (message?.length ?? 0) > MAX_SHORT_MESSAGE_LENGTH;
   return (
     <View style={[styles.banner, { backgroundColor: surface }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={22} color={text} />
       <SplitRow
-        minContentWidth={140}
-        trailing={action && <TextLink {...action} color={text} />}
+        minContentWidth={hasLongMessage ? 200 : 140}
+        trailing={
+          action && <TextLink {...action} color={text} style={styles.link} />
+        }
         style={styles.body}
       >
-        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <View accessible role="alert" aria-live="polite">
           {title ? (
             <AppText variant="smallStrong" color={text}>
               {title}
@@ -84,7 +90,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADII.md,
   },
-  body: { flex: 1, rowGap: 0 },
-  texts: { paddingVertical: SPACE.md },
+  body: { flex: 1, rowGap: 0, paddingVertical: SPACE.md },
+  // The touch target extends into the body's padding instead of adding to its height.
+  link: { marginVertical: -SPACE.md, paddingVertical: SPACE.md },
   dismissButton: { marginHorizontal: -SPACE.md },
 });

@@ -64,6 +64,7 @@ export function BottomSheet({
               <AppText
                 role="heading"
                 variant="title"
+                numberOfLines={2}
                 maxFontSizeMultiplier={1.3}
               >
                 {title}

@@ -44,6 +44,8 @@ const LABEL_VARIANTS = {
   hero: "heading",
 } as const;
 const ICON_SIZES = { small: 18, medium: 20, large: 22, hero: 26 };
+/** Keeps "Check out" on one line on a narrow phone. */
+const MAX_HERO_FONT_SCALE = 1.6;
 
 export function Button({
   label,
@@ -81,6 +83,9 @@ export function Button({
         variant={LABEL_VARIANTS[size]}
         color={content}
         align="center"
+        maxFontSizeMultiplier={
+          size === "hero" ? MAX_HERO_FONT_SCALE : undefined
+        }
         style={styles.label}
       >
         {label}

@@ -4,11 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { BrandGradient } from "@/components/BrandGradient";
 import { RADII, SPACE } from "@/constants/theme";
+import { preventBreaksInDetails } from "@/lib/text-wrapping";
+
+// Both limits keep the card's main button on the first screenful.
+const MAX_FONT_SCALE = 1.5;
+const MAX_FULL_SIZE_TITLE_LENGTH = 28;
 
 interface HeroCardProps {
   /** The small line above the title. */
   label: string;
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Usually a `StandTile` or `IconTile` with `isInverse`. */
   leading?: ReactNode;
@@ -18,6 +24,7 @@ interface HeroCardProps {
 export function HeroCard({
   label,
   title,
+  maxTitleLineCount,
   subtitle,
   leading,
   children,
@@ -27,19 +34,32 @@ export function HeroCard({
       <View style={styles.header}>
         {leading}
         <View style={styles.titles}>
-          <AppText variant="small" tone="onBrandSecondary">
-            {label}
+          <AppText
+            variant="small"
+            tone="onBrandSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {preventBreaksInDetails(label)}
           </AppText>
           <AppText
             role="heading"
-            variant="title"
+            variant={
+              title.length > MAX_FULL_SIZE_TITLE_LENGTH
+                ? "headerTitle"
+                : "title"
+            }
             tone="onBrand"
-            maxFontSizeMultiplier={1.5}
+            numberOfLines={maxTitleLineCount}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="small" tone="onBrandSecondary">
+            <AppText
+              variant="small"
+              tone="onBrandSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -6,6 +6,11 @@ import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
 import { SplitRow } from "@/components/SplitRow";
 import { DISABLED_OPACITY, SPACE, type TextTone } from "@/constants/theme";
+import { preventBreaksInDetails } from "@/lib/text-wrapping";
+
+/** A longer title and subtitle need a wider column, so `trailing` moves below them sooner. */
+const MAX_SHORT_TEXT_LENGTH = 44;
+const MIN_LONG_TEXT_WIDTH = 160;
 
 export interface ListRowProps {
   title: string;
@@ -48,11 +53,14 @@ export function ListRow({
   isChecked,
   "aria-label": ariaLabel,
 }: ListRowProps): ReactElement {
+  const hasLongText =
+    title.length + (subtitle?.length ?? 0) > MAX_SHORT_TEXT_LENGTH;
   const content = (
     <>
       {leading}
       <SplitRow
         style={styles.body}
+        minContentWidth={hasLongText ? MIN_LONG_TEXT_WIDTH : undefined}
         trailing={
           typeof trailing === "string" ? (
             <AppText variant="small" tone="secondary">
@@ -68,7 +76,7 @@ export function ListRow({
         </AppText>
         {subtitle ? (
           <AppText variant="small" tone="secondary">
-            {subtitle}
+            {preventBreaksInDetails(subtitle)}
           </AppText>
         ) : null}
         {children}

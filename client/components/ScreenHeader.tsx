@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
-  backButton: { marginLeft: -SPACE.md, marginRight: -SPACE.sm },
+  backButton: { marginLeft: -SPACE.md },
   titles: { flex: 1, justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
 });

@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACE.md,
     fontSize: TEXT_STYLES.body.fontSize,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 });

@@ -44,6 +44,7 @@ export function SegmentedControl<TValue extends string>({
             <AppText
               variant="smallStrong"
               color={isSelected ? palette.onPrimary : palette.secondaryText}
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </AppText>

@@ -134,7 +134,9 @@ export const DISABLED_OPACITY = 0.45;
 /** Values for the `boxShadow` style. */
 export const BOX_SHADOWS = {
   card: "0 2px 8px rgba(15, 23, 42, 0.08)",
-  floating: "0 6px 18px rgba(2, 6, 23, 0.28)",
+  /** The light outline separates a control from a hero card or a dark map behind it. */
+  floating:
+    "0 0 0 1px rgba(255, 255, 255, 0.28), 0 6px 18px rgba(2, 6, 23, 0.28)",
 } as const;
 
 export const TEXT_STYLES = {

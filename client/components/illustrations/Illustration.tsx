@@ -17,10 +17,12 @@ import {
 } from "@/components/illustrations/PaperScenes";
 import { Pine } from "@/components/illustrations/Pine";
 import { ILLUSTRATION_COLORS } from "@/constants/theme";
+import { useIsCompactWindow } from "@/hooks/use-compact-window";
 import { usePalette } from "@/hooks/use-palette";
 
 const WIDTH = 200;
 const HEIGHT = 144;
+const COMPACT_SCALE = 0.55;
 
 const SCENES = {
   woods: WoodsScene,
@@ -44,10 +46,15 @@ interface IllustrationProps {
 export function Illustration({ name }: IllustrationProps): ReactElement {
   const palette = usePalette();
   const clipPathId = useId();
+  const scale = useIsCompactWindow() ? COMPACT_SCALE : 1;
   const Scene = SCENES[name];
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      >
         <Defs>
           <ClipPath id={clipPathId}>
             <Rect width={WIDTH} height={HEIGHT} rx={HEIGHT / 2} />

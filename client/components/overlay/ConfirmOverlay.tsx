@@ -24,18 +24,25 @@ export function ConfirmOverlay({
   return (
     <View style={StyleSheet.absoluteFill}>
       <Scrim onPress={handleCancel} />
-      <DialogCard title={title} message={message} onClose={handleCancel}>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? "danger" : "primary"}
-          onPress={() => onAnswer(true)}
-        />
-        <Button
-          label={cancelLabel}
-          variant="secondary"
-          onPress={handleCancel}
-        />
-      </DialogCard>
+      <DialogCard
+        title={title}
+        message={message}
+        onClose={handleCancel}
+        footer={
+          <>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? "danger" : "primary"}
+              onPress={() => onAnswer(true)}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={handleCancel}
+            />
+          </>
+        }
+      />
     </View>
   );
 }

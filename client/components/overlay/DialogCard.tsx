@@ -11,7 +11,9 @@ export interface DialogCardProps {
   title: string;
   message?: string;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 export function DialogCard({
@@ -19,6 +21,7 @@ export function DialogCard({
   message,
   onClose,
   children,
+  footer,
 }: DialogCardProps): ReactElement {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
@@ -34,7 +37,10 @@ export function DialogCard({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            !footer && styles.lastSection,
+          ]}
         >
           <View style={styles.texts}>
             <AppText role="heading" variant="heading">
@@ -44,6 +50,11 @@ export function DialogCard({
           </View>
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.content, styles.footer, styles.lastSection]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -64,6 +75,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.xl,
     boxShadow: BOX_SHADOWS.floating,
   },
-  content: { gap: SPACE.md, padding: SPACE.xxl },
+  content: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xxl,
+    paddingTop: SPACE.xxl,
+  },
+  footer: { paddingTop: SPACE.md },
+  lastSection: { paddingBottom: SPACE.xxl },
   texts: { gap: SPACE.sm, marginBottom: SPACE.sm },
 });

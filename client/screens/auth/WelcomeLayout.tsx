@@ -8,6 +8,7 @@ import { BrandGradient } from "@/components/BrandGradient";
 import { Card } from "@/components/Card";
 import { Logo } from "@/components/Logo";
 import { RADII, SPACE } from "@/constants/theme";
+import { useIsCompactWindow } from "@/hooks/use-compact-window";
 
 // Keeps the submit button, which follows the last field, above the keyboard.
 const SUBMIT_BUTTON_CLEARANCE = 120;
@@ -22,6 +23,7 @@ export function WelcomeLayout({
   footer,
 }: WelcomeLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCompactWindow = useIsCompactWindow();
   return (
     <BrandGradient style={[styles.fill, { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
@@ -32,14 +34,21 @@ export function WelcomeLayout({
           { paddingBottom: insets.bottom + SPACE.lg },
         ]}
       >
-        <View style={styles.brand}>
-          <Logo size={80} />
-          <AppText role="heading" variant="display" tone="onBrand">
+        <View style={isCompactWindow ? styles.compactBrand : styles.brand}>
+          <Logo size={isCompactWindow ? 40 : 80} />
+          <AppText
+            role="heading"
+            variant="display"
+            tone="onBrand"
+            maxFontSizeMultiplier={1.2}
+          >
             Standboard
           </AppText>
-          <AppText tone="onBrand" align="center">
-            Know who's in the woods, signal or not.
-          </AppText>
+          {!isCompactWindow && (
+            <AppText tone="onBrand" align="center">
+              Know who's in the woods, signal or not.
+            </AppText>
+          )}
         </View>
         <Card style={styles.card}>{children}</Card>
         {footer}
@@ -57,5 +66,11 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
   },
   brand: { alignItems: "center", gap: SPACE.sm, marginBottom: SPACE.md },
+  compactBrand: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: SPACE.md,
+  },
   card: { gap: SPACE.lg, padding: SPACE.xl, borderRadius: RADII.xl },
 });

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { SelectSheet, type SelectOption } from "@/components/SelectSheet";
 import { useCanManage, useLease } from "@/hooks/use-lease";
+import { preventLineBreaks } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import { formatMoney } from "@shared/lib/number-format";
 
@@ -100,7 +101,7 @@ export function SeasonSummary({
         <Banner
           tone="warning"
           icon="time"
-          message={`${formatUnpaid(earlierUnpaidTotal.unpaidCents)} from ${earlierUnpaidTotal.season}`}
+          message={`${formatUnpaid(earlierUnpaidTotal.unpaidCents)} from ${preventLineBreaks(earlierUnpaidTotal.season)}`}
           action={{
             label: "See who",
             onPress: () => onSeasonChange(earlierUnpaidTotal.season),

@@ -32,6 +32,7 @@ export function TableRow({
     align: "right",
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: 1.4,
   } as const;
 
   return (

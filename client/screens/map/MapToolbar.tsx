@@ -23,7 +23,6 @@ export function MapToolbar({
   const { width, fontScale } = useWindowDimensions();
   const boundaryProps = {
     variant: "floating",
-    icon: { material: "vector-polygon" },
     onPress: () => navigation.navigate("BoundaryEditor"),
   } as const;
 
@@ -43,12 +42,15 @@ export function MapToolbar({
             <Button
               {...boundaryProps}
               size="small"
-              label="Boundary"
-              aria-label="Draw boundary"
+              label="Draw boundary"
               style={styles.button}
             />
           ) : (
-            <IconButton {...boundaryProps} label="Draw boundary" />
+            <IconButton
+              {...boundaryProps}
+              icon={{ material: "vector-polygon" }}
+              label="Draw boundary"
+            />
           )}
         </>
       )}
@@ -77,6 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: "box-none",
   },
-  button: { gap: SPACE.xs, paddingLeft: SPACE.md },
+  button: { gap: SPACE.xs, paddingHorizontal: SPACE.md },
   trailing: { marginLeft: "auto" },
 });

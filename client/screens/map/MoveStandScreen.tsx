@@ -130,6 +130,7 @@ function PositionEditor({
             label="Save position"
             isDisabled={!position}
             onPress={handleSave}
+            style={styles.saveButton}
           />
         </Columns>
       </EditorPanel>
@@ -159,4 +160,5 @@ export function MoveStandScreen({
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   texts: { flex: 1 },
+  saveButton: { flexGrow: 1 },
 });

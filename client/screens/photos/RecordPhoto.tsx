@@ -12,8 +12,7 @@ import { PhotoViewer } from "./PhotoViewer";
 import { UPLOAD_LABELS, UploadBadge } from "./UploadBadge";
 import { usePhotoSource, useUploadStatus } from "./use-photo";
 
-// Another phone cannot tell a delayed upload from a refused one, so the label covers both.
-const MISSING_PHOTO_LABEL = "Photo hasn't arrived";
+const MISSING_PHOTO_LABEL = "Photo on its way";
 
 interface RecordPhotoProps extends PhotoFields {
   /** `thumbnail` is a 56-point square for rows. `card` and `hero` fill the width at 4:3, and only `hero` downloads the full photo. */

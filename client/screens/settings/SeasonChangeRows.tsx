@@ -5,6 +5,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useLease, useRecords } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useToday } from "@/hooks/use-now";
+import { preventLineBreaks } from "@/lib/text-wrapping";
 import { formatDateWithYear } from "@/lib/time-format";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { isFirstSeason, shiftSeason } from "@shared/rules/seasons";
@@ -23,7 +24,7 @@ export function SeasonChangeRows(): ReactElement {
   async function handleStartNext(): Promise<void> {
     const paragraphs = [
       today <= lease.seasonEnd &&
-        `This season isn't over until ${formatDateWithYear(lease.seasonEnd)}. Corn and harvests until then still count toward ${lease.season}.`,
+        `This season isn't over until ${formatDateWithYear(lease.seasonEnd)}. Corn and harvests until then still count toward ${preventLineBreaks(lease.season)}.`,
       "Dues, corn, harvest tallies, doe quotas and attendance restart for everyone.",
       "Members, stands, rules, history and unpaid balances stay.",
     ];
@@ -43,7 +44,7 @@ export function SeasonChangeRows(): ReactElement {
   async function handleRestorePrevious(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Go back to ${previousSeason.season}?`,
-      message: `Everyone returns to that season's dues and totals, ${formatSeasonDates(previousSeason)}. Anything recorded for ${lease.season} is kept.`,
+      message: `Everyone returns to that season's dues and totals, ${formatSeasonDates(previousSeason)}. Anything recorded for ${preventLineBreaks(lease.season)} is kept.`,
       confirmLabel: "Switch back",
     });
     if (!isConfirmed) return;

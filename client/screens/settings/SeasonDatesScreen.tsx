@@ -4,6 +4,7 @@ import { DateField } from "@/components/form/DateField";
 import { FormContent } from "@/components/form/FormContent";
 import { MetadataRow } from "@/components/MetadataRow";
 import { useLease } from "@/hooks/use-lease";
+import { preventLineBreaks } from "@/lib/text-wrapping";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 
 import { useSettingsForm } from "./use-settings-form";
@@ -23,7 +24,8 @@ export function SeasonDatesScreen(): ReactElement {
         <DateField control={control} name="seasonEnd" label="Last day" />
         <MetadataRow icon="stats-chart">
           These dates decide which corn, harvests and work weekends count toward
-          the {season} season. Dues and payments stay as they are.
+          the {preventLineBreaks(season)} season. Dues and payments stay as they
+          are.
         </MetadataRow>
         <MetadataRow icon="play-forward">
           To move on a year, use Start next season instead.

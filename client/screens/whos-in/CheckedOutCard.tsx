@@ -56,6 +56,7 @@ export function CheckedOutCard({
           : "You're not checked in"
       }
       title={reservedStand?.name ?? "Heading out?"}
+      maxTitleLineCount={2}
       leading={
         reservedStand ? (
           <StandTile type={reservedStand.type} size="large" isInverse />

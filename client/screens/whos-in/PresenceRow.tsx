@@ -11,6 +11,7 @@ import { useIsPending, useLeaseView } from "@/hooks/use-lease";
 import { useElapsedLabel } from "@/hooks/use-time-labels";
 import { describeCheckInLocation, type Presence } from "@/lib/presence";
 import { formatClockTime } from "@/lib/time-format";
+import { preventBreaksInDetails } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import type { Instant } from "@shared/records/base";
 
@@ -51,7 +52,7 @@ export const PresenceRow = memo(function PresenceRow({
             {isPending && <PendingBadge />}
           </View>
         ) : (
-          <View style={styles.trailing}>
+          <View style={[styles.trailing, styles.times]}>
             <AppText variant="bodyStrong">{elapsedLabel}</AppText>
             {dueAt && (
               <AppText variant="small" tone="secondary">
@@ -64,7 +65,7 @@ export const PresenceRow = memo(function PresenceRow({
       onPress={handlePress}
     >
       <AppText variant="small" tone="secondary" numberOfLines={3}>
-        {details.filter(Boolean).join(" · ")}
+        {preventBreaksInDetails(details.filter(Boolean).join(" · "))}
       </AppText>
     </RowCard>
   );
@@ -77,5 +78,6 @@ function OverdueBadge({ dueAt }: { dueAt: Instant }): ReactElement {
 
 const styles = StyleSheet.create({
   trailing: { alignItems: "flex-end", maxWidth: "100%" },
+  times: { marginLeft: "auto" },
   badges: { gap: SPACE.xs },
 });

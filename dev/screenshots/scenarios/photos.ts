@@ -52,7 +52,7 @@ export const scenarios: Scenario[] = [
         mediaId: crypto.randomUUID(),
         cornLbs: 200,
       });
-      await page.getByText("Photo hasn't arrived").waitFor();
+      await page.getByText("Photo on its way").waitFor();
     },
   },
   {

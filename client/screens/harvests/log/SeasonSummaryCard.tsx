@@ -49,6 +49,24 @@ export function SeasonSummaryCard({
         <AnimalTile animal={{ species: "whitetail", sex: "m" }} isInverse />
       }
     >
+      {isManager && (
+        <Columns minColumnWidth={112}>
+          <Button
+            label={
+              unreviewedCount > 0 ? `Review · ${unreviewedCount}` : "Review"
+            }
+            size="small"
+            variant={unreviewedCount > 0 ? "floating" : "translucent"}
+            onPress={() => navigation.navigate("ReviewQueue")}
+          />
+          {harvests.length > 0 && (
+            <ShareLogButton
+              seasonName={period.seasonName}
+              harvests={harvests}
+            />
+          )}
+        </Columns>
+      )}
       {listSpeciesTotals(harvests).map(({ species, summary }) => (
         <View key={species} accessible style={styles.total}>
           <AnimalGlyph
@@ -69,25 +87,6 @@ export function SeasonSummaryCard({
           </SplitRow>
         </View>
       ))}
-      {isManager && (
-        <Columns>
-          <Button
-            label={
-              unreviewedCount > 0 ? `Review · ${unreviewedCount}` : "Review"
-            }
-            icon="flag"
-            size="small"
-            variant={unreviewedCount > 0 ? "floating" : "translucent"}
-            onPress={() => navigation.navigate("ReviewQueue")}
-          />
-          {harvests.length > 0 && (
-            <ShareLogButton
-              seasonName={period.seasonName}
-              harvests={harvests}
-            />
-          )}
-        </Columns>
-      )}
     </HeroCard>
   );
 }

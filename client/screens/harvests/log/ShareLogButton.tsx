@@ -30,7 +30,6 @@ export function ShareLogButton({
   return (
     <Button
       label="Share CSV"
-      icon="share-outline"
       size="small"
       variant="translucent"
       onPress={handleShare}

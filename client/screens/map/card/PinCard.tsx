@@ -4,17 +4,18 @@ import { useIsFocused } from "@react-navigation/native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Columns } from "@/components/Columns";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { MetadataRow } from "@/components/MetadataRow";
 import { PressableScale } from "@/components/PressableScale";
+import { SplitRow } from "@/components/SplitRow";
 import { StandTile } from "@/components/StandTile";
-import { SPACE } from "@/constants/theme";
+import { RADII, SPACE } from "@/constants/theme";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useToday } from "@/hooks/use-now";
 import { usePresences } from "@/hooks/use-presences";
 import { useStaleSinceLabel } from "@/hooks/use-time-labels";
+import { preventBreaksInDetails } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import { DistanceRow } from "@/screens/common/DistanceRow";
 import { useCanReserve } from "@/screens/reservations/use-reservations";
@@ -31,6 +32,8 @@ import { isStandReservable } from "@shared/rules/reservations";
 import { MapCard } from "./MapCard";
 import { OccupantRow } from "./OccupantRow";
 import { TodayReservationsRow } from "./TodayReservationsRow";
+
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface PinCardProps {
   stand: Stand;
@@ -56,18 +59,23 @@ export function PinCard({
     <MapCard
       onCoveredHeightChange={onCoveredHeightChange}
       footer={
-        <Columns minColumnWidth={112}>
+        <SplitRow
+          trailing={
+            canReserve &&
+            isStandReservable(stand) && (
+              <Button
+                label="Reserve"
+                variant="secondary"
+                style={styles.reserveButton}
+                onPress={() =>
+                  navigation.navigate("Reservations", { standId: stand.id })
+                }
+              />
+            )
+          }
+        >
           <CheckInButton stand={stand} />
-          {canReserve && isStandReservable(stand) && (
-            <Button
-              label="Reserve"
-              size="hero"
-              onPress={() =>
-                navigation.navigate("Reservations", { standId: stand.id })
-              }
-            />
-          )}
-        </Columns>
+        </SplitRow>
       }
     >
       <View style={styles.header}>
@@ -81,13 +89,22 @@ export function PinCard({
           <StandTile type={stand.type} size="large" />
           <View style={styles.texts}>
             <View style={styles.title}>
-              <AppText variant="heading" numberOfLines={2} style={styles.name}>
+              <AppText
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.name}
+              >
                 {stand.name}
               </AppText>
               <Icon name="chevron-forward" tone="primary" />
             </View>
-            <AppText variant="small" tone="secondary">
-              {formatStandSummary(stand)}
+            <AppText
+              variant="small"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {preventBreaksInDetails(formatStandSummary(stand))}
             </AppText>
           </View>
         </PressableScale>
@@ -123,4 +140,9 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   title: { flexDirection: "row", alignItems: "center", gap: 2 },
   name: { flexShrink: 1 },
+  reserveButton: {
+    alignSelf: "stretch",
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADII.lg,
+  },
 });

@@ -31,7 +31,11 @@ export function PinLegend(): ReactElement {
               coveredCount={0}
             />
           </View>
-          <AppText variant="captionStrong" tone="onBrand">
+          <AppText
+            variant="captionStrong"
+            tone="onBrand"
+            maxFontSizeMultiplier={1.4}
+          >
             {STATE_LABELS[state]}
           </AppText>
         </View>

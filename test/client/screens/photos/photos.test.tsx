@@ -97,7 +97,7 @@ test("replaces the placeholder with the thumbnail after the upload", async () =>
   );
   await completeTask();
   const app = await openDoneListAsManager();
-  await app.findByRole("img", { name: "Photo hasn't arrived" });
+  await app.findByRole("img", { name: "Photo on its way" });
 
   phone.network.interceptRequests(null);
   await phone.getUserServices().uploadPhotos();
