@@ -1,5 +1,8 @@
 import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
 import { differenceInHours } from "date-fns/differenceInHours";
+import { isAfter } from "date-fns/isAfter";
+import { max } from "date-fns/max";
 
 import type { LocalNotification } from "@/adapters/notifications";
 import { compareOldestFirst } from "@/lib/check-in-order";
@@ -7,8 +10,11 @@ import type { LeaseView, LeaseViews } from "@/stores/lease-view-store";
 import { findOwnCheckIn, type OwnCheckIn } from "@/stores/own-check-in";
 import type { PreferencesState } from "@/stores/preferences-store";
 import { findMembership, findRecord } from "@shared/lib/record-lookup";
+import type { Instant } from "@shared/records/base";
 import type { CheckIn } from "@shared/records/check-in";
 import type { LeaseRecords } from "@shared/records/collections";
+import type { Lease } from "@shared/records/lease";
+import type { Stand } from "@shared/records/stand";
 import {
   buildDueTimeInput,
   computeDefaultDueAt,
@@ -21,6 +27,7 @@ export const REMINDER_ID_PREFIX = "reminder/";
 // iOS holds 64 pending notifications. Each launch extends the hourly series.
 const HOURLY_REMINDER_COUNT = 24;
 const MAX_REMINDER_COUNT = 56;
+const UNDO_WINDOW_MINUTES = 5;
 
 export interface Reminder extends LocalNotification {
   at: Date;
@@ -66,26 +73,48 @@ function buildCheckOutReminders(
 }
 
 /**
+ * Returns the latest `inAt` at which a new check-in continues a watch on `checkIn`. It allows for an
+ * undone check-out, and for a hunter with no signal who learns late of a manager's check-out.
+ */
+function computeResumeDeadline(
+  checkIn: CheckIn,
+  outAt: Instant,
+  stands: Stand[],
+  lease: Lease,
+): Date {
+  const undoDeadline = addMinutes(outAt, UNDO_WINDOW_MINUTES);
+  if (checkIn.closedBy === checkIn.userId) return undoDeadline;
+  const stand = findRecord(stands, checkIn.standId);
+  const dueAt = stand && computeDueAt(checkIn, stand, lease);
+  return dueAt ? max([undoDeadline, computeOverdueAt(dueAt)]) : undoDeadline;
+}
+
+/**
  * Returns the open check-in that a watch on `checkInId` now covers. A watch follows the hunter from
- * stand to stand, and ends at a check-out or at a camp.
+ * stand to stand, and ends at a camp or at a check-out that no new check-in follows in time.
  */
 export function findWatchedCheckIn(
+  lease: Lease,
   { checkIns, stands }: Pick<LeaseRecords, "checkIns" | "stands">,
   checkInId: string,
 ): CheckIn | undefined {
   const firstCheckIn = findRecord(checkIns, checkInId);
   if (!firstCheckIn) return undefined;
   const hunterCheckIns = checkIns
-    .filter(
-      ({ id, userId }) => userId === firstCheckIn.userId && id !== checkInId,
-    )
+    .filter(({ userId }) => userId === firstCheckIn.userId)
     .sort(compareOldestFirst);
 
   let currentCheckIn = firstCheckIn;
   for (const checkIn of hunterCheckIns) {
-    // A move closes the previous check-in at the new one's inAt.
-    if (checkIn.inAt !== currentCheckIn.outAt) continue;
-    if (findRecord(stands, checkIn.standId)?.type === "camp") return undefined;
+    const { outAt } = currentCheckIn;
+    if (outAt === null) break;
+    if (checkIn.outAt !== null && checkIn.outAt <= outAt) continue;
+    const isNewHunt = isAfter(
+      checkIn.inAt,
+      computeResumeDeadline(currentCheckIn, outAt, stands, lease),
+    );
+    if (isNewHunt || findRecord(stands, checkIn.standId)?.type === "camp")
+      return undefined;
     currentCheckIn = checkIn;
   }
   return currentCheckIn.outAt === null ? currentCheckIn : undefined;
@@ -95,7 +124,7 @@ function buildWatchReminder(
   { lease, records }: LeaseView,
   checkInId: string,
 ): Reminder[] {
-  const checkIn = findWatchedCheckIn(records, checkInId);
+  const checkIn = findWatchedCheckIn(lease, records, checkInId);
   if (!checkIn) return [];
   const stand = findRecord(records.stands, checkIn.standId);
   const hunter = findMembership(records.memberships, checkIn.userId);

@@ -32,7 +32,7 @@ export function WatchCard({
   const { permission } = useStore(useUserServices().reminderStatusStore);
   const [storedIds, setStoredIds] = useLeasePreference("watchedCheckInIds");
   const watchedIds = (storedIds ?? []).flatMap(
-    (id) => findWatchedCheckIn({ checkIns, stands }, id)?.id ?? [],
+    (id) => findWatchedCheckIn(lease, { checkIns, stands }, id)?.id ?? [],
   );
   const isWatched = watchedIds.includes(checkIn.id);
   const isBlocked = isWatched && permission === "denied";

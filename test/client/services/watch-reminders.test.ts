@@ -84,6 +84,45 @@ describe("a reminder to check on a hunter", () => {
     await expectNextTimes(phone, []);
   });
 
+  async function checkOutAndInAgain(
+    closerRole: "member" | "manager",
+    inTime: string,
+  ) {
+    const context = await createWatchingPhone();
+    const { phone, lease, member, stand, id } = context;
+    await sendAcceptedMutation(context[closerRole], lease.id, "checkIn.close", {
+      id,
+    });
+    server.setNow(getTestInstant(inTime));
+    await addCheckIn(member, stand);
+    await phone.services.syncInBackground();
+    return phone;
+  }
+
+  test("resumes when the hunter undoes a check-out", async () => {
+    const phone = await checkOutAndInAgain("member", "10:01");
+
+    expect(listScheduledTimes(phone)).toEqual(["20:17"]);
+  });
+
+  test("does not resume for the hunter's next hunt", async () => {
+    const phone = await checkOutAndInAgain("member", "15:00");
+
+    expect(listScheduledTimes(phone)).toEqual([]);
+  });
+
+  test("resumes when a hunter whom a manager checked out checks in again", async () => {
+    const phone = await checkOutAndInAgain("manager", "15:00");
+
+    expect(listScheduledTimes(phone)).toEqual(["20:17"]);
+  });
+
+  test("does not resume after a manager's check-out once its time has passed", async () => {
+    const phone = await checkOutAndInAgain("manager", "21:00");
+
+    expect(listScheduledTimes(phone)).toEqual([]);
+  });
+
   test("is presented at once when a late Back by time makes the hunter overdue", async () => {
     const { phone, lease, member, id } = await createWatchingPhone();
     phone.lifecycle.setForeground(false);
