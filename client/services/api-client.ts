@@ -1,6 +1,7 @@
 import { create as createAxios, isAxiosError, type AxiosInstance } from "axios";
 
 import type { Adapters } from "@/adapters/adapters";
+import type { Unsubscribe } from "@/adapters/lifecycle";
 import type { ErrorResponse } from "@shared/api/sync";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -8,6 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export interface Credentials {
   /** Null after a 401, until the user signs in again. */
   getToken(): string | null;
+  subscribeToToken(listener: () => void): Unsubscribe;
   onTokenRejected(): void;
 }
 

@@ -73,6 +73,7 @@ export function createSession(adapters: Adapters): Session {
       identity: { userId: user.id, deviceId },
       credentials: {
         getToken: () => store.getState().token,
+        subscribeToToken: store.subscribe,
         onTokenRejected: () => store.setState({ token: null }),
       },
       getActiveLeaseId,

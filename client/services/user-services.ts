@@ -10,6 +10,7 @@ import { listLeaseIds, openUserStores } from "@/stores/user-stores";
 
 import { createAuthenticatedApiClient, type Credentials } from "./api-client";
 import { startCheckInMonitor } from "./check-in-monitor";
+import { startCheckOutActionHandler } from "./check-out-action";
 import { createLeaseDirectory, type LeaseDirectory } from "./lease-directory";
 import { deletePhotoFiles } from "./local-photos";
 import { createMutationQueue, type MutationQueue } from "./mutation-queue";
@@ -20,6 +21,7 @@ import {
   type ReminderScheduler,
 } from "./reminder-scheduler";
 import { trackServerTime } from "./server-time";
+import { startSignInAlert } from "./sign-in-alert";
 import { createSyncEngine, type SyncEngine } from "./sync-engine";
 import type { UserContext } from "./user-context";
 
@@ -86,14 +88,8 @@ export async function startUserServices(
   const photoQueue = startPhotoQueue(context);
   const receiptRecorder = startReceiptRecorder(context, syncEngine);
   startCheckInMonitor(context);
-  const unsubscribeFromCheckOutAction =
-    adapters.notifications.subscribeToCheckOutAction(
-      ({ leaseId, checkInId }) => {
-        void mutationQueue.enqueueMutation(leaseId, "checkIn.close", {
-          id: checkInId,
-        });
-      },
-    );
+  startCheckOutActionHandler(context, mutationQueue);
+  startSignInAlert(context, credentials);
 
   async function clearCachedData(): Promise<void> {
     for (const id of await adapters.notifications.listNotificationIds())
@@ -119,7 +115,6 @@ export async function startUserServices(
     stopServices() {
       abortController.abort();
       storage.disableWrites();
-      unsubscribeFromCheckOutAction();
     },
     clearCachedData,
     async clearAllData() {

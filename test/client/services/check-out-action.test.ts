@@ -1,12 +1,13 @@
 import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 
+import { createStorageFault } from "../../fixtures/phone/fake-storage";
 import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
 import { waitForAssertion } from "../../fixtures/wait-for-assertion";
 import { waitUntil } from "../../fixtures/wait-until";
 import { createCheckedInPhone } from "./checked-in-phone";
-import { getOwnCheckIn, queueCheckIn } from "./phone-actions";
+import { getOwnCheckIn, queueCheckIn, queueMutation } from "./phone-actions";
 
 const server = setUpTestServer();
 
@@ -60,5 +61,39 @@ describe('the "Check out" action', () => {
     await waitUntilQueueIsEmpty(phone);
 
     expect(getOwnCheckIn(phone)?.checkIn.id).toBe(laterId);
+  });
+});
+
+describe('the "Check out" action with full storage', () => {
+  async function pressCheckOutWithFullStorage() {
+    const context = await createCheckedInPhone(server);
+    const { phone, lease, id } = context;
+    phone.storage.onWrite = createStorageFault(/./);
+    phone.notifications.pressCheckOutAction({
+      leaseId: lease.id,
+      checkInId: id,
+    });
+    await waitUntil(() => phone.notifications.listDisplayed().length > 0);
+    return context;
+  }
+
+  test("tells the hunter that they are still checked in", async () => {
+    const { phone } = await pressCheckOutWithFullStorage();
+
+    expect(phone.notifications.listDisplayed()).toMatchObject([
+      {
+        title: "You're still checked in",
+        body: expect.stringContaining("Free up some space"),
+      },
+    ]);
+  });
+
+  test("has its notification removed by a later check-out", async () => {
+    const { phone, lease, id } = await pressCheckOutWithFullStorage();
+    phone.storage.onWrite = () => {};
+
+    await queueMutation(phone, lease.id, "checkIn.close", { id });
+
+    expect(phone.notifications.listDisplayed()).toEqual([]);
   });
 });

@@ -3,7 +3,9 @@ import { sendRequest } from "../../fixtures/test-api";
 import { fetchCheckIns } from "../../fixtures/test-check-ins";
 import { waitUntilQueueIsEmpty } from "../../fixtures/test-phone";
 import { setUpTestServer } from "../../fixtures/test-server";
+import { waitForAssertion } from "../../fixtures/wait-for-assertion";
 import { waitUntil } from "../../fixtures/wait-until";
+import { createCheckedInPhone } from "./checked-in-phone";
 import {
   createLeaseWithPhone,
   getOwnCheckIn,
@@ -90,6 +92,52 @@ describe("a 401", () => {
       isPending: true,
     });
     expect(phone.notifications.listScheduled()).not.toEqual([]);
+  });
+
+  test("notifies the hunter that a queued check-in cannot be sent", async () => {
+    const { phone } = await queueCheckInWithRevokedToken();
+
+    await waitForAssertion(async () =>
+      expect(phone.notifications.listDisplayed()).toMatchObject([
+        { title: "Sign in to reach camp" },
+      ]),
+    );
+  });
+
+  test("notifies nobody while no check-in is queued", async () => {
+    const { phone, member } = await createLeaseWithPhone(server);
+    await revokeSessions(member);
+
+    await phone.services.syncInBackground();
+
+    expect(phone.services.sessionStore.getState().token).toBeNull();
+    expect(phone.notifications.listDisplayed()).toEqual([]);
+  });
+
+  test("notifies the hunter of a check-out that is queued afterwards", async () => {
+    const { phone, lease, member, id } = await createCheckedInPhone(server);
+    await revokeSessions(member);
+    await phone.services.syncInBackground();
+
+    phone.notifications.pressCheckOutAction({
+      leaseId: lease.id,
+      checkInId: id,
+    });
+
+    await waitForAssertion(async () =>
+      expect(phone.notifications.listDisplayed()).toMatchObject([
+        { title: "Sign in to reach camp" },
+      ]),
+    );
+  });
+
+  test("has its notification removed by the next sign-in", async () => {
+    const { phone, member } = await queueCheckInWithRevokedToken();
+    await waitUntil(() => phone.notifications.listDisplayed().length === 1);
+
+    await signInUser(phone, member);
+
+    expect(phone.notifications.listDisplayed()).toEqual([]);
   });
 
   test("stops the socket from reconnecting", async () => {
