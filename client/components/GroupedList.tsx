@@ -5,8 +5,7 @@ import {
   type SectionListProps,
 } from "react-native";
 
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 
 import { GroupLabel } from "./GroupLabel";
 
@@ -25,17 +24,16 @@ export function GroupedList<Item, Section>({
   hasFloatingButton,
   ...listProps
 }: GroupedListProps<Item, Section>): ReactElement {
-  const contentInsetStyle = useContentInsetStyle({ hasFloatingButton });
+  const layoutProps = useListLayoutProps({ hasFloatingButton });
 
   return (
     <SectionList<Item, Section>
+      {...layoutProps}
       sections={sections.filter(({ data }) => data.length > 0)}
       renderSectionHeader={({ section }) => (
         <GroupLabel title={getSectionTitle(section)} />
       )}
       stickySectionHeadersEnabled={false}
-      windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={contentInsetStyle}
       {...listProps}
     />
   );

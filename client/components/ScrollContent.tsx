@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 
+import { SPACE } from "@/constants/theme";
 import { useContentInsetStyle } from "@/hooks/use-content-inset";
 
 interface ScrollContentProps extends Omit<
@@ -19,7 +20,7 @@ export function ScrollContent({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, { gap: SPACE.md }]}
     />
   );
 }

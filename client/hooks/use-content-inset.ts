@@ -21,7 +21,6 @@ export function useContentInsetStyle({
   const bottomInset = useBottomInset();
   return {
     flexGrow: 1,
-    gap: SPACE.md,
     padding: SPACE.lg,
     paddingBottom:
       bottomInset +

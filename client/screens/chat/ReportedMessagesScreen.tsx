@@ -5,8 +5,8 @@ import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { EmptyState } from "@/components/EmptyState";
 import { MetadataRow } from "@/components/MetadataRow";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useCanManage, useLease, useRecords } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { formatClockTime, formatDay } from "@/lib/time-format";
 import type { ScreenProps } from "@/navigation/stack";
@@ -68,14 +68,14 @@ export function ReportedMessagesScreen({
   const messages = useRecords("messages")
     .filter(isMessageReported)
     .sort(compareMessages);
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
 
   return (
     <LeaseScreenLayout title="Reports">
       <FlatList
+        {...layoutProps}
         data={messages}
         renderItem={({ item }) => <ReportCard message={item} />}
-        contentContainerStyle={contentInsetStyle}
         ListEmptyComponent={
           <EmptyState
             illustration="chat"

@@ -43,7 +43,7 @@ export function BalanceTable({
       automaticallyAdjustKeyboardInsets
       initialNumToRender={6}
       windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={[contentInsetStyle, styles.content]}
+      contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled
@@ -71,7 +71,6 @@ export function BalanceTable({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0 },
   header: { gap: SPACE.md, paddingBottom: SPACE.md },
   headings: {
     borderWidth: 1,

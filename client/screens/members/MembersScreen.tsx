@@ -5,15 +5,14 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchInput } from "@/components/SearchInput";
 import { SectionHeader } from "@/components/SectionHeader";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
   useCanManage,
   useLease,
   useOwnMembership,
   useRecords,
 } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { usePresences } from "@/hooks/use-presences";
 import type { ScreenProps } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -31,7 +30,7 @@ export function MembersScreen({
   const memberships = useRecords("memberships");
   const presences = usePresences();
   const canManage = useCanManage();
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
   const [query, setQuery] = useState("");
   const memberCount = listActiveMemberships(memberships).length;
 
@@ -53,11 +52,10 @@ export function MembersScreen({
   return (
     <LeaseScreenLayout title="Members">
       <FlatList
+        {...layoutProps}
         data={listRoster(memberships, ownerId, query)}
         renderItem={renderMember}
         initialNumToRender={8}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

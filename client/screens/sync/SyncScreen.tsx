@@ -3,9 +3,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { SectionHeader } from "@/components/SectionHeader";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useSyncQueue } from "@/hooks/use-sync-queue";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { UnsentPhotosSection } from "@/screens/photos/UnsentPhotosSection";
@@ -21,18 +20,17 @@ export function SyncScreen(): ReactElement {
     unsentSummary,
     dismissRejection,
   } = useSyncQueue();
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
   const isEmpty =
     unsentSummary === null && rejections.length + refusedPhotoCount === 0;
 
   return (
     <LeaseScreenLayout title="Sync">
       <FlatList
+        {...layoutProps}
         data={unsentMutations}
         keyExtractor={({ clientId }) => clientId}
         renderItem={({ item }) => <UnsentMutationCard mutation={item} />}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <View style={styles.section}>
             <SyncStatusCard />

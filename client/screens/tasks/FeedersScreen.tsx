@@ -4,9 +4,8 @@ import { FlatList } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { RowCard } from "@/components/RowCard";
 import { StandTile } from "@/components/StandTile";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useLease, useRecords } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useNow } from "@/hooks/use-now";
 import { useStackNavigation } from "@/navigation/stack";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
@@ -56,11 +55,12 @@ export function FeedersScreen(): ReactElement {
   const tasks = useRecords("tasks");
   const feeders = listFeedersByUrgency(useRecords("stands"), tasks, useNow());
   const seasonFills = listSeasonFills(tasks, useLease());
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
 
   return (
     <LeaseScreenLayout title="Feeders">
       <FlatList
+        {...layoutProps}
         data={feeders}
         renderItem={({ item }) => (
           <FeederRow
@@ -69,8 +69,6 @@ export function FeedersScreen(): ReactElement {
           />
         )}
         initialNumToRender={7}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         ListEmptyComponent={
           <EmptyState
             illustration="map"

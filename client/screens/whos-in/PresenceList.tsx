@@ -3,9 +3,8 @@ import { SectionList } from "react-native";
 
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { usePresences } from "@/hooks/use-presences";
 import { groupPresences } from "@/lib/presence";
 import { AddPhoneMenuRow } from "@/screens/account/AddPhoneMenuRow";
@@ -21,7 +20,7 @@ interface PresenceListProps {
 }
 
 export function PresenceList({ header }: PresenceListProps): ReactElement {
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
   const { userId, phone } = useOwnMembership();
   // Deferred, so that the user's own card in `header` confirms a tap before the rows render.
   const presences = useDeferredValue(usePresences());
@@ -31,6 +30,7 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
 
   return (
     <SectionList
+      {...layoutProps}
       sections={
         atCamp.length > 0 ? [woodsSection, campSection] : [woodsSection]
       }
@@ -48,8 +48,6 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
       }
       stickySectionHeadersEnabled={false}
       initialNumToRender={7}
-      windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={header}
       ListFooterComponent={
         <RowGroup>

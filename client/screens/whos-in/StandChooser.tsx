@@ -1,5 +1,10 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
-import { SectionList, StyleSheet, View } from "react-native";
+import {
+  SectionList,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { StatusLabel } from "@/components/Badge";
@@ -8,6 +13,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupLabel } from "@/components/GroupLabel";
 import { SearchInput } from "@/components/SearchInput";
+import { SpacedCell } from "@/components/SpacedCell";
 import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SLOT_LABELS } from "@/constants/slots";
 import { STAND_TYPE_STYLES } from "@/constants/stand-types";
@@ -35,6 +41,10 @@ const CURRENT_STAND_STATUS: StatusLabel = {
   label: "You're here",
   tone: "info",
 };
+
+function CompactCell(props: CellRendererProps<unknown>): ReactElement {
+  return <SpacedCell {...props} spacing={SPACE.sm} />;
+}
 
 interface StandChooserProps {
   /** Never receives the stand that the user is already checked in at. */
@@ -139,6 +149,7 @@ export function StandChooser({
         renderSectionHeader={({ section }) => (
           <GroupLabel title={section.title} />
         )}
+        CellRendererComponent={CompactCell}
         stickySectionHeadersEnabled={false}
         windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
@@ -162,5 +173,5 @@ export function StandChooser({
 const styles = StyleSheet.create({
   toolbar: { flexDirection: "row", gap: SPACE.sm, paddingBottom: SPACE.sm },
   search: { flex: 1 },
-  list: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  list: { paddingHorizontal: SPACE.lg },
 });

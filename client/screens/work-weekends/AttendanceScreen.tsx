@@ -7,14 +7,13 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowGroup } from "@/components/RowGroup";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import {
   useCanManage,
   useIsPending,
   useRecord,
   useRecords,
 } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { formatDay } from "@/lib/time-format";
 import type { ScreenProps } from "@/navigation/stack";
@@ -69,10 +68,11 @@ function AttendanceChecklist({
 }): ReactElement {
   const members = listMembersByName(useRecords("memberships"), attended);
   const isPending = useIsPending(id);
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
 
   return (
     <FlatList
+      {...layoutProps}
       data={members}
       renderItem={({ item }) => (
         <AttendanceRow
@@ -83,8 +83,6 @@ function AttendanceChecklist({
         />
       )}
       initialNumToRender={7}
-      windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={
         <HeroCard
           label={formatDay(date)}

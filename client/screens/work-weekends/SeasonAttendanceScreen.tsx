@@ -5,9 +5,8 @@ import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { RowCard } from "@/components/RowCard";
 import { SectionHeader } from "@/components/SectionHeader";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useLease, useRecords } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { formatDay } from "@/lib/time-format";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { formatCount } from "@shared/lib/number-format";
@@ -25,11 +24,12 @@ export function SeasonAttendanceScreen(): ReactElement {
     heldWorkWeekends,
     useRecords("memberships"),
   );
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
 
   return (
     <LeaseScreenLayout title="Season attendance">
       <FlatList
+        {...layoutProps}
         data={attendanceCounts}
         keyExtractor={({ userId }) => userId}
         renderItem={({
@@ -52,8 +52,6 @@ export function SeasonAttendanceScreen(): ReactElement {
           />
         )}
         initialNumToRender={9}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <SectionHeader
             isFirst

@@ -5,10 +5,9 @@ import { AppText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
 import { SearchInput } from "@/components/SearchInput";
 import { SplitRow } from "@/components/SplitRow";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useOwnMembership, useRecords } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useToday } from "@/hooks/use-now";
 import { matchesSearchQuery } from "@/lib/text-search";
 import {
@@ -36,7 +35,7 @@ export function HarvestList({
   const memberships = useRecords("memberships");
   const stands = useRecords("stands");
   const today = useToday();
-  const contentInsetStyle = useContentInsetStyle({ hasFloatingButton: true });
+  const layoutProps = useListLayoutProps({ hasFloatingButton: true });
   const [query, setQuery] = useState("");
   const [isOwnOnly, setIsOwnOnly] = useState(false);
 
@@ -58,14 +57,13 @@ export function HarvestList({
 
   return (
     <FlatList
+      {...layoutProps}
       data={matchingHarvests}
       renderItem={({ item }) => <HarvestRow harvest={item} today={today} />}
       initialNumToRender={5}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={contentInsetStyle}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

@@ -5,10 +5,9 @@ import { EmptyState } from "@/components/EmptyState";
 import { MetadataRow } from "@/components/MetadataRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACE } from "@/constants/theme";
-import { useContentInsetStyle } from "@/hooks/use-content-inset";
 import { useCanManage, useRecords } from "@/hooks/use-lease";
+import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { useToday } from "@/hooks/use-now";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { formatFlags } from "@/screens/harvests/harvest-labels";
@@ -59,13 +58,14 @@ const ReviewRow = memo(function ReviewRow({
 export function ReviewQueueScreen(): ReactElement {
   const harvests = useRecords("harvests");
   const today = useToday();
-  const contentInsetStyle = useContentInsetStyle();
+  const layoutProps = useListLayoutProps();
   const [filter, setFilter] = useState<ReviewFilter>("unreviewed");
   const unreviewedHarvests = listUnreviewedHarvests(harvests);
 
   return (
     <LeaseScreenLayout title="Review queue">
       <FlatList
+        {...layoutProps}
         data={
           filter === "unreviewed"
             ? unreviewedHarvests
@@ -73,8 +73,6 @@ export function ReviewQueueScreen(): ReactElement {
         }
         renderItem={({ item }) => <ReviewRow harvest={item} today={today} />}
         initialNumToRender={4}
-        windowSize={LIST_WINDOW_SIZE}
-        contentContainerStyle={contentInsetStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             <RowGroup>
