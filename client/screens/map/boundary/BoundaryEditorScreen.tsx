@@ -27,7 +27,8 @@ function getInstruction({ vertices, selectedIndex }: BoundaryDraft): string {
 }
 
 export function BoundaryEditorScreen(): ReactElement {
-  const property = useSelectedProperty();
+  // Held in state, because another manager's change can make another property the default.
+  const [property] = useState(useSelectedProperty());
   const statuses = usePinStatuses(property.id);
   const controller = useMapController({ property });
   const submitMutation = useSubmitMutation();

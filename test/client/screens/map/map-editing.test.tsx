@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { act } from "@testing-library/react-native";
 
 import { createFakeLocation } from "../../../fixtures/phone/fake-location";
 import { renderLease, type RenderedApp } from "../../../fixtures/render-app";
@@ -9,7 +10,11 @@ import {
   signUpUser,
   type TestUser,
 } from "../../../fixtures/test-api";
-import { createTestLease, type TestLease } from "../../../fixtures/test-lease";
+import {
+  addStand,
+  createTestLease,
+  type TestLease,
+} from "../../../fixtures/test-lease";
 import { waitUntilQueueIsEmpty } from "../../../fixtures/test-phone";
 import { setUpTestServer } from "../../../fixtures/test-server";
 import { layOutMap, pressPlainMap, renderMap } from "./map-actions";
@@ -98,6 +103,28 @@ test("a boundary that crosses itself is saved after Undo repairs it", async () =
     testLease.lease.id,
   );
   expect(properties[0]?.boundary).toHaveLength(3);
+});
+
+test("a drawing stays on its property when another property gets its first stand", async () => {
+  const testLease = await createTestLease(server, { plan: "ranch" });
+  const { lease, manager, property } = testLease;
+  const app = await drawBoundary(testLease, [topLeft, topRight, bottomLeft]);
+  const otherProperty = { id: randomUUID(), name: "Apple Tract" };
+  await sendAcceptedMutation(
+    manager,
+    lease.id,
+    "property.create",
+    otherProperty,
+  );
+  await addStand({ ...testLease, property: otherProperty });
+  await act(() => app.phone.getUserServices().syncNow());
+
+  await app.pressButton("Save boundary");
+
+  const { properties } = await getSyncedRecords(app, manager, lease.id);
+  expect(
+    properties.filter(({ boundary }) => boundary.length > 0),
+  ).toMatchObject([{ id: property.id }]);
 });
 
 test("leaving an unsaved drawing asks first", async () => {
