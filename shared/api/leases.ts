@@ -23,7 +23,7 @@ export const createLeaseRequestSchema = z.object({
 /** Messaging apps copy a whole message, so `text` can be the invitation that `buildInviteMessage` wrote. */
 function extractInviteCode(text: string): string {
   const code = /enter (\w{4}-\w{4})\./i.exec(text)?.[1] ?? text;
-  return code.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+  return code.replace(/[\s.\u2010-\u2015-]/g, "").toUpperCase();
 }
 
 export const joinLeaseRequestSchema = z.object({
