@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { ConfirmOverlay } from "@/components/overlay/ConfirmOverlay";
 import { useOverlayStore } from "@/components/overlay/overlay-store";
 import { Toast } from "@/components/overlay/Toast";
+import { TouchBlocker } from "@/components/overlay/TouchBlocker";
 
 interface OverlayHostProps {
   /** The enclosing native modal; undefined for the root host. */
@@ -36,6 +37,7 @@ export function OverlayHost({
       </View>
       {isTopmost && confirmation && <ConfirmOverlay {...confirmation} />}
       {isTopmost && toast && <Toast toast={toast} />}
+      <TouchBlocker />
     </View>
   );
 }
