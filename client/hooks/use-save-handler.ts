@@ -7,6 +7,7 @@ import {
 import type { EnqueueResult } from "@/services/mutation-queue";
 
 import { useDiscardGuard } from "./use-discard-guard";
+import { useSingleFlight } from "./use-single-flight";
 import { useToast } from "./use-toast";
 
 /**
@@ -23,7 +24,7 @@ export function useSaveHandler<TValues extends FieldValues, TOutput>(
   const { isDirty } = useFormState({ control });
   const leaveScreen = useDiscardGuard(isDirty);
 
-  return handleSubmit(async (values) => {
+  async function saveValues(values: TOutput): Promise<void> {
     const result = await enqueue(values);
     if (!result) return;
     if (result.status === "rejected") {
@@ -32,5 +33,7 @@ export function useSaveHandler<TValues extends FieldValues, TOutput>(
     }
     showToast({ message: successMessage });
     leaveScreen();
-  });
+  }
+
+  return useSingleFlight(handleSubmit(saveValues));
 }

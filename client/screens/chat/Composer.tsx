@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACE, TEXT_STYLES } from "@/constants/theme";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
 import { usePalette } from "@/hooks/use-palette";
 import { useUserServices } from "@/hooks/use-services";
+import { useSingleFlight } from "@/hooks/use-single-flight";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
 import { usePhotoPicker } from "@/screens/photos/use-photo-picker";
 import type { Channel } from "@shared/records/message";
@@ -34,8 +35,6 @@ export function Composer({
   const { openCamera, openLibrary, isSaving, cameraModal } =
     usePhotoPicker(setMediaId);
   const [error, setError] = useState<string | null>(null);
-  // A second tap can arrive before the first message is on disk.
-  const isEnqueuing = useRef(false);
   const isEmpty = text.trim() === "" && mediaId === null;
 
   function handleChangeText(nextText: string): void {
@@ -43,23 +42,20 @@ export function Composer({
     setText(nextText);
   }
 
-  async function handleSend(): Promise<void> {
-    if (isEnqueuing.current) return;
-    isEnqueuing.current = true;
+  const handleSend = useSingleFlight(async () => {
     const result = await enqueueMutation("message.create", {
       id: adapters.createId(),
       channel,
       text,
       mediaId,
     });
-    isEnqueuing.current = false;
     if (result.status === "rejected") {
       setError(result.reason);
       return;
     }
     handleChangeText("");
     setMediaId(null);
-  }
+  });
 
   function handleRemovePhoto(photoId: string): void {
     setMediaId(null);

@@ -1,14 +1,11 @@
-import { useEffect, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useIsPending } from "@/hooks/use-lease";
-import { useAdapters } from "@/hooks/use-services";
 import type { OwnCheckIn } from "@/stores/own-check-in";
 
 import { useCheckOut } from "./use-check-out";
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface CheckOutButtonProps {
   ownCheckIn: OwnCheckIn;
@@ -23,16 +20,8 @@ export function CheckOutButton({
   ownCheckIn,
   hasIcon = false,
 }: CheckOutButtonProps): ReactElement {
-  const { clock } = useAdapters();
   const checkOut = useCheckOut();
-  const isPending = useIsPending(ownCheckIn.checkIn.id);
-  const [isTouchBlocked, setIsTouchBlocked] = useState(isPending);
-
-  useEffect(
-    () =>
-      clock.startTimer(() => setIsTouchBlocked(false), DOUBLE_TAP_INTERVAL_MS),
-    [clock],
-  );
+  const guardStyle = useDoubleTapGuard(useIsPending(ownCheckIn.checkIn.id));
 
   return (
     <Button
@@ -41,11 +30,7 @@ export function CheckOutButton({
       variant="blaze"
       size="hero"
       onPress={() => checkOut(ownCheckIn)}
-      style={isTouchBlocked && styles.blocked}
+      style={guardStyle}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  blocked: { pointerEvents: "none" },
-});

@@ -1,8 +1,7 @@
-import { useRef } from "react";
-
 import { useConfirm } from "@/hooks/use-confirm";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useAdapters, useLeaseId, useUserServices } from "@/hooks/use-services";
+import { useSingleFlight } from "@/hooks/use-single-flight";
 import { getCurrentSlot } from "@/lib/current-slot";
 import { useStackNavigation } from "@/navigation/stack";
 import { findOpenCheckIn } from "@/stores/own-check-in";
@@ -26,8 +25,6 @@ export function useCheckIn(): (stand: Stand) => Promise<boolean> {
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
-  // A double tap would otherwise record two check-ins.
-  const isSubmitting = useRef(false);
 
   async function submitCheckIn(stand: Stand): Promise<boolean> {
     const view = leaseViewStore.getState()[leaseId];
@@ -63,11 +60,6 @@ export function useCheckIn(): (stand: Stand) => Promise<boolean> {
     return true;
   }
 
-  return async (stand) => {
-    if (isSubmitting.current) return false;
-    isSubmitting.current = true;
-    return submitCheckIn(stand).finally(() => {
-      isSubmitting.current = false;
-    });
-  };
+  const submitOnce = useSingleFlight(submitCheckIn);
+  return async (stand) => (await submitOnce(stand)) ?? false;
 }

@@ -8,6 +8,7 @@ import { TextField } from "@/components/form/TextField";
 import { useGuardedClose } from "@/hooks/use-discard-guard";
 import { useEnqueueMutation } from "@/hooks/use-mutation";
 import { useAdapters } from "@/hooks/use-services";
+import { useSingleFlight } from "@/hooks/use-single-flight";
 import { createPropertySchema } from "@shared/mutations/property";
 import type { Property } from "@shared/records/lease";
 
@@ -32,7 +33,7 @@ export function PropertyNameDialog({
   const { isDirty, isSubmitting } = useFormState({ control });
   const handleClose = useGuardedClose(isDirty, onClose);
 
-  const handleSave = handleSubmit(async ({ name }) => {
+  const saveProperty = handleSubmit(async ({ name }) => {
     if (property && !isDirty) return onClose();
     const result = property
       ? await enqueueMutation("property.update", { id: property.id, name })
@@ -41,6 +42,7 @@ export function PropertyNameDialog({
       setError("name", { message: result.reason });
     else onClose();
   });
+  const handleSave = useSingleFlight(saveProperty);
 
   return (
     <Dialog
