@@ -1,6 +1,7 @@
 const NO_BREAK_SPACE = "\u00A0";
 const NO_BREAK_HYPHEN = "\u2011";
 const DETAIL_SEPARATOR = " · ";
+const MAX_TRUNCATED_NAME_LENGTH = 20;
 
 /** A longer value can be wider than a row at a large font scale, and would then break inside a word. */
 const MAX_VALUE_LENGTH = 12;
@@ -24,10 +25,10 @@ export function preventBreaksInDetails(text: string): string {
     .join(DETAIL_SEPARATOR);
 }
 
-/** Returns at most `maxLength` code points of `text`, the last of them an ellipsis if any were removed. */
-export function truncateText(text: string, maxLength: number): string {
-  const codePoints = [...text];
-  if (codePoints.length <= maxLength) return text;
-  const prefix = codePoints.slice(0, maxLength - 1).join("");
+/** Shortens `name` for a badge or a pinned banner, where it must leave room for other text. */
+export function truncateName(name: string): string {
+  const codePoints = [...name];
+  if (codePoints.length <= MAX_TRUNCATED_NAME_LENGTH) return name;
+  const prefix = codePoints.slice(0, MAX_TRUNCATED_NAME_LENGTH - 1).join("");
   return `${prefix.trimEnd()}…`;
 }

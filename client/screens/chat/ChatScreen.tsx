@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   },
   toolbar: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   channels: { flex: 1 },
-  freshness: { alignItems: "center" },
+  freshness: { alignItems: "center", marginVertical: -SPACE.sm },
 });

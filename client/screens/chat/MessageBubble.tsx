@@ -83,7 +83,7 @@ export function MessageBubble({
             style={styles.body}
           >
             {isAuthorShown && (
-              <AppText variant="smallStrong" tone="primary">
+              <AppText variant="smallStrong" tone="primary" numberOfLines={1}>
                 {authorName}
               </AppText>
             )}

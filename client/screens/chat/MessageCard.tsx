@@ -34,7 +34,9 @@ export function MessageCard({
       <View style={styles.header}>
         <Avatar name={authorName} />
         <View style={styles.author}>
-          <AppText variant="bodyStrong">{authorName}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {authorName}
+          </AppText>
           <AppText variant="small" tone="secondary">
             {timeLabel}
           </AppText>

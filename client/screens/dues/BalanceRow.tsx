@@ -63,7 +63,9 @@ export const BalanceRow = memo(function BalanceRow(
           balanceTone={status.tone}
           balanceCaption={balanceCents < 0 ? "credit" : undefined}
         >
-          <AppText variant="smallStrong">{membership.displayName}</AppText>
+          <AppText variant="smallStrong" numberOfLines={3}>
+            {membership.displayName}
+          </AppText>
           {notes.length > 0 && (
             <AppText
               variant="caption"

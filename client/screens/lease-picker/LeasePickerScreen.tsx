@@ -79,6 +79,7 @@ export function LeasePickerScreen({
         <HeroCard
           label="Welcome"
           title={displayName}
+          maxTitleLineCount={2}
           leading={<Avatar name={displayName} size="large" />}
         >
           <Button

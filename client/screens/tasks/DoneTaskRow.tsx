@@ -9,6 +9,7 @@ import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
 import { useMemberName } from "@/hooks/use-member-name";
+import { truncateName } from "@/lib/text-wrapping";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
 import { RecordPhoto } from "@/screens/photos/RecordPhoto";
@@ -54,7 +55,7 @@ export const DoneTaskRow = memo(function DoneTaskRow({
             {task.cornLbs !== null && (
               <Badge label={formatPounds(task.cornLbs)} tone="success" />
             )}
-            {stand && <Badge label={stand.name} />}
+            {stand && <Badge label={truncateName(stand.name)} />}
             {isPending && <PendingBadge />}
           </BadgeRow>
         </ListRow>

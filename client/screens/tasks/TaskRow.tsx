@@ -8,6 +8,7 @@ import { RowCard } from "@/components/RowCard";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useRecord } from "@/hooks/use-lease";
 import { useMemberName } from "@/hooks/use-member-name";
+import { truncateName } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import type { LocalDate } from "@shared/records/base";
 import type { Task } from "@shared/records/task";
@@ -46,7 +47,7 @@ export const TaskRow = memo(function TaskRow({
       <BadgeRow style={styles.badges}>
         <Badge {...getDueStatus(task.dueDate, today)} />
         {assigneeName ? (
-          <Badge label={assigneeName} icon="person" tone="info" />
+          <Badge label={truncateName(assigneeName)} icon="person" tone="info" />
         ) : (
           <Badge label="Up for grabs" tone="success" />
         )}

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { HeroCard } from "@/components/HeroCard";
 import { StandTile } from "@/components/StandTile";
+import { useIsCompactWindow } from "@/hooks/use-compact-window";
 import { useNow } from "@/hooks/use-now";
 import { useElapsedLabel, useTimeFormatter } from "@/hooks/use-time-labels";
 import { isOverdueAt } from "@/lib/presence";
@@ -32,11 +33,15 @@ export function CheckedInCard({
   const formatTime = useTimeFormatter();
   const elapsedLabel = useElapsedLabel(checkIn.inAt);
   const dueAt = computeDueAt(checkIn, stand, lease);
+  // Without icons, the two secondary buttons share one row on a small phone.
+  const hasButtonIcons = !useIsCompactWindow();
+  const backByIcon = dueAt ? "time-outline" : "create-outline";
 
   return (
     <HeroCard
       label={`Checked in · ${elapsedLabel}`}
       title={stand.name}
+      maxTitleLineCount={2}
       subtitle={
         dueAt ? `Due back ${formatTime(dueAt)}` : "No reminders at camp"
       }
@@ -58,16 +63,16 @@ export function CheckedInCard({
       <OtherOccupantsBanner stand={stand} />
       <PendingCheckInBanner />
       <CheckOutButton key={checkIn.id} ownCheckIn={ownCheckIn} hasIcon />
-      <Columns>
+      <Columns minColumnWidth={hasButtonIcons ? undefined : 112}>
         <Button
           label="Move stand"
-          icon="swap-horizontal"
+          icon={hasButtonIcons ? "swap-horizontal" : undefined}
           variant="translucent"
           onPress={onMove}
         />
         <Button
           label={dueAt ? "Back by" : "Note"}
-          icon={dueAt ? "time-outline" : "create-outline"}
+          icon={hasButtonIcons ? backByIcon : undefined}
           variant="translucent"
           onPress={() =>
             navigation.navigate("BackBy", { checkInId: checkIn.id })

@@ -3,12 +3,9 @@ import type { ReactElement } from "react";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { usePresences } from "@/hooks/use-presences";
 import { describeCheckInLocation } from "@/lib/presence";
-import { truncateText } from "@/lib/text-wrapping";
+import { truncateName } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import { HeaderBanner } from "@/screens/common/HeaderBanner";
-
-/** The banner does not scroll, so a long name must not let it fill the screen. */
-const MAX_NAME_LENGTH = 22;
 
 /** Names whoever is overdue, for screens that do not list the hunters. */
 export function OverdueBanner(): ReactElement | null {
@@ -25,9 +22,7 @@ export function OverdueBanner(): ReactElement | null {
         icon="alert-circle"
         title={`${presences.length} hunters are overdue`}
         message={presences
-          .map(({ membership }) =>
-            truncateText(membership.displayName, MAX_NAME_LENGTH),
-          )
+          .map(({ membership }) => truncateName(membership.displayName))
           .join(", ")}
         onPress={() => navigation.navigate("WhosIn")}
       />
@@ -48,7 +43,7 @@ export function OverdueBanner(): ReactElement | null {
     <HeaderBanner
       tone="danger"
       icon="alert-circle"
-      title={`${truncateText(membership.displayName, MAX_NAME_LENGTH)} is overdue`}
+      title={`${truncateName(membership.displayName)} is overdue`}
       message={describeCheckInLocation(stand)}
       onPress={() => navigation.navigate("Hunter", { checkInId: checkIn.id })}
     />

@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
       await openDocuments(
         page,
         "County Road Gate",
-        "County Road Gate This code",
+        "County Road Gate.* This code",
       );
       await page
         .getByRole("button", { name: "Open document" })

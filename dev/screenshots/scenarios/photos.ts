@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await completeTask(page);
-      await pressButtons(page, "Photo of Fill the tank feeder");
+      await pressButtons(page, /^Photo of Fill the tank feeder[^,]*$/);
       await page.getByLabel("Loading photo").waitFor({ state: "hidden" });
     },
   },
@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
       const { tasks } = await demo.fetchRecords(demo.users.member);
       const task = tasks.find(
         ({ title, status }) =>
-          title === "Fill the tank feeder" && status !== "done",
+          title.startsWith("Fill the tank feeder") && status !== "done",
       );
       if (!task)
         throw new Error('The demo has no open task "Fill the tank feeder"');

@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await page.getByLabel("Live Oak, Today, Evening, open").hover();
+      await page.getByLabel(/Live Oak.*, Today, Evening, open/).hover();
       await page.mouse.wheel(924, 0);
       await page
         .getByText(/^Opens /)
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openGrid(page);
-      await pressButtons(page, /^Creek Bottom, Today, All day/);
+      await pressButtons(page, /^Creek Bottom.*, Today, All day/);
       await page.getByText("Cancel reservation").waitFor();
     },
   },
@@ -104,7 +104,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await pressButtons(page, /Live Oak, Ladder stand/);
+      await pressButtons(page, /Live Oak.*, Ladder stand/);
       await page.getByText("See 1 more").scrollIntoViewIfNeeded();
     },
   },
@@ -113,7 +113,7 @@ export const scenarios: Scenario[] = [
     login: "member",
     async open(page) {
       await openGrid(page);
-      await pressButtons(page, /Live Oak, Ladder stand/);
+      await pressButtons(page, /Live Oak.*, Ladder stand/);
       await pressButtons(page, /^Reserve$/);
       await pressButtons(page, "Next day");
     },
@@ -132,8 +132,8 @@ export const scenarios: Scenario[] = [
     async open(page, { setOffline }) {
       await openGrid(page);
       await setOffline(true);
-      await pressButtons(page, /Live Oak, Today, Evening, open/);
-      await page.getByLabel("Live Oak, Today, Evening, pending").waitFor();
+      await pressButtons(page, /Live Oak.*, Today, Evening, open/);
+      await page.getByLabel(/Live Oak.*, Today, Evening, pending/).waitFor();
     },
   },
 ];

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   link: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md },
   texts: { flex: 1 },
   title: { flexDirection: "row", alignItems: "center", gap: 2 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   reserveButton: {
     alignSelf: "stretch",
     paddingHorizontal: SPACE.lg,
