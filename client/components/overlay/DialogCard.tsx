@@ -36,6 +36,7 @@ export function DialogCard({
       >
         <ScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

@@ -7,13 +7,32 @@ import { truncateName } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import { HeaderBanner } from "@/screens/common/HeaderBanner";
 
-/** Names whoever is overdue, for screens that do not list the hunters. */
-export function OverdueBanner(): ReactElement | null {
+interface OverdueBannerProps {
+  /** Leaves out the user, whose own card says so, and always opens a hunter. */
+  isOnWhosIn?: boolean;
+}
+
+/** Names whoever is overdue, wherever the list of hunters is out of view. */
+export function OverdueBanner({
+  isOnWhosIn = false,
+}: OverdueBannerProps): ReactElement | null {
   const navigation = useStackNavigation();
   const { userId } = useOwnMembership();
-  const presences = usePresences().filter(({ isOverdue }) => isOverdue);
+  const presences = usePresences().filter(
+    ({ checkIn, isOverdue }) =>
+      isOverdue && !(isOnWhosIn && checkIn.userId === userId),
+  );
   const [firstPresence] = presences;
   if (!firstPresence) return null;
+  const { checkIn, membership, stand } = firstPresence;
+
+  function openHunter(): void {
+    navigation.navigate("Hunter", { checkInId: checkIn.id });
+  }
+
+  function openWhosIn(): void {
+    navigation.navigate("WhosIn");
+  }
 
   if (presences.length > 1)
     return (
@@ -24,11 +43,10 @@ export function OverdueBanner(): ReactElement | null {
         message={presences
           .map(({ membership }) => truncateName(membership.displayName))
           .join(", ")}
-        onPress={() => navigation.navigate("WhosIn")}
+        onPress={isOnWhosIn ? openHunter : openWhosIn}
       />
     );
 
-  const { checkIn, membership, stand } = firstPresence;
   if (checkIn.userId === userId)
     return (
       <HeaderBanner
@@ -36,7 +54,7 @@ export function OverdueBanner(): ReactElement | null {
         icon="alert-circle"
         title="You're overdue"
         message="Check out, or set a later time."
-        onPress={() => navigation.navigate("WhosIn")}
+        onPress={openWhosIn}
       />
     );
   return (
@@ -45,7 +63,7 @@ export function OverdueBanner(): ReactElement | null {
       icon="alert-circle"
       title={`${truncateName(membership.displayName)} is overdue`}
       message={describeCheckInLocation(stand)}
-      onPress={() => navigation.navigate("Hunter", { checkInId: checkIn.id })}
+      onPress={openHunter}
     />
   );
 }

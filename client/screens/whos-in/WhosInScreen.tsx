@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
+import { useIsCompactWindow } from "@/hooks/use-compact-window";
 import { LeaseScreenLayout } from "@/screens/common/LeaseScreenLayout";
 import { NoticeBanner } from "@/screens/common/NoticeBanner";
 import { SetupSteps } from "@/screens/lease-home/SetupSteps";
@@ -11,6 +12,7 @@ import type { Stand } from "@shared/records/stand";
 
 import { CheckInPanel } from "./CheckInPanel";
 import { OtherPendingBanners } from "./OtherPendingBanners";
+import { OverdueBanner } from "./OverdueBanner";
 import { PresenceList } from "./PresenceList";
 import { ReminderBanner } from "./ReminderBanner";
 import { StandChooser } from "./StandChooser";
@@ -18,6 +20,7 @@ import { useCheckIn } from "./use-check-in";
 
 export function WhosInScreen(): ReactElement {
   const checkIn = useCheckIn();
+  const isCompactWindow = useIsCompactWindow();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
 
   async function handleSelect(stand: Stand): Promise<void> {
@@ -26,6 +29,7 @@ export function WhosInScreen(): ReactElement {
 
   return (
     <LeaseScreenLayout title="Who's In">
+      {isCompactWindow && <OverdueBanner isOnWhosIn />}
       <PresenceList
         header={
           <View style={styles.header}>

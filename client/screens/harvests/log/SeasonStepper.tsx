@@ -28,6 +28,7 @@ export function SeasonStepper({
         role="heading"
         variant="heading"
         align="center"
+        maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
         {seasonName} season

@@ -12,6 +12,7 @@ import { SplitRow } from "@/components/SplitRow";
 import { StandTile } from "@/components/StandTile";
 import { RADII, SPACE } from "@/constants/theme";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
+import { useIsCompactWindow } from "@/hooks/use-compact-window";
 import { useToday } from "@/hooks/use-now";
 import { usePresences } from "@/hooks/use-presences";
 import { useStaleSinceLabel } from "@/hooks/use-time-labels";
@@ -53,6 +54,8 @@ export function PinCard({
   const inspectionWarning = formatInspectionWarning(stand, useToday());
   const staleSinceLabel = useStaleSinceLabel();
   const canReserve = useCanReserve();
+  // A shorter header leaves room for the occupants.
+  const isCompactWindow = useIsCompactWindow();
   useAndroidBackButton(onClose, { isEnabled: useIsFocused() });
 
   return (
@@ -60,6 +63,7 @@ export function PinCard({
       onCoveredHeightChange={onCoveredHeightChange}
       footer={
         <SplitRow
+          minContentWidth={156}
           trailing={
             canReserve &&
             isStandReservable(stand) && (
@@ -86,7 +90,10 @@ export function PinCard({
           }
           style={styles.link}
         >
-          <StandTile type={stand.type} size="large" />
+          <StandTile
+            type={stand.type}
+            size={isCompactWindow ? "small" : "large"}
+          />
           <View style={styles.texts}>
             <View style={styles.title}>
               <AppText
@@ -102,6 +109,7 @@ export function PinCard({
             <AppText
               variant="small"
               tone="secondary"
+              numberOfLines={isCompactWindow ? 1 : undefined}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {preventBreaksInDetails(formatStandSummary(stand))}
@@ -141,6 +149,7 @@ const styles = StyleSheet.create({
   title: { flexDirection: "row", alignItems: "center", gap: 2 },
   name: { flexShrink: 1, minWidth: 0 },
   reserveButton: {
+    flexGrow: 1,
     alignSelf: "stretch",
     paddingHorizontal: SPACE.lg,
     borderRadius: RADII.lg,
