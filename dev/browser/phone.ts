@@ -11,12 +11,14 @@ import {
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const DEFAULT_FONT_SIZE = 16;
 const ACTION_TIMEOUT_MS = 30_000;
 
 export interface PhoneOptions {
   previewUrl: string;
   apiUrl: string;
   viewport?: ViewportSize;
+  fontScale?: number;
   /** The permissions that are granted. Defaults to both. */
   permissions?: ("geolocation" | "notifications")[];
 }
@@ -53,6 +55,7 @@ export async function createPhone(
     previewUrl,
     apiUrl,
     viewport = DEFAULT_VIEWPORT,
+    fontScale = 1,
     permissions = ["geolocation", "notifications"],
   }: PhoneOptions,
 ): Promise<Phone> {
@@ -74,6 +77,10 @@ export async function createPhone(
   const session = await context.newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", {
     insets: SAFE_AREA_INSETS,
+  });
+  // The preview derives its font scale from the browser's font size setting.
+  await session.send("Page.setFontSizes", {
+    fontSizes: { standard: Math.round(DEFAULT_FONT_SIZE * fontScale) },
   });
   await blockHotReload(page);
 

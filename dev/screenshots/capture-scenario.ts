@@ -10,7 +10,6 @@ import type { Scenario } from "./scenario";
 
 /** Playwright finishes CSS animations itself, but cannot see those that JavaScript drives. */
 const ANIMATION_DURATION_MS = 400;
-const DEFAULT_FONT_SIZE = 16;
 
 export interface CaptureContext {
   browser: Browser;
@@ -31,14 +30,6 @@ async function waitForRendering(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
-/** The preview derives its font scale from the browser's font size setting. */
-async function setFontScale(page: Page, fontScale: number): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send("Page.setFontSizes", {
-    fontSizes: { standard: Math.round(DEFAULT_FONT_SIZE * fontScale) },
-  });
-}
-
 /** Runs `scenario` once, and captures its final state in each color scheme. */
 export async function captureScenario(
   featureName: string,
@@ -47,11 +38,12 @@ export async function captureScenario(
   { browser, previewUrl, options }: CaptureContext,
 ): Promise<ScenarioResult> {
   const { name, login, permissions } = scenario;
-  const { viewport } = options;
+  const { viewport, fontScale } = options;
   const phone = await createPhone(browser, {
     previewUrl,
     apiUrl: server.url,
     viewport,
+    fontScale,
     permissions,
   });
   const { page } = phone;
@@ -65,7 +57,6 @@ export async function captureScenario(
   }
 
   try {
-    await setFontScale(page, options.fontScale);
     await phone.openApp(login);
     await scenario.open(page, { demo: server.demo, setOffline });
   } catch (error) {
