@@ -1,12 +1,13 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { SectionList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
+import { SPACE } from "@/constants/theme";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useListLayoutProps } from "@/hooks/use-list-layout";
 import { usePresences } from "@/hooks/use-presences";
-import { groupPresences } from "@/lib/presence";
+import { groupPresences, type Presence } from "@/lib/presence";
 import { AddPhoneMenuRow } from "@/screens/account/AddPhoneMenuRow";
 import { FreshnessBadge } from "@/screens/common/FreshnessBadge";
 import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow";
@@ -14,6 +15,8 @@ import { ReservationsMenuRow } from "@/screens/reservations/ReservationsMenuRow"
 import { CheckInLogMenuRow } from "./CheckInLogMenuRow";
 import { PresenceEmptyState } from "./PresenceEmptyState";
 import { PresenceRow } from "./PresenceRow";
+
+type ListItem = Presence | "woodsHeader" | "emptyState" | "campHeader";
 
 interface PresenceListProps {
   header: ReactElement;
@@ -25,30 +28,42 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
   // Deferred, so that the user's own card in `header` confirms a tap before the rows render.
   const presences = useDeferredValue(usePresences());
   const { inWoods, atCamp } = groupPresences(presences, userId);
-  const woodsSection = { key: "woods", title: "In the woods", data: inWoods };
-  const campSection = { key: "camp", title: "At camp", data: atCamp };
+  const items: ListItem[] = ["woodsHeader", ...inWoods];
+  if (inWoods.length === 0) items.push("emptyState");
+  if (atCamp.length > 0) items.push("campHeader", ...atCamp);
 
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item) {
+      case "woodsHeader":
+        return (
+          <SectionHeader
+            isFirst
+            title={`In the woods · ${inWoods.length}`}
+            trailing={<FreshnessBadge />}
+          />
+        );
+      case "emptyState":
+        return <PresenceEmptyState />;
+      case "campHeader":
+        return <SectionHeader title={`At camp · ${atCamp.length}`} />;
+      default:
+        return <PresenceRow {...item} />;
+    }
+  }
+
+  // Not a SectionList: after an interrupted deferred render it reads the old items with the new
+  // sections' indexes, and passes a section to `renderItem`.
   return (
-    <SectionList
+    <FlatList
       {...layoutProps}
-      sections={
-        atCamp.length > 0 ? [woodsSection, campSection] : [woodsSection]
+      data={items}
+      keyExtractor={(item) =>
+        typeof item === "string" ? item : item.checkIn.id
       }
-      keyExtractor={({ checkIn }) => checkIn.id}
-      renderItem={({ item }) => <PresenceRow {...item} />}
-      renderSectionHeader={({ section }) => (
-        <SectionHeader
-          isFirst
-          title={`${section.title} · ${section.data.length}`}
-          trailing={section.key === "woods" && <FreshnessBadge />}
-        />
-      )}
-      renderSectionFooter={({ section }) =>
-        section.data.length === 0 ? <PresenceEmptyState /> : null
-      }
-      stickySectionHeadersEnabled={false}
+      renderItem={renderItem}
       initialNumToRender={7}
       ListHeaderComponent={header}
+      ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         <RowGroup>
           {!phone && <AddPhoneMenuRow />}
@@ -59,3 +74,7 @@ export function PresenceList({ header }: PresenceListProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACE.md },
+});

@@ -70,6 +70,8 @@ export function StandChooser({
   const { origin, canSortByDistance, sortByDistance } = useSortOrigin(location);
   const safeAreaInsets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
+  // Computed once, because a SectionList throws if a deferred change to its sections is interrupted.
+  const [recentStandIds] = useState(() => listRecentStandIds(checkIns, userId));
 
   const claims = listStandClaims(
     { checkIns, reservations, memberships },
@@ -83,7 +85,7 @@ export function StandChooser({
   );
   const sections = buildStandSections(sortActiveStands(stands, origin), {
     reservedStandIds: ownReservations.map(({ standId }) => standId),
-    recentStandIds: listRecentStandIds(checkIns, userId),
+    recentStandIds,
     query,
   });
 

@@ -8,6 +8,7 @@ import { useOwnMembership } from "@/hooks/use-lease";
 import { useElapsedLabel } from "@/hooks/use-time-labels";
 import { getFirstName } from "@/lib/hunter-names";
 import type { Presence } from "@/lib/presence";
+import { truncateName } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 
 export function OccupantRow({
@@ -18,7 +19,9 @@ export function OccupantRow({
   const navigation = useStackNavigation();
   const isSelf = useOwnMembership().userId === checkIn.userId;
   const elapsedLabel = useElapsedLabel(checkIn.inAt);
-  const subject = isSelf ? "You're" : `${membership.displayName} is`;
+  const subject = isSelf
+    ? "You're"
+    : `${truncateName(membership.displayName)} is`;
   const details = [
     isOverdue ? `in for ${elapsedLabel}` : elapsedLabel,
     checkIn.note,
