@@ -4,7 +4,6 @@ import {
   StyleSheet,
   Text,
   TextInput,
-  useWindowDimensions,
   type TextProps,
   type TextStyle,
 } from "react-native";
@@ -15,10 +14,9 @@ interface ForwardRefComponent {
   render: ForwardRefRenderFunction<unknown, TextProps>;
 }
 
-function updateFontScale(): void {
+function readFontScale(): number {
   const { fontSize } = getComputedStyle(document.documentElement);
-  Dimensions.get("window").fontScale =
-    parseFloat(fontSize) / DEFAULT_ROOT_FONT_SIZE;
+  return parseFloat(fontSize) / DEFAULT_ROOT_FONT_SIZE;
 }
 
 function getScaledStyle(
@@ -39,16 +37,20 @@ function getScaledStyle(
  * no font scale, so this wraps its two text components. `adjustsFontSizeToFit` is not emulated.
  */
 export function emulateFontScale(): void {
-  updateFontScale();
-  Dimensions.addEventListener("change", updateFontScale);
+  const fontScale = readFontScale();
+  if (fontScale === 1) return;
+
+  const setWindowFontScale = (): void => {
+    Dimensions.get("window").fontScale = fontScale;
+  };
+  setWindowFontScale();
+  Dimensions.addEventListener("change", setWindowFontScale);
   for (const component of [
     Text,
     TextInput,
   ] as unknown as ForwardRefComponent[]) {
     const { render } = component;
     component.render = function ScaledText(props, ref) {
-      const { fontScale } = useWindowDimensions();
-      if (fontScale === 1) return render(props, ref);
       const style = [props.style, getScaledStyle(props, fontScale)];
       return render({ ...props, style }, ref);
     };
