@@ -35,6 +35,8 @@ export function Composer({
   const { openCamera, openLibrary, isSaving, cameraModal } =
     usePhotoPicker(setMediaId);
   const [error, setError] = useState<string | null>(null);
+  // Send then stays in place, so that the second tap of a double tap does not open the camera.
+  const [hasSentMessage, setHasSentMessage] = useState(false);
   const isEmpty = text.trim() === "" && mediaId === null;
 
   function handleChangeText(nextText: string): void {
@@ -53,6 +55,7 @@ export function Composer({
       setError(result.reason);
       return;
     }
+    setHasSentMessage(true);
     handleChangeText("");
     setMediaId(null);
   });
@@ -116,12 +119,12 @@ export function Composer({
             </>
           )}
         </View>
-        {!isEmpty && (
+        {(!isEmpty || hasSentMessage) && (
           <IconButton
             icon="arrow-up"
             label="Send"
             variant="primary"
-            isDisabled={isSaving}
+            isDisabled={isSaving || isEmpty}
             onPress={handleSend}
           />
         )}

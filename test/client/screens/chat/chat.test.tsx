@@ -143,6 +143,16 @@ describe("writing", () => {
     expect(app.queryByText(/^(Pending|Sending)/)).toBeNull();
   });
 
+  test("Send stays in place, disabled, after a message is sent", async () => {
+    const app = await openChat(testLease.member, leaseId);
+
+    await app.enterText("Message", "Gate is open");
+    await app.pressButton("Send");
+    await app.findByText("Gate is open");
+
+    expect(app.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
   test("a message over the limit stays in the composer", async () => {
     const app = await openChat(testLease.member, leaseId);
 
