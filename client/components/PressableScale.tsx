@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { startTransition, useState, type ReactElement } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -32,13 +32,18 @@ export function PressableScale({
     onPress();
   }
 
+  function handlePressOut(): void {
+    // A transition, so that the result of the press renders first.
+    startTransition(() => setPressState("released"));
+  }
+
   return (
     <AnimatedPressable
       {...pressableProps}
       role={role}
       onPress={handlePress}
       onPressIn={() => setPressState("pressed")}
-      onPressOut={() => setPressState("released")}
+      onPressOut={handlePressOut}
       style={[style, pressState && [styles.transition, styles[pressState]]]}
     />
   );

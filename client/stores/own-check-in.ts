@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "@/lib/memoize";
 import { findRecord } from "@shared/lib/record-lookup";
 import type { CheckIn } from "@shared/records/check-in";
 import type { Lease } from "@shared/records/lease";
@@ -37,12 +38,14 @@ function isSuperseded(checkIn: CheckIn, views: LeaseViews): boolean {
 }
 
 /** Returns the user's one open check-in across all leases. */
-export function findOwnCheckIn(views: LeaseViews): OwnCheckIn | null {
-  for (const view of Object.values(views)) {
-    const checkIn = findOpenCheckIn(view);
-    const stand = findRecord(view.records.stands, checkIn?.standId);
-    if (checkIn && stand && !isSuperseded(checkIn, views))
-      return { checkIn, stand, lease: view.lease };
-  }
-  return null;
-}
+export const findOwnCheckIn = memoizeByIdentity(
+  (views: LeaseViews): OwnCheckIn | null => {
+    for (const view of Object.values(views)) {
+      const checkIn = findOpenCheckIn(view);
+      const stand = findRecord(view.records.stands, checkIn?.standId);
+      if (checkIn && stand && !isSuperseded(checkIn, views))
+        return { checkIn, stand, lease: view.lease };
+    }
+    return null;
+  },
+);

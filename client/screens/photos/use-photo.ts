@@ -18,7 +18,7 @@ export function usePhotoSource(
   { mediaId, photoUrl }: PhotoFields,
   size: PhotoSize,
 ): ImageSource | null {
-  const { adapters, api, identity } = useUserServices();
+  const { adapters, identity } = useUserServices();
   const token = useSession((session) => session.token);
   const localPhoto = useLocalPhoto(mediaId);
 
@@ -27,11 +27,12 @@ export function usePhotoSource(
     return { uri: adapters.photos.getFileUri(fileName) };
   }
   if (photoUrl === null) return null;
+  const path = `${photoUrl}?size=${size}`;
   return {
-    uri: api.getUri({ url: photoUrl, params: { size } }),
+    uri: adapters.apiUrl + path,
     headers: { Authorization: `Bearer ${token}` },
     // Android's default cache key includes the headers, so a new token would empty the cache.
-    cacheKey: `${photoUrl}?size=${size}`,
+    cacheKey: path,
   };
 }
 

@@ -9,6 +9,7 @@ import { PendingBadge } from "@/components/PendingBadge";
 import { SPACE } from "@/constants/theme";
 import { useIsPending, useLeaseView, useRecord } from "@/hooks/use-lease";
 import { useMemberName } from "@/hooks/use-member-name";
+import { useUserServices } from "@/hooks/use-services";
 import { truncateName } from "@/lib/text-wrapping";
 import { formatRelativeDay } from "@/lib/time-format";
 import { useStackNavigation } from "@/navigation/stack";
@@ -30,14 +31,17 @@ export const DoneTaskRow = memo(function DoneTaskRow({
   today,
 }: DoneTaskRowProps): ReactElement {
   const navigation = useStackNavigation();
+  const { leaseViewStore } = useUserServices();
   const timeZone = useLeaseView((view) => view.lease.timeZone);
   const stand = useRecord("stands", task.standId);
   const memberName = useMemberName(task.completedBy);
   const isPending = useIsPending(task.id);
-  const isCached = useRecord("tasks", task.id) !== undefined;
   const completedOn = getLocalDate(task.completedAt, timeZone);
 
   function handlePress(): void {
+    // Read on press, so that each row does not search a season's tasks on every change to the lease.
+    const view = leaseViewStore.getState()[task.leaseId];
+    const isCached = view?.records.tasks.some(({ id }) => id === task.id);
     if (isCached) navigation.navigate("Task", { taskId: task.id });
     else navigation.navigate("PastTask", { task });
   }
@@ -55,7 +59,9 @@ export const DoneTaskRow = memo(function DoneTaskRow({
             {task.cornLbs !== null && (
               <Badge label={formatPounds(task.cornLbs)} tone="success" />
             )}
-            {stand && <Badge label={truncateName(stand.name)} />}
+            {stand && !task.title.includes(stand.name) && (
+              <Badge label={truncateName(stand.name)} />
+            )}
             {isPending && <PendingBadge />}
           </BadgeRow>
         </ListRow>

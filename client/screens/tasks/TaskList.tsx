@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { GroupedList } from "@/components/GroupedList";
+import { formatNumber } from "@shared/lib/number-format";
 import type { LocalDate } from "@shared/records/base";
 
 import { DoneTaskRow } from "./DoneTaskRow";
@@ -35,7 +36,9 @@ export function TaskList({
           <TaskRow task={item} today={today} />
         )
       }
-      getSectionTitle={(section) => `${section.key} · ${section.data.length}`}
+      getSectionTitle={(section) =>
+        `${section.key} · ${formatNumber(section.data.length)}`
+      }
       initialNumToRender={6}
       hasFloatingButton={hasFloatingButton}
       ListHeaderComponent={header}
