@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 /** Presses the first button with each of `names`, in order. A string must equal the whole name. */
 export async function pressButtons(
@@ -16,6 +16,14 @@ export function pressTopmostButton(
 ): Promise<void> {
   const pattern = typeof name === "string" ? new RegExp(`^${name}`) : name;
   return page.getByRole("button", { name: pattern }).last().click();
+}
+
+/** Scrolls the list under the pointer down to `row`, which is not rendered until it is near the screen. */
+export async function scrollToRow(page: Page, row: Locator): Promise<void> {
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await row.scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 }
 
 /** Opens the Lease tab, then presses the button that starts with each of `buttonNames`, in order. */

@@ -1,10 +1,26 @@
 import type { Page } from "@playwright/test";
 
-import { openLeaseMenu } from "../page-actions";
+import {
+  openLeaseMenu,
+  pressTopmostButton,
+  scrollToRow,
+} from "../page-actions";
 import type { Scenario } from "../scenario";
 
 function openDues(page: Page, ...buttonNames: string[]): Promise<void> {
   return openLeaseMenu(page, "Dues", ...buttonNames);
+}
+
+async function openMemberDues(
+  page: Page,
+  memberName: string,
+  buttonName?: string,
+): Promise<void> {
+  await openDues(page);
+  const row = page.getByRole("button", { name: new RegExp(`^${memberName}`) });
+  await scrollToRow(page, row);
+  await row.click();
+  if (buttonName) await pressTopmostButton(page, buttonName);
 }
 
 export const scenarios: Scenario[] = [
@@ -21,9 +37,9 @@ export const scenarios: Scenario[] = [
         userId: demo.users.travis.id,
       });
       await openDues(page);
-      await page
-        .getByText("Total", { exact: true })
-        .evaluate((element) => element.scrollIntoView());
+      const totalLabel = page.getByText("Total", { exact: true });
+      await scrollToRow(page, totalLabel);
+      await totalLabel.evaluate((element) => element.scrollIntoView());
     },
   },
   { name: "empty", login: "emptyLeaseManager", open: (page) => openDues(page) },
@@ -51,22 +67,22 @@ export const scenarios: Scenario[] = [
   {
     name: "member",
     login: "owner",
-    open: (page) => openDues(page, "Wade Sutton"),
+    open: (page) => openMemberDues(page, "Wade Sutton"),
   },
   {
     name: "record-payment",
     login: "owner",
-    open: (page) => openDues(page, "Wade Sutton", "Record payment"),
+    open: (page) => openMemberDues(page, "Wade Sutton", "Record payment"),
   },
   {
     name: "adjust",
     login: "owner",
-    open: (page) => openDues(page, "Wade Sutton", "Adjust amount owed"),
+    open: (page) => openMemberDues(page, "Wade Sutton", "Adjust amount owed"),
   },
   {
     name: "void-payment",
     login: "owner",
-    open: (page) => openDues(page, "Marisol Ortega", "Void"),
+    open: (page) => openMemberDues(page, "Marisol Ortega", "Void"),
   },
   { name: "own-balance", login: "member", open: (page) => openDues(page) },
   { name: "guest", login: "guest", open: (page) => openDues(page) },

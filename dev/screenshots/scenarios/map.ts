@@ -143,11 +143,10 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openMap(page);
-      await pressTopmostButton(page, "List stands");
-      await pressTopmostButton(page, /Crossing/);
+      await openPinCard(page, "Crossing");
       await pressTopmostButton(page, /^Open Crossing/);
       await pressTopmostButton(page, /Move/);
-      await pressMap(page, 250, 160);
+      await pressMap(page, 60, 110);
     },
   },
   {

@@ -50,7 +50,7 @@ export const scenarios: Scenario[] = [
     async open(page) {
       await openGrid(page);
       await page.getByLabel(/Live Oak.*, Today, Evening, open/).hover();
-      await page.mouse.wheel(924, 0);
+      await page.mouse.wheel(5000, 0);
       await page
         .getByText(/^Opens /)
         .first()

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { pressButtons } from "../page-actions";
+import { pressButtons, scrollToRow } from "../page-actions";
 import type { Scenario } from "../scenario";
 
 async function openTasks(page: Page, filter = "Open"): Promise<void> {
@@ -124,7 +124,9 @@ export const scenarios: Scenario[] = [
     login: "owner",
     async open(page) {
       await openTasks(page);
-      await pressButtons(page, /^Swap the card/);
+      const row = page.getByRole("button", { name: /^Swap the card/ }).first();
+      await scrollToRow(page, row);
+      await row.click();
       await pressButtons(page, /^Crossing/);
       await page
         .getByRole("button", { name: "Log a card pull" })
