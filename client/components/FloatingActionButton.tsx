@@ -6,22 +6,27 @@ import { IconButton, type IconAction } from "@/components/IconButton";
 import { BOX_SHADOWS, RADII, SPACE } from "@/constants/theme";
 import { useIsCompactWindow } from "@/hooks/use-compact-window";
 import { useBottomInset } from "@/hooks/use-content-inset";
+import { usePalette } from "@/hooks/use-palette";
 
 /** Render it after the screen's scrolling content, and give that content `hasFloatingButton`. */
 export function FloatingActionButton(action: IconAction): ReactElement {
-  const bottom = useBottomInset() + SPACE.lg;
+  const style = {
+    bottom: useBottomInset() + SPACE.lg,
+    // Separates the button from a hero card of the same color.
+    borderColor: usePalette().background,
+  };
   const isCompactWindow = useIsCompactWindow();
   return isCompactWindow ? (
     <IconButton
       {...action}
       variant="primary"
-      style={[styles.button, styles.round, { bottom }]}
+      style={[styles.button, styles.round, style]}
     />
   ) : (
     <Button
       {...action}
       size="large"
-      style={[styles.button, styles.labeled, { bottom }]}
+      style={[styles.button, styles.labeled, style]}
     />
   );
 }
@@ -30,6 +35,7 @@ const styles = StyleSheet.create({
   button: {
     position: "absolute",
     right: SPACE.lg,
+    borderWidth: 1.5,
     borderRadius: RADII.pill,
     boxShadow: BOX_SHADOWS.floating,
   },

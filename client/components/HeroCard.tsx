@@ -4,7 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { BrandGradient } from "@/components/BrandGradient";
 import { RADII, SPACE } from "@/constants/theme";
-import { preventBreaksInDetails } from "@/lib/text-wrapping";
+import {
+  preventBreaksInDetails,
+  preventBreaksInTimes,
+} from "@/lib/text-wrapping";
 
 // Both limits keep the card's main button on the first screenful.
 const MAX_FONT_SCALE = 1.5;
@@ -60,7 +63,7 @@ export function HeroCard({
               tone="onBrandSecondary"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {subtitle}
+              {preventBreaksInTimes(subtitle)}
             </AppText>
           ) : null}
         </View>

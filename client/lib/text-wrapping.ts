@@ -25,7 +25,12 @@ export function preventBreaksInDetails(text: string): string {
     .join(DETAIL_SEPARATOR);
 }
 
-/** Shortens `name` for a badge or a pinned banner, where it must leave room for other text. */
+/** Keeps "12:25 AM" on one line within a longer text. */
+export function preventBreaksInTimes(text: string): string {
+  return text.replace(/(\d) ([AP]M)/g, `$1${NO_BREAK_SPACE}$2`);
+}
+
+/** Shortens `name` for a badge, a toast or a pinned banner, where it must leave room for other text. */
 export function truncateName(name: string): string {
   const codePoints = [...name];
   if (codePoints.length <= MAX_TRUNCATED_NAME_LENGTH) return name;

@@ -2,6 +2,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useOwnMembership } from "@/hooks/use-lease";
 import { useDisplayName } from "@/hooks/use-member-name";
 import { useSubmitMutation } from "@/hooks/use-mutation";
+import { truncateName } from "@/lib/text-wrapping";
 import type { Message } from "@shared/records/message";
 
 /** Each action asks first, and resolves to whether its mutation was queued. */
@@ -56,7 +57,7 @@ export function useMessageActions({ id, authorId }: Message): MessageActions {
         submitMutation(
           "membership.setBlocked",
           { userId: authorId, isBlocked: true },
-          `${authorName} blocked`,
+          `${truncateName(authorName)} blocked`,
         )
       );
     },

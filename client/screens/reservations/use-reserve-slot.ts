@@ -2,6 +2,7 @@ import { SLOT_LABELS } from "@/constants/slots";
 import { useSubmitMutation } from "@/hooks/use-mutation";
 import { useAdapters, useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
+import { truncateName } from "@/lib/text-wrapping";
 import { formatDay } from "@/lib/time-format";
 import type { LocalDate } from "@shared/records/base";
 import type { Slot } from "@shared/records/reservation";
@@ -33,7 +34,7 @@ export function useReserveSlot(): ReserveSlot {
     if (isCreatedOffline)
       showToast({
         tone: "warning",
-        message: `Pending. ${stand.name} isn't yours until this phone finds signal.`,
+        message: `Pending. ${truncateName(stand.name)} isn't yours until this phone finds signal.`,
       });
     else
       showToast({

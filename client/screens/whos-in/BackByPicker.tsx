@@ -9,6 +9,7 @@ import { useLease } from "@/hooks/use-lease";
 import { useNow } from "@/hooks/use-now";
 import { useAdapters } from "@/hooks/use-services";
 import { useTimeFormatter } from "@/hooks/use-time-labels";
+import { preventBreaksInTimes } from "@/lib/text-wrapping";
 import { formatClockTime } from "@/lib/time-format";
 import { getLocalTime } from "@shared/lib/local-time";
 import type { Instant } from "@shared/records/base";
@@ -73,7 +74,7 @@ export function BackByPicker({
           aria-live="polite"
           maxFontSizeMultiplier={1.5}
         >
-          {formatTime(dueAt)}
+          {preventBreaksInTimes(formatTime(dueAt))}
         </AppText>
         {dueAt > now ? (
           <AppText variant="small" tone="secondary">

@@ -1,5 +1,6 @@
 import { useAdapters, useUserServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
+import { truncateName } from "@/lib/text-wrapping";
 import { findOwnCheckIn, type OwnCheckIn } from "@/stores/own-check-in";
 import type { CheckIn } from "@shared/records/check-in";
 
@@ -31,7 +32,7 @@ export function useCheckOut(): (ownCheckIn: OwnCheckIn) => Promise<void> {
       result.status === "rejected"
         ? { message: result.reason, tone: "danger" }
         : {
-            message: `Checked out of ${stand.name}`,
+            message: `Checked out of ${truncateName(stand.name)}`,
             action: { label: "Undo", onPress: () => undoCheckOut(checkIn) },
           },
     );

@@ -1,5 +1,6 @@
 import {
   preventBreaksInDetails,
+  preventBreaksInTimes,
   preventLineBreaks,
   truncateName,
 } from "@/lib/text-wrapping";
@@ -16,6 +17,12 @@ test("a short value gets no-break spaces", () => {
 
 test("a long detail can wrap between its words", () => {
   expect(preventBreaksInDetails("2 does per member")).toBe("2 does per member");
+});
+
+test("a clock time gets a no-break space", () => {
+  expect(preventBreaksInTimes("Tomorrow, 12:25 AM")).toBe(
+    "Tomorrow, 12:25\u00A0AM",
+  );
 });
 
 test("truncateName keeps a name of 20 characters", () => {

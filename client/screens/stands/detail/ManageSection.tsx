@@ -4,6 +4,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 import { useConfirm } from "@/hooks/use-confirm";
 import { useSubmitMutation } from "@/hooks/use-mutation";
+import { truncateName } from "@/lib/text-wrapping";
 import { useStackNavigation } from "@/navigation/stack";
 import { MenuRow } from "@/screens/common/MenuRow";
 import { useCancellationWarning } from "@/screens/stands/use-cancellation-warning";
@@ -31,7 +32,7 @@ export function ManageSection({ stand }: { stand: Stand }): ReactElement {
       await submitMutation(
         "stand.update",
         { id: stand.id, isArchived: true },
-        `${stand.name} archived`,
+        `${truncateName(stand.name)} archived`,
       );
   }
 

@@ -4,6 +4,7 @@ import { Banner } from "@/components/Banner";
 import { PendingBanner } from "@/components/PendingBanner";
 import { useCanManage, useIsLive, useIsPending } from "@/hooks/use-lease";
 import { useSubmitMutation } from "@/hooks/use-mutation";
+import { truncateName } from "@/lib/text-wrapping";
 import type { Stand } from "@shared/records/stand";
 
 export function StandBanners({ stand }: { stand: Stand }): ReactElement {
@@ -16,7 +17,7 @@ export function StandBanners({ stand }: { stand: Stand }): ReactElement {
     void submitMutation(
       "stand.update",
       { id: stand.id, isArchived: false },
-      `${stand.name} restored`,
+      `${truncateName(stand.name)} restored`,
     );
   }
 
