@@ -1,3 +1,4 @@
+import { InteractionManager } from "react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuid } from "uuid";
 
@@ -25,6 +26,9 @@ const apiPort =
 
 emulateFontScale();
 applySwitchThumbColor();
+// With a deadline, lists render further rows on a timer, as on a phone. Without one, react-native-web
+// waits for an idle callback, which Chromium can withhold indefinitely.
+InteractionManager.setDeadline(50);
 
 registerApp(
   createServices({
