@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import { useBottomInset } from "@/hooks/use-content-inset";
@@ -111,7 +111,10 @@ export function PropertyMap({
   }
 
   const selectedStand = findStand(statuses, selectedId);
-  const markers = usePinMarkers(statuses, controller.viewport, {
+  // Deferred after the first layout, so that a stand's card shows before the pins around it mount.
+  const pinViewport =
+    useDeferredValue(controller.viewport) ?? controller.viewport;
+  const markers = usePinMarkers(statuses, pinViewport, {
     filterTypes,
     selectedId,
     onPress: handlePinPress,
