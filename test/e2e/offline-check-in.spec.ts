@@ -1,4 +1,15 @@
+import type { Page } from "@playwright/test";
+
 import { expect, test } from "./fixtures";
+
+/** Stops the page's requests first, because those of an unloading page can bypass the offline switch. */
+async function restartApp(page: Page) {
+  await page.evaluate(() => {
+    XMLHttpRequest.prototype.send = () => {};
+    window.stop();
+  });
+  await page.reload();
+}
 
 test("an offline check-in survives a restart and reaches a second phone", async ({
   openPhone,
@@ -23,7 +34,7 @@ test("an offline check-in survives a restart and reaches a second phone", async 
       .getByRole("alert")
       .filter({ hasText: "Camp can't see you yet." }),
   ).toBeVisible();
-  await hunter.page.reload();
+  await restartApp(hunter.page);
 
   await expect(ownRow).toContainText("Pending");
   await expect(campRow).toBeHidden();
